@@ -1,0 +1,94 @@
+import Big from 'big.js';
+import * as v from 'valibot';
+
+import { isCalendarDate } from './dates';
+import { MAX_ADDRESS_LENGTH, MAX_LIST_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
+
+type TextSchema = v.GenericSchema<string, string>;
+
+// PostgreSQL rejects NUL and lone surrogates. With the `u` flag, a surrogate pair does not match.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
+function createTextSchema(maxLength: number): TextSchema {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(UNSTORABLE_CHARACTERS, '').trim()),
+    v.maxLength(maxLength),
+  );
+}
+
+/** Makes `schema` a record field that is null when it is absent. */
+export function defaultToNull<Schema extends v.GenericSchema>(
+  schema: Schema,
+): v.NullishSchema<Schema, null> {
+  return v.nullish(schema, null);
+}
+
+function convertEmptyToNull(schema: TextSchema): v.GenericSchema<string, string | null> {
+  return v.pipe(
+    schema,
+    v.transform((text) => (text === '' ? null : text)),
+  );
+}
+
+export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.check(
+      (value) => Number.isInteger(value) && value >= min && value <= max,
+      (issue) => `must be an integer from ${min} to ${max}; received ${issue.received}`,
+    ),
+  );
+}
+
+export function createDecimalSchema(
+  min: number,
+  max: number,
+  decimalCount: number,
+): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.check(
+      (value) => value >= min && value <= max && Big(value).round(decimalCount).eq(value),
+      (issue) =>
+        `must be from ${min} to ${max} with at most ${decimalCount} decimals; received ${issue.received}`,
+    ),
+  );
+}
+
+export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
+export const addressSchema = createTextSchema(MAX_ADDRESS_LENGTH);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+export const nameSchema = v.pipe(shortTextSchema, v.nonEmpty());
+
+export const optionalShortTextSchema = defaultToNull(convertEmptyToNull(shortTextSchema));
+export const optionalAddressSchema = defaultToNull(convertEmptyToNull(addressSchema));
+export const optionalNoteSchema = defaultToNull(convertEmptyToNull(noteSchema));
+
+// PostgreSQL returns UUIDs in lower case.
+export const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+
+/** The id of an assessment, hazard or hazard report, which can be derived from another id. */
+export const textIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,300}$/));
+
+export const idListSchema = v.pipe(
+  v.array(idSchema),
+  v.maxLength(MAX_LIST_LENGTH),
+  v.transform((ids) => [...new Set(ids)]),
+);
+
+export const dateSchema = v.pipe(
+  v.string(),
+  v.check(isCalendarDate, (issue) => `must be a YYYY-MM-DD date; received ${issue.received}`),
+);
+
+function isInstant(text: string): boolean {
+  return isCalendarDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+}
+
+export const instantSchema = v.pipe(
+  v.string(),
+  v.regex(/^.{10}T\d\d:\d\d:\d\d(\.\d{1,9})?(Z|\+00:00)$/, 'must be an ISO 8601 instant in UTC'),
+  v.check(isInstant, (issue) => `must be an instant that exists; received ${issue.received}`),
+  v.transform((text) => new Date(text).toISOString()),
+);

@@ -1,0 +1,4 @@
+/** Checks the start-of-image marker only. */
+export function isJpeg(bytes: Uint8Array): boolean {
+  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
+}

@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { parseInput } from '../errors';
+import { createUpsert, type RecordChange } from '../records/entities';
+import { invoiceFields } from '../records/invoice';
+import { isDeleted, type RecordSet } from '../recordSet';
+import { calculateInvoiceTotals } from '../rules/invoiceTotals';
+import type { MutationContext, Payloads } from './mutation';
+import { findEditableRecord, requireRecord } from './preconditions';
+import { completeRecord, deleteRecord } from './recordEdits';
+
+const invoiceFieldsSchema = v.object(invoiceFields);
+
+function dropDeletedJob(records: RecordSet, jobId: string | null): string | null {
+  if (jobId === null || isDeleted(records, 'job', jobId)) return null;
+  return requireRecord(records, 'job', jobId).id;
+}
+
+/** Leaves `number` null on a new invoice; the server allocates it when it stores the change. */
+export function saveInvoice(
+  records: RecordSet,
+  payload: Payloads['saveInvoice'],
+  { actor }: MutationContext,
+): RecordChange[] {
+  const team = requireRecord(records, 'team', actor.teamId);
+  const storedInvoice = findEditableRecord(records, 'invoice', payload.id);
+  const fields = parseInput(invoiceFieldsSchema, {
+    taxRatePct: team.taxRatePct,
+    ...storedInvoice,
+    ...payload,
+  });
+  const client = requireRecord(records, 'client', fields.clientId);
+  const isSameClient = storedInvoice?.clientId === client.id;
+
+  const invoice = completeRecord('invoice', {
+    ...fields,
+    ...calculateInvoiceTotals(fields.lines, fields.taxRatePct),
+    id: payload.id,
+    teamId: team.id,
+    jobId: dropDeletedJob(records, fields.jobId),
+    number: storedInvoice?.number ?? null,
+    currency: storedInvoice?.currency ?? team.currency,
+    clientName: isSameClient ? storedInvoice.clientName : client.name,
+    clientAddress: isSameClient ? storedInvoice.clientAddress : client.address,
+  });
+  return [createUpsert('invoice', invoice)];
+}
+
+export function deleteInvoice(
+  records: RecordSet,
+  { id }: Payloads['deleteInvoice'],
+): RecordChange[] {
+  return deleteRecord(records, 'invoice', id);
+}
