@@ -6,13 +6,14 @@ import { MAX_ADDRESS_LENGTH, MAX_LIST_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH }
 
 type TextSchema = v.GenericSchema<string, string>;
 
-// PostgreSQL rejects NUL and lone surrogates. With the `u` flag, a surrogate pair does not match.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// PostgreSQL rejects NUL and lone surrogates. The group captures a valid pair, which is kept.
+// Babel compiles the `u` flag to a pattern that also consumes the code unit before a lone surrogate.
+const UNSTORABLE_CHARACTERS = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 function createTextSchema(maxLength: number): TextSchema {
   return v.pipe(
     v.string(),
-    v.transform((text) => text.replace(UNSTORABLE_CHARACTERS, '').trim()),
+    v.transform((text) => text.replace(UNSTORABLE_CHARACTERS, '$1').trim()),
     v.maxLength(maxLength),
   );
 }
