@@ -36,6 +36,20 @@ function allowOmission<Fields extends v.ObjectEntries>(
   return v.partial(v.object(fields)).entries;
 }
 
+/** Rejects a repeated id, with which a later item would overwrite an earlier one. */
+function createRecordListSchema<Item extends { id: string }>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown[], Item[]> {
+  return v.pipe(
+    v.array(itemSchema),
+    v.maxLength(MAX_LIST_LENGTH),
+    v.check(
+      (items) => new Set(items.map((item) => item.id)).size === items.length,
+      'must not repeat an id',
+    ),
+  );
+}
+
 const idPayloadSchema = v.object({ id: idSchema });
 const textIdPayloadSchema = v.object({ id: textIdSchema });
 
@@ -68,10 +82,7 @@ export const payloadSchemaByType = {
     id: textIdSchema,
     signedAt: instantSchema,
     ...allowOmission(assessmentFields),
-    hazards: v.pipe(
-      v.array(v.object({ id: textIdSchema, ...hazardFields })),
-      v.maxLength(MAX_LIST_LENGTH),
-    ),
+    hazards: createRecordListSchema(v.object({ id: textIdSchema, ...hazardFields })),
   }),
   reviseAssessment: textIdPayloadSchema,
   acknowledgeBriefing: v.object({ id: idSchema, ...briefingAcknowledgementFields }),
@@ -91,11 +102,8 @@ export const payloadSchemaByType = {
     id: idSchema,
     ...allowOmission(gearItemFields),
     isRetired: v.boolean(),
-    inspections: v.pipe(
-      v.array(
-        v.object({ id: idSchema, ...gearInspectionFields, inspectorName: optionalShortTextSchema }),
-      ),
-      v.maxLength(MAX_LIST_LENGTH),
+    inspections: createRecordListSchema(
+      v.object({ id: idSchema, ...gearInspectionFields, inspectorName: optionalShortTextSchema }),
     ),
   }),
   retireGearItem: idPayloadSchema,
