@@ -50,6 +50,12 @@ function createRecordListSchema<Item extends { id: string }>(
   );
 }
 
+// Signing and revising derive longer ids from a hazard's id, which must still fit `textIdSchema`.
+const hazardIdSchema = v.pipe(
+  textIdSchema,
+  v.regex(/(^|\.)[^.]{1,200}$/, 'must have 1 to 200 characters after its assessment prefix'),
+);
+
 const idPayloadSchema = v.object({ id: idSchema });
 const textIdPayloadSchema = v.object({ id: textIdSchema });
 
@@ -82,12 +88,12 @@ export const payloadSchemaByType = {
     id: textIdSchema,
     signedAt: instantSchema,
     ...allowOmission(assessmentFields),
-    hazards: createRecordListSchema(v.object({ id: textIdSchema, ...hazardFields })),
+    hazards: createRecordListSchema(v.object({ id: hazardIdSchema, ...hazardFields })),
   }),
   reviseAssessment: textIdPayloadSchema,
   acknowledgeBriefing: v.object({ id: idSchema, ...briefingAcknowledgementFields }),
 
-  saveHazard: v.object({ id: textIdSchema, ...allowOmission(hazardFields) }),
+  saveHazard: v.object({ id: hazardIdSchema, ...allowOmission(hazardFields) }),
   deleteHazard: textIdPayloadSchema,
   reportHazard: v.object({
     id: idSchema,
