@@ -1,5 +1,5 @@
 import { RuleError } from '../errors';
-import type { Assessment, HazardReport } from '../records/assessment';
+import type { Assessment, HazardCategory, HazardReport } from '../records/assessment';
 import { createDeletion, createUpsert, type RecordChange } from '../records/entities';
 import { isDeleted, type RecordSet } from '../recordSet';
 import { deriveHazardId } from '../rules/assessmentRevisions';
@@ -24,6 +24,12 @@ export function requireHazardOfAssessment(
   }
 }
 
+function unmarkHazardFreeCategory(draft: Assessment, category: HazardCategory): RecordChange[] {
+  if (!draft.hazardFreeCategories.includes(category)) return [];
+  const hazardFreeCategories = draft.hazardFreeCategories.filter((other) => other !== category);
+  return [createUpsert('assessment', { ...draft, hazardFreeCategories })];
+}
+
 export function saveHazard(
   records: RecordSet,
   payload: Payloads['saveHazard'],
@@ -41,17 +47,7 @@ export function saveHazard(
     savedBy: actor.id,
     savedAt: currentTime,
   });
-  if (!assessment.hazardFreeCategories.includes(hazard.category)) {
-    return [createUpsert('hazard', hazard)];
-  }
-
-  const hazardFreeCategories = assessment.hazardFreeCategories.filter(
-    (category) => category !== hazard.category,
-  );
-  return [
-    createUpsert('hazard', hazard),
-    createUpsert('assessment', { ...assessment, hazardFreeCategories }),
-  ];
+  return [createUpsert('hazard', hazard), ...unmarkHazardFreeCategory(assessment, hazard.category)];
 }
 
 export function deleteHazard(records: RecordSet, { id }: Payloads['deleteHazard']): RecordChange[] {
@@ -92,5 +88,8 @@ export function moveHazardReport(
   const report = requireRecord(records, 'hazardReport', id);
   const draft = requireDraftAssessment(records, assessmentId);
   requireSameParent(report.jobId, draft.jobId);
-  return convertReportToHazard(report, draft);
+  return [
+    ...convertReportToHazard(report, draft),
+    ...unmarkHazardFreeCategory(draft, report.category),
+  ];
 }
