@@ -63,7 +63,7 @@ export function reviseAssessment(
   return [
     createUpsert('assessment', draft),
     ...copiedHazards.map((hazard) => createUpsert('hazard', hazard)),
-    ...reports.flatMap((report) => convertReportToHazard(report, draft)),
+    ...reports.flatMap((report) => convertReportToHazard(report, draft, copiedHazards)),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { RuleError } from '../errors';
-import type { Assessment, HazardCategory, HazardReport } from '../records/assessment';
+import type { Assessment, Hazard, HazardCategory, HazardReport } from '../records/assessment';
 import { createDeletion, createUpsert, type RecordChange } from '../records/entities';
-import { isDeleted, type RecordSet } from '../recordSet';
+import { isDeleted, listWhere, type RecordSet } from '../recordSet';
 import { deriveHazardId } from '../rules/assessmentRevisions';
 import type { MutationContext, Payloads } from './mutation';
 import {
@@ -68,10 +68,17 @@ export function reportHazard(
   return [createUpsert('hazardReport', { ...payload, reportedAt, reportedBy: actor.id })];
 }
 
-export function convertReportToHazard(report: HazardReport, draft: Assessment): RecordChange[] {
+/** `draftHazards` can already hold the derived id, when two phones revised concurrently. */
+export function convertReportToHazard(
+  report: HazardReport,
+  draft: Assessment,
+  draftHazards: readonly Hazard[],
+): RecordChange[] {
+  const derivedId = deriveHazardId(draft.id, report.id);
+  const isIdInUse = draftHazards.some(({ id }) => id === derivedId);
   const hazard = completeRecord('hazard', {
     ...report,
-    id: deriveHazardId(draft.id, report.id),
+    id: isIdInUse ? `${derivedId}-report` : derivedId,
     assessmentId: draft.id,
     savedBy: report.reportedBy,
     savedAt: report.reportedAt,
@@ -89,7 +96,7 @@ export function moveHazardReport(
   const draft = requireDraftAssessment(records, assessmentId);
   requireSameParent(report.jobId, draft.jobId);
   return [
-    ...convertReportToHazard(report, draft),
+    ...convertReportToHazard(report, draft, listWhere(records.hazard, 'assessmentId', draft.id)),
     ...unmarkHazardFreeCategory(draft, report.category),
   ];
 }

@@ -108,10 +108,7 @@ export function listMutationQueries({ type, payload }: Mutation): RecordQuery[] 
     case 'reportHazard':
       return [...queryById('hazardReport', payload.id), ...queryById('job', payload.jobId)];
     case 'moveHazardReport':
-      return [
-        ...queryById('hazardReport', payload.id),
-        ...queryById('assessment', payload.assessmentId),
-      ];
+      return [...queryById('hazardReport', payload.id), ...queryAllRevisions(payload.assessmentId)];
     case 'saveGearItem':
     case 'retireGearItem':
       return queryById('gearItem', payload.id);
