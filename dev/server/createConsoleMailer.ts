@@ -1,0 +1,9 @@
+import type { Mailer } from '../../server/src/mail/mailer';
+
+export function createConsoleMailer(): Mailer {
+  return {
+    async sendMail({ to, subject, text }) {
+      console.log(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`);
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import { registerAccountRoutes } from './auth/accountRoutes';
+import { registerSignInLinkPage } from './auth/signInLinkPage';
+import { registerSignInRoutes } from './auth/signInRoutes';
+import { registerAuthentication } from './http/authentication';
+import { handleError, handleUnknownRoute } from './http/errorResponses';
+import { registerHealthRoute } from './http/healthRoute';
+import { createLoggerOptions, type LogStream } from './http/logging';
+import { registerRateLimit } from './http/rateLimit';
+import { registerBodyParsers } from './http/requestParsing';
+import { registerPhotoRoutes } from './photos/photoRoutes';
+import type { ServerContext } from './serverContext';
+import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerTeamRoutes } from './teams/teamRoutes';
+
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+// Longer than the two minutes that the phone allows for a photo upload.
+const REQUEST_TIMEOUT_MS = 150_000;
+
+interface ServerOptions extends ServerContext {
+  /** IP addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
+  /** Null turns logging off. */
+  logStream: LogStream | null;
+}
+
+/** Returns a server that is not listening yet. Closing it closes `context.database`. */
+export async function createServer({
+  trustedProxies,
+  logStream,
+  ...context
+}: ServerOptions): Promise<FastifyInstance> {
+  const server = fastify({
+    logger: createLoggerOptions(logStream),
+    trustProxy: trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+  server.addHook('onClose', () => context.database.close());
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
+  registerBodyParsers(server);
+  await server.register(helmet);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerRateLimit(server, context.rateLimitPerMinute);
+
+  registerHealthRoute(server, context);
+  registerSignInRoutes(server, context);
+  registerSignInLinkPage(server);
+
+  await server.register(async (authenticatedScope) => {
+    registerAuthentication(authenticatedScope, context);
+    registerAccountRoutes(authenticatedScope, context);
+    registerTeamRoutes(authenticatedScope, context);
+    registerSyncRoutes(authenticatedScope, context);
+    registerPhotoRoutes(authenticatedScope, context);
+  });
+  return server;
+}

@@ -1,0 +1,74 @@
+import type { PushRequest } from '../../../src/domain/api/syncSchemas';
+import {
+  listMutationQueries,
+  listParentQueries,
+} from '../../../src/domain/mutations/recordQueries';
+import type { RecordChange } from '../../../src/domain/records/entities';
+import { applyChanges, getRecordKey } from '../../../src/domain/recordSet';
+import type { Repositories } from '../database';
+import { listPhotoIds } from '../photos/photoReferences';
+import type { ServerContext } from '../serverContext';
+import { lockTeamAsMember, saveTeamChanges } from '../teams/lockedTeam';
+import type { Membership } from '../teams/teamRepository';
+import {
+  parseNewMutations,
+  runMutations,
+  type ParsedMutation,
+  type Rejection,
+} from './runMutations';
+
+interface PushResult {
+  /** Includes mutations that an earlier push applied. */
+  appliedMutationIds: string[];
+  rejection: Rejection | null;
+}
+
+async function loadMutationRecords(
+  { records }: Repositories,
+  teamId: string,
+  mutations: ParsedMutation[],
+): Promise<RecordChange[]> {
+  const queries = mutations.flatMap(({ mutation }) => listMutationQueries(mutation));
+  const loadedRecords = await records.loadRecords(teamId, queries);
+
+  const loadedKeys = new Set(loadedRecords.map(({ entity, id }) => getRecordKey(entity, id)));
+  const parentQueries = loadedRecords
+    .flatMap(listParentQueries)
+    .filter(({ entity, value }) => !loadedKeys.has(getRecordKey(entity, value)));
+  return [...loadedRecords, ...(await records.loadRecords(teamId, parentQueries))];
+}
+
+/** Applies `mutations` in order, in one transaction, and keeps those before the first rejection. */
+export function pushMutations(
+  { database, getCurrentTime }: ServerContext,
+  membership: Membership,
+  mutations: PushRequest['mutations'],
+): Promise<PushResult> {
+  const { teamId } = membership;
+  const mutationIds = mutations.map(({ id }) => id);
+
+  return database.runTransaction(async (transaction) => {
+    const lockedTeam = await lockTeamAsMember(transaction, membership);
+    const retriedIds = await transaction.records.listAppliedMutationIds(teamId, mutationIds);
+    const parseResult = parseNewMutations(mutations, retriedIds);
+    const storedRecords = await loadMutationRecords(transaction, teamId, parseResult.mutations);
+
+    const currentTime = getCurrentTime();
+    const { appliedIds, changes, rejection } = runMutations(
+      applyChanges(lockedTeam.records, storedRecords),
+      parseResult.mutations,
+      membership.id,
+      currentTime.toISOString(),
+    );
+    await saveTeamChanges(transaction, lockedTeam, changes, currentTime, appliedIds);
+
+    const photoIds = listPhotoIds([...storedRecords, ...changes]);
+    if (photoIds.length > 0) await transaction.photos.deleteUnreferencedPhotos(teamId, photoIds);
+
+    const acknowledgedIds = new Set([...retriedIds, ...appliedIds]);
+    return {
+      appliedMutationIds: mutationIds.filter((id) => acknowledgedIds.has(id)),
+      rejection: rejection ?? parseResult.rejection,
+    };
+  });
+}

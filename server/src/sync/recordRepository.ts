@@ -1,0 +1,31 @@
+import type { RecordQuery } from '../../../src/domain/mutations/recordQueries';
+import type { RecordChange } from '../../../src/domain/records/entities';
+import type { TeamCounters } from '../teams/teamRepository';
+
+/** The field `teamId` selects every record of the entity. */
+export interface RecordFilter extends Omit<RecordQuery, 'field'> {
+  field: RecordQuery['field'] | 'teamId';
+}
+
+export interface VersionedChange {
+  version: number;
+  change: RecordChange;
+}
+
+export interface ChangeBatch {
+  /** At most one change per record. */
+  changes: VersionedChange[];
+  counters: TeamCounters;
+  appliedMutationIds: string[];
+}
+
+export interface RecordRepository {
+  /** A filter on `id` also matches a deleted record, which is returned with a null `record`. */
+  loadRecords: (teamId: string, filters: RecordFilter[]) => Promise<RecordChange[]>;
+  /** The caller must hold the team's lock. */
+  saveChanges: (teamId: string, batch: ChangeBatch) => Promise<void>;
+  /** Returns the first `limit` changes above version `since`, in order, from one snapshot. */
+  listChanges: (teamId: string, since: number, limit: number) => Promise<VersionedChange[]>;
+  /** Returns those of `mutationIds` that an earlier batch stored. */
+  listAppliedMutationIds: (teamId: string, mutationIds: string[]) => Promise<string[]>;
+}

@@ -1,0 +1,65 @@
+import { RuleError } from '../../../src/domain/errors';
+import { requireRecord } from '../../../src/domain/mutations/preconditions';
+import type { EntityName, RecordChange } from '../../../src/domain/records/entities';
+import type { Member, Team } from '../../../src/domain/records/team';
+import { applyChanges, createEmptyRecordSet, type RecordSet } from '../../../src/domain/recordSet';
+import type { Repositories } from '../database';
+import { buildChangeBatch } from '../sync/changeBatch';
+import type { RecordFilter } from '../sync/recordRepository';
+import type { Membership, TeamCounters } from './teamRepository';
+
+/** The state of a team, which stays current until the transaction that locked it ends. */
+export interface LockedTeam {
+  team: Team;
+  counters: TeamCounters;
+  /** The team record and every member. */
+  records: RecordSet;
+}
+
+export async function loadAllRecords(
+  repositories: Repositories,
+  teamId: string,
+  entities: EntityName[],
+): Promise<RecordSet> {
+  const filters = entities.map((entity): RecordFilter => ({
+    entity,
+    field: 'teamId',
+    value: teamId,
+  }));
+  const changes = await repositories.records.loadRecords(teamId, filters);
+  return applyChanges(createEmptyRecordSet(), changes);
+}
+
+export async function lockAndLoadTeam(
+  transaction: Repositories,
+  teamId: string,
+): Promise<LockedTeam | undefined> {
+  const counters = await transaction.teams.lockTeam(teamId);
+  if (counters === undefined) return undefined;
+  const records = await loadAllRecords(transaction, teamId, ['team', 'member']);
+  return { team: requireRecord(records, 'team', teamId), counters, records };
+}
+
+/** Reads the acting member again under the lock, because `membership` predates it. */
+export async function lockTeamAsMember(
+  transaction: Repositories,
+  membership: Membership,
+): Promise<LockedTeam & { actor: Member }> {
+  const lockedTeam = await lockAndLoadTeam(transaction, membership.teamId);
+  const actor = lockedTeam?.records.member.get(membership.id);
+  if (lockedTeam === undefined || actor?.removedAt !== null) {
+    throw new RuleError('not_a_member', `member ${membership.id} is no longer in the team`);
+  }
+  return { ...lockedTeam, actor };
+}
+
+export function saveTeamChanges(
+  transaction: Repositories,
+  { team, counters }: Pick<LockedTeam, 'team' | 'counters'>,
+  changes: RecordChange[],
+  currentTime: Date,
+  appliedMutationIds: string[] = [],
+): Promise<void> {
+  const batch = buildChangeBatch(changes, counters, currentTime);
+  return transaction.records.saveChanges(team.id, { ...batch, appliedMutationIds });
+}
