@@ -1,5 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+import { SESSION_KEY } from '../../../src/db/storageKeys';
 import type { Session } from '../../../src/domain/api/accountSchemas';
 import type { PreviewOptions } from '../previewOptions';
 import {
@@ -15,7 +16,7 @@ export async function installSession(context: BrowserContext, session: Session):
   const sessionJson = JSON.stringify({ userId, teamId, email });
   const entries = [
     { databaseName: TOKEN_DATABASE_NAME, key: TOKEN_KEY, value: token },
-    { databaseName: KEY_VALUE_DATABASE_NAME, key: 'session', value: sessionJson },
+    { databaseName: KEY_VALUE_DATABASE_NAME, key: SESSION_KEY, value: sessionJson },
   ];
   for (const entry of entries) {
     await context.addInitScript(
