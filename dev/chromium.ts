@@ -13,13 +13,14 @@ const CHROMIUM_FLAGS = [
 ];
 
 function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths: string[] = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).map((directory: string) => path.join(directory, 'chromium'));
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const searchPath: string = process.env.PATH ?? '';
+  const candidatePaths = configuredPath
+    ? [configuredPath]
+    : searchPath.split(path.delimiter).map((directory) => path.join(directory, 'chromium'));
   const chromiumPath = candidatePaths.find(existsSync);
   if (chromiumPath === undefined) {
-    const searchLocation = CHROMIUM_PATH ? `at "${CHROMIUM_PATH}"` : 'on PATH';
+    const searchLocation = configuredPath ? `at "${configuredPath}"` : 'on PATH';
     throw new Error(`Chromium is not ${searchLocation}: install it or set CHROMIUM_PATH`);
   }
   return chromiumPath;
