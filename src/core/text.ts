@@ -1,0 +1,32 @@
+/** Returns `text` without letter case, accents or curly apostrophes, for comparing. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'‘’]/g, '');
+}
+
+/** Returns a test for whether every word of `query` occurs in one of the given texts. */
+export function createSearchMatcher(
+  query: string,
+): (...texts: (string | null | undefined)[]) => boolean {
+  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+  return (...texts) => {
+    if (words.length === 0) return true;
+    const searchedText = normalizeForSearch(texts.join(' '));
+    return words.every((word) => searchedText.includes(word));
+  };
+}
+
+/** Returns "1 hazard" or "2 hazards". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that have text into one line: "Mill House · 14 Mill Lane, Ludlow". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/,?\s*\n\s*/g, ', ');
+}
