@@ -1,0 +1,122 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createTaskQueue } from '../core/taskQueue';
+import { removeKeysWithPrefix } from '../db/jsonStorage';
+import { loadSession, saveSession } from '../db/sessionStorage';
+import { prepareStorage } from '../db/storageFormat';
+import { getUserKeyPrefix, SESSION_KEY } from '../db/storageKeys';
+import type { Session } from '../domain/api/accountSchemas';
+import { openPhotoStore } from '../stores/photoStore';
+import { openSession, type ActiveSession } from './openSession';
+import type { AccessLoss, SyncServices } from './syncContext';
+
+/** No action rejects: a storage failure sets `storageStatus`, which has its own screen. */
+export interface SessionState {
+  storageStatus: 'opening' | 'ready' | 'failed' | 'newer_format';
+  /** Null while signed out. */
+  activeSession: ActiveSession | null;
+  /** Why the server last ended this user's access, for the screen that follows to explain. */
+  accessLoss: { reason: AccessLoss; email: string } | null;
+  restoreSession: () => Promise<void>;
+  startSession: (session: Session) => Promise<void>;
+  /** Call after creating, joining or leaving a team. */
+  setTeamId: (teamId: string | null) => Promise<void>;
+  /** Call on a 401 or a `not_a_member`. A 401 clears only the token. */
+  handleAccessLoss: (reason: AccessLoss) => Promise<void>;
+  /** Keeps unsent work, which syncs when the same user signs in again. */
+  signOut: () => Promise<void>;
+  /** Call after the server has deleted the account. */
+  eraseAccountData: (userId: string) => Promise<void>;
+  /** Stops syncing, for when the app unmounts. */
+  closeSession: () => Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+type Transition = (previous: ActiveSession | null) => Promise<Partial<SessionState>>;
+
+export function createSessionStore(services: SyncServices): SessionStore {
+  const runInOrder = createTaskQueue();
+
+  /** Stops the current session's sync and writes, then applies the state that `transition` returns. */
+  function runTransition(transition: Transition): Promise<void> {
+    return runInOrder(async () => {
+      const previous = store.getState().activeSession;
+      previous?.workspace?.syncEngine.stopSync();
+      await previous?.workspace?.teamStore.getState().waitForWrites();
+      try {
+        store.setState(await transition(previous));
+      } catch (error) {
+        services.logError(error);
+        store.setState({ storageStatus: 'failed', activeSession: null });
+      }
+    });
+  }
+
+  function resumeSession(session: Session): Promise<ActiveSession> {
+    return openSession(services, session, store.getState().handleAccessLoss);
+  }
+
+  async function activateSession(session: Session): Promise<ActiveSession> {
+    await saveSession(services, session);
+    return resumeSession(session);
+  }
+
+  const store: SessionStore = createStore<SessionState>(() => ({
+    storageStatus: 'opening',
+    activeSession: null,
+    accessLoss: null,
+
+    restoreSession: () =>
+      runTransition(async () => {
+        const storageStatus = await prepareStorage(services.keyValueStorage);
+        const session = storageStatus === 'ready' ? await loadSession(services) : null;
+        return { storageStatus, activeSession: session && (await resumeSession(session)) };
+      }),
+
+    startSession: (session) =>
+      runTransition(async () => ({
+        activeSession: await activateSession(session),
+        accessLoss: null,
+      })),
+
+    setTeamId: (teamId) =>
+      runTransition(async (previous) => ({
+        activeSession: previous && (await activateSession({ ...previous.session, teamId })),
+        accessLoss: null,
+      })),
+
+    handleAccessLoss: (reason) =>
+      runTransition(async (previous) => {
+        if (previous === null) return {};
+        const accessLoss = { reason, email: previous.session.email };
+        if (reason === 'unauthenticated') {
+          await services.tokenStorage.removeToken();
+          return { activeSession: null, accessLoss };
+        }
+        const activeSession = await activateSession({ ...previous.session, teamId: null });
+        return { activeSession, accessLoss };
+      }),
+
+    signOut: () =>
+      runTransition(async (previous) => {
+        await services.tokenStorage.removeToken();
+        // Without signal, the server ends the session when it has been unused for long enough.
+        if (previous !== null) void services.apiClient.logOut(previous.session);
+        return { activeSession: null, accessLoss: null };
+      }),
+
+    eraseAccountData: (userId) =>
+      runTransition(async () => {
+        await services.tokenStorage.removeToken();
+        await services.keyValueStorage.removeKeys([SESSION_KEY]);
+        const { storedIds, removePhotos } = (await openPhotoStore(services, userId)).getState();
+        await removePhotos([...storedIds]);
+        await removeKeysWithPrefix(services.keyValueStorage, getUserKeyPrefix(userId));
+        return { activeSession: null, accessLoss: null };
+      }),
+
+    closeSession: () => runTransition(() => Promise.resolve({})),
+  }));
+  return store;
+}
