@@ -2,21 +2,19 @@ import fc from 'fast-check';
 
 import { parseInput } from '../../../src/domain/errors';
 import { payloadSchemaByType } from '../../../src/domain/mutations/payloadSchemas';
-import {
-  listMutationQueries,
-  listParentQueries,
-} from '../../../src/domain/mutations/recordQueries';
-import { createDeletion, createUpsert, RECORD_SCHEMAS } from '../../../src/domain/records/entities';
-import {
-  applyChanges,
-  createEmptyRecordSet,
-  getRecordKey,
-  isDeleted,
-  listWhere,
-} from '../../../src/domain/recordSet';
+import { RECORD_SCHEMAS } from '../../../src/domain/records/entities';
+import { applyChanges } from '../../../src/domain/recordSet';
 import { createRandom, generateMutation } from '../../helpers/mutationGenerator';
 import { buildRecordSet } from '../../helpers/recordBuilders';
-import { attemptMutation, CREW_LEADER, MEMBER, OWNER, REMOVED_MEMBER } from './teamState';
+import {
+  attemptMutation,
+  CREW_LEADER,
+  indexResult,
+  MEMBER,
+  OWNER,
+  REMOVED_MEMBER,
+  selectRecords,
+} from './teamState';
 
 const MEMBERS = [OWNER, MEMBER, CREW_LEADER, REMOVED_MEMBER];
 const HISTORY_LENGTH = 400;
@@ -36,27 +34,6 @@ function generateHistory(seed) {
     records = applyChanges(records, result.changes);
   }
   return steps;
-}
-
-/** Only a query by id returns a tombstone, because a tombstone has no other field. */
-function runQuery(records, { entity, field, value }) {
-  if (field === 'id' && isDeleted(records, entity, value)) return [createDeletion(entity, value)];
-  return listWhere(records[entity], field, value).map((record) => createUpsert(entity, record));
-}
-
-function selectRecords(records, mutations) {
-  const matches = mutations
-    .flatMap(listMutationQueries)
-    .flatMap((query) => runQuery(records, query));
-  const parents = matches.flatMap(listParentQueries).flatMap((query) => runQuery(records, query));
-  const baseRecords = { ...createEmptyRecordSet(), team: records.team, member: records.member };
-  return applyChanges(baseRecords, [...matches, ...parents]);
-}
-
-/** Queries return rows in no defined order, so changes are compared by record. */
-function indexResult({ changes, errorCode }) {
-  const entries = changes.map(({ entity, id, record }) => [getRecordKey(entity, id), record]);
-  return { errorCode, recordByKey: Object.fromEntries(entries) };
 }
 
 const histories = HISTORY_SEEDS.map((seed) => ({ seed, steps: generateHistory(seed) }));

@@ -1,7 +1,18 @@
 import { RuleError } from '../../../src/domain/errors';
 import { parseMutation } from '../../../src/domain/mutations/mutation';
+import {
+  listMutationQueries,
+  listParentQueries,
+} from '../../../src/domain/mutations/recordQueries';
 import { runMutation } from '../../../src/domain/mutations/runMutation';
-import { applyChanges } from '../../../src/domain/recordSet';
+import { createDeletion, createUpsert } from '../../../src/domain/records/entities';
+import {
+  applyChanges,
+  createEmptyRecordSet,
+  getRecordKey,
+  isDeleted,
+  listWhere,
+} from '../../../src/domain/recordSet';
 import {
   buildClient,
   buildJob,
@@ -33,6 +44,38 @@ export function attemptMutation(records, mutation, actor) {
   }
 }
 
+/** Only a query by id returns a tombstone, because a tombstone has no other field. */
+function runQuery(records, { entity, field, value }) {
+  if (field === 'id' && isDeleted(records, entity, value)) return [createDeletion(entity, value)];
+  return listWhere(records[entity], field, value).map((record) => createUpsert(entity, record));
+}
+
+export function selectRecords(records, mutations) {
+  const matches = mutations
+    .flatMap(listMutationQueries)
+    .flatMap((query) => runQuery(records, query));
+  const parents = matches.flatMap(listParentQueries).flatMap((query) => runQuery(records, query));
+  const baseRecords = { ...createEmptyRecordSet(), team: records.team, member: records.member };
+  return applyChanges(baseRecords, [...matches, ...parents]);
+}
+
+/** Queries return rows in no defined order, so changes are compared by record. */
+export function indexResult({ changes, errorCode }) {
+  const entries = changes.map(({ entity, id, record }) => [getRecordKey(entity, id), record]);
+  return { errorCode, recordByKey: Object.fromEntries(entries) };
+}
+
+/** Asserts that the phone, with every record, and the server, with the queried ones, agree. */
+function attemptOnPhoneAndServer(records, mutation, actor) {
+  const result = attemptMutation(records, mutation, actor);
+  if (result.errorCode === 'invalid_request') return result;
+  const queriedRecords = selectRecords(records, [parseMutation(mutation)]);
+  expect(indexResult(attemptMutation(queriedRecords, mutation, actor))).toEqual(
+    indexResult(result),
+  );
+  return result;
+}
+
 /** Holds a team with four members, a client and a job, plus `recordsByEntity`. */
 export function createTeamState(recordsByEntity = {}) {
   let records = buildRecordSet({
@@ -45,9 +88,9 @@ export function createTeamState(recordsByEntity = {}) {
     getRecord: (entity, id) => records[entity].get(id),
     listRecords: (entity) => [...records[entity].values()],
     getErrorCode: (type, payload, actor = OWNER) =>
-      attemptMutation(records, { type, payload }, actor).errorCode,
+      attemptOnPhoneAndServer(records, { type, payload }, actor).errorCode,
     applyMutation(type, payload, actor = OWNER) {
-      const { changes, errorCode } = attemptMutation(records, { type, payload }, actor);
+      const { changes, errorCode } = attemptOnPhoneAndServer(records, { type, payload }, actor);
       if (errorCode !== undefined) throw new Error(`${type} was rejected with ${errorCode}`);
       records = applyChanges(records, changes);
       return changes;
