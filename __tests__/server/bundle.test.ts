@@ -1,0 +1,130 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { on, once } from 'node:events';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import http from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { createTemporaryDatabase } from '../helpers/postgresDatabase';
+import { buildAppointment, buildHazard, buildTask, JOB_ID } from '../helpers/recordBuilders';
+import { startSmtpListener } from '../helpers/smtpListener';
+import { createTestClient, signUpMember, signUpOwner } from '../helpers/testAccounts';
+import { buildJobMutations, buildMutation, buildSignMutation } from './mutationBuilders';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const ENTRY_FILE = 'bin/main.cjs';
+
+describe('the server bundle, outside the checkout', () => {
+  let bundleDirectory;
+  let database;
+  let smtpListener;
+  let serverProcess;
+
+  beforeAll(async () => {
+    bundleDirectory = mkdtempSync(path.join(tmpdir(), 'throwline-server-'));
+    smtpListener = await startSmtpListener();
+    database = await createTemporaryDatabase();
+    execFileSync('npm', ['run', 'build:server'], { cwd: PROJECT_DIRECTORY, stdio: 'pipe' });
+    cpSync(path.join(PROJECT_DIRECTORY, 'dist/server'), bundleDirectory, { recursive: true });
+  });
+  afterEach(() => {
+    serverProcess?.kill('SIGKILL');
+  });
+  afterAll(async () => {
+    rmSync(bundleDirectory, { recursive: true });
+    await smtpListener.close();
+    await database?.drop();
+  });
+
+  async function startServer() {
+    const env = {
+      DATABASE_URL: database.url,
+      SMTP_URL: smtpListener.url,
+      MAIL_FROM: 'app@example.com',
+      PUBLIC_URL: 'https://throwline.example',
+      PORT: '0',
+    };
+    serverProcess = spawn(process.execPath, [ENTRY_FILE], {
+      cwd: bundleDirectory,
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const logLines = on(createInterface(serverProcess.stdout), 'line');
+
+    async function waitForLogLine(pattern) {
+      const { value } = await logLines.next();
+      return value[0].match(pattern) ?? waitForLogLine(pattern);
+    }
+    const [url] = await waitForLogLine(/http:\/\/127\.0\.0\.1:\d+/);
+    return { url, waitForLogLine };
+  }
+
+  it('exits with the name of a missing setting', () => {
+    const result = spawnSync(process.execPath, [ENTRY_FILE], {
+      cwd: bundleDirectory,
+      env: {},
+      encoding: 'utf8',
+    });
+
+    expect(result).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('DATABASE_URL is required'),
+    });
+  });
+
+  it('takes a job to completed', async () => {
+    const server = await startServer();
+    const owner = await signUpOwner(server);
+    const member = await signUpMember(server, owner);
+    const task = buildTask({ assigneeId: member.memberId });
+    const hazard = buildHazard();
+
+    await owner.pushMutations(
+      ...buildJobMutations({ status: 'scheduled' }),
+      buildMutation('saveAppointment', buildAppointment()),
+      buildMutation('saveTask', task),
+    );
+    await member.pushMutations(
+      buildMutation('startAssessment', { jobId: JOB_ID }),
+      buildMutation('saveHazard', hazard),
+    );
+    await owner.pushMutations(buildSignMutation([hazard]));
+    await member.pushMutations(
+      buildMutation('setJobStatus', { id: JOB_ID, status: 'in_progress' }),
+      buildMutation('setTaskDone', { id: task.id, done: true }),
+      buildMutation('setJobStatus', { id: JOB_ID, status: 'completed' }),
+    );
+
+    expect((await owner.pullRecords()).job.get(JOB_ID).status).toBe('completed');
+  });
+
+  it('sends mail through SMTP_URL', async () => {
+    const client = createTestClient(await startServer());
+
+    await client.request('POST', '/auth/link', { email: 'ash@example.com' });
+
+    expect(await smtpListener.receiveMail()).toMatchObject({ to: { text: 'ash@example.com' } });
+  });
+
+  it('finishes a running request after SIGTERM and exits with 0', async () => {
+    const server = await startServer();
+    const exitEvent = once(serverProcess, 'exit');
+    const request = http.request(`${server.url}/auth/signup`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+    });
+    request.flushHeaders();
+    await server.waitForLogLine(/incoming request/);
+
+    serverProcess.kill('SIGTERM');
+    await server.waitForLogLine(/shutting down/);
+    request.end(
+      JSON.stringify({ email: 'elm@example.com', password: 'tall oak tree', displayName: 'Elm' }),
+    );
+
+    const [response] = await once(request, 'response');
+    expect(response.statusCode).toBe(201);
+    expect(await exitEvent).toEqual([0, null]);
+  });
+});

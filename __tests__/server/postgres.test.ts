@@ -1,0 +1,69 @@
+import { applyMigrations } from '../../server/src/postgres/createPostgresDatabase';
+import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
+import { signUpOwner } from '../helpers/testAccounts';
+import { expectError, setUpServer } from './apiSuite';
+import { buildJobMutations } from './mutationBuilders';
+
+describe('migrations', () => {
+  it('run once when several replicas start together', async () => {
+    const { url, runQuery, drop } = await createTemporaryDatabase();
+    try {
+      await Promise.all(
+        Array.from({ length: 3 }, () => applyMigrations(url, MIGRATIONS_DIRECTORY)),
+      );
+
+      expect(await runQuery('select epoch from database_epoch')).toHaveLength(1);
+    } finally {
+      await drop();
+    }
+  });
+});
+
+describe('the server on PostgreSQL', () => {
+  const logLines = [];
+  const server = setUpServer('postgres', { logStream: { write: (line) => logLines.push(line) } });
+  let owner;
+  beforeEach(async () => {
+    owner = await signUpOwner(server);
+  });
+
+  it('returns the new databaseEpoch after the restore step', async () => {
+    const [{ epoch }] = await server.database.runQuery(
+      'update database_epoch set epoch = gen_random_uuid() returning epoch',
+    );
+
+    expect((await owner.request('GET', '/sync')).body.databaseEpoch).toBe(epoch);
+  });
+
+  it('stores and reveals nothing when a write fails, and accepts the retry', async () => {
+    const mutations = buildJobMutations({ title: 'Private title' });
+    await server.database.runQuery(
+      'alter table jobs add constraint always_fails check (false) not valid',
+    );
+
+    const response = await owner.tryPushMutations(...mutations);
+    await server.database.runQuery('alter table jobs drop constraint always_fails');
+
+    expect(response).toEqual({
+      status: 500,
+      body: { error: { code: 'internal_error', message: 'internal server error' } },
+    });
+    expect(logLines.join('')).toContain('code 23514');
+    expect(logLines.join('')).not.toContain('Private title');
+    expect((await owner.pullRecords()).client.size).toBe(0);
+    await owner.pushMutations(...mutations);
+    expect((await owner.pullRecords()).job.size).toBe(1);
+  });
+
+  it('reports an outage on /health and recovers without a restart', async () => {
+    await server.database.setConnectionsAllowed(false);
+    await server.database.terminateConnections();
+
+    const outageResponse = await server.request('GET', '/health');
+    await server.database.setConnectionsAllowed(true);
+
+    expectError(outageResponse, 503, 'database_unavailable');
+    expect(server.database.connectionErrors).not.toHaveLength(0);
+    expect(await server.request('GET', '/health')).toEqual({ status: 200, body: { status: 'ok' } });
+  });
+});
