@@ -15,6 +15,8 @@ import { waitForStableScreen } from './waitForStableScreen';
 
 const ACTION_TIMEOUT_MS = 8_000;
 const SCREENSHOT_TIMEOUT_MS = 30_000;
+// Fits A4 and US Letter. Only pop-ups keep it, because each variant resizes the app's page.
+const PDF_VIEWPORT = { width: 816, height: 1123 };
 
 export interface CaptureEnvironment {
   browser: Browser;
@@ -49,7 +51,11 @@ async function openMonitoredPage(
   { browser, options }: CaptureEnvironment,
   result: CaptureResult,
 ): Promise<Page> {
-  const context = await browser.newContext({ locale: 'en-GB', deviceScaleFactor: options.scale });
+  const context = await browser.newContext({
+    viewport: PDF_VIEWPORT,
+    locale: 'en-GB',
+    deviceScaleFactor: options.scale,
+  });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Leaves Metro's sockets unconnected, so that saving a file does not reload a running scenario.
   await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
@@ -59,7 +65,9 @@ async function openMonitoredPage(
   const page = await context.newPage();
   page.on('pageerror', (error) => result.failures.add(`page error: ${error.message}`));
   page.on('console', (message) => {
-    if (message.type() === 'error') result.consoleErrors.add(`console error: ${message.text()}`);
+    if (message.type() !== 'error') return;
+    const textWithoutStack = message.text().replace(/\n\s+at .*/g, '');
+    result.consoleErrors.add(`console error: ${textWithoutStack}`);
   });
   return page;
 }

@@ -18,6 +18,21 @@ const START_UP_TIMEOUT_MS = 20_000;
 // Just before the sample team's first appointment, so that Home is the same at any hour.
 const DEVICE_START_TIME = '07:41';
 
+async function loadApp(page: Page, url: string): Promise<void> {
+  await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+  const requests = await page.requests();
+  const bundleResponse = await requests
+    .find((request) => request.resourceType() === 'script')
+    ?.response();
+  if (bundleResponse?.ok() === false) {
+    // Chromium discards the body of a failed script, which holds Metro's error message.
+    const { message } = await (await fetch(bundleResponse.url())).json();
+    throw new Error(`The bundle did not build: ${message}`);
+  }
+  const appText = page.locator('body > div', { hasText: /\S/ }).first();
+  await appText.waitFor({ state: 'attached', timeout: START_UP_TIMEOUT_MS });
+}
+
 async function hasPulledLastPage(page: Page): Promise<boolean> {
   const requests = await page.requests();
   const response = await requests
@@ -53,13 +68,9 @@ export async function openScenario(
   await setPreviewOptions(page, options);
 
   const path = typeof scenario.path === 'string' ? scenario.path : scenario.path(team);
-  await page.goto(new URL(path, previewUrl).href, { timeout: LOAD_TIMEOUT_MS });
-  await page
-    .locator('body > div', { hasText: /\S/ })
-    .first()
-    .waitFor({ state: 'attached', timeout: START_UP_TIMEOUT_MS });
-  if (session?.teamId && !options.isOffline && !options.storageFailure)
-    await waitForFirstSync(page);
+  await loadApp(page, new URL(path, previewUrl).href);
+  const isSyncExpected = session?.teamId && !options.isOffline && !options.storageFailure;
+  if (isSyncExpected) await waitForFirstSync(page);
   await waitForStableScreen(page);
 
   if (scenario.isOffline) await setOffline(page, true);

@@ -32,7 +32,8 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error));
-      await setPreviewOptions(page, previewOptions);
+      // Overrides an EXPO_PUBLIC_API_URL that was set when the preview was exported.
+      await setPreviewOptions(page, { apiUrl: '/api', ...previewOptions });
       await page.goto(path);
       return page;
     });
