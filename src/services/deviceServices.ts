@@ -2,7 +2,7 @@ import type { IsoInstant } from '../domain/dates';
 
 export type Unsubscribe = () => void;
 
-/** `undetermined` means that the system prompt has not been shown yet. */
+/** `undetermined` means that the system can still show its prompt; `denied` needs Settings. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface NetworkMonitor {

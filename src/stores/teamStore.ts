@@ -46,7 +46,7 @@ export async function openTeamStore(
   const queueStorage = createMutationQueueStorage(services.keyValueStorage, scope);
   const runInOrder = createTaskQueue();
 
-  const store = createStore<TeamState>(() => ({
+  const store: TeamStore = createStore<TeamState>(() => ({
     records: createEmptyRecordSet(),
     snapshot: null,
     isRecovering: false,

@@ -1,0 +1,85 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { get, useFormState, type FieldErrors, type FieldValues } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { SPACE } from '../../core/theme/metrics';
+import { useServices } from '../../services/servicesContext';
+import { Button } from '../Button';
+import { goBack } from '../screen/goBack';
+import { Screen } from '../screen/Screen';
+import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
+import type { AppForm } from './useAppForm';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  form: AppForm<Input, Output>;
+  saveLabel: string;
+  /** Receives valid values. Resolving with false keeps the form open with its input. */
+  onSave: (values: Output) => Promise<boolean>;
+  /** Leaves the form. It goes back by default. */
+  onSaved?: () => void;
+  headerActions?: ReactNode;
+  /** Shown above the Save button, such as a running total. */
+  footerContent?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal form with a pinned Save, which scrolls to the first error and asks before discarding. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  saveLabel,
+  onSave,
+  onSaved = goBack,
+  headerActions,
+  footerContent,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { haptics } = useServices();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const markSaved = useDiscardPrompt(isDirty);
+  const [registry] = useState(createFieldRegistry);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldsRef = useRef<View>(null);
+
+  async function saveValues(values: Output): Promise<void> {
+    Keyboard.dismiss();
+    if (!(await onSave(values))) return;
+    markSaved();
+    setIsLeaving(true);
+    onSaved();
+  }
+
+  function scrollToFirstError(errors: FieldErrors<Input>): void {
+    haptics.playWarning();
+    const [, frame] = [...registry.frames].find(([name, view]) => view && get(errors, name)) ?? [];
+    if (fieldsRef.current === null) return;
+    frame?.measureLayout(fieldsRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+  }
+
+  const footer = (
+    <>
+      {footerContent}
+      <Button
+        label={saveLabel}
+        isBusy={isSubmitting || isLeaving}
+        onPress={() => form.handleSubmit(saveValues, scrollToFirstError)()}
+      />
+    </>
+  );
+
+  return (
+    <Screen variant="modal" {...{ title, headerActions, footer }} scrollViewRef={scrollViewRef}>
+      <FieldRegistryContext value={registry}>
+        <View ref={fieldsRef} collapsable={false} style={styles.fields}>
+          {children}
+        </View>
+      </FieldRegistryContext>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });

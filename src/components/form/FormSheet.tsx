@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { Button } from '../Button';
+import { useConfirmation } from '../overlays/confirmation';
+import { Sheet } from '../overlays/Sheet';
+import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
+import type { AppForm } from './useAppForm';
+import { DISCARD_CONFIRMATION } from './useDiscardPrompt';
+
+interface FormSheetProps<Input extends FieldValues, Output> {
+  title: string;
+  form: AppForm<Input, Output>;
+  saveLabel: string;
+  /** Receives valid values. Returning true closes the sheet. */
+  onSave: (values: Output) => boolean | Promise<boolean>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form of a few fields over the current screen. */
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  form,
+  saveLabel,
+  onSave,
+  onClose,
+  children,
+}: FormSheetProps<Input, Output>): ReactNode {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const requestConfirmation = useConfirmation();
+  const [registry] = useState(createFieldRegistry);
+
+  async function saveValues(values: Output): Promise<void> {
+    if (await onSave(values)) onClose();
+  }
+
+  async function dismissSheet(): Promise<void> {
+    if (!isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  const footer = (
+    <Button label={saveLabel} isBusy={isSubmitting} onPress={form.handleSubmit(saveValues)} />
+  );
+  return (
+    <Sheet title={title} onDismiss={dismissSheet} footer={footer}>
+      <FieldRegistryContext value={registry}>{children}</FieldRegistryContext>
+    </Sheet>
+  );
+}

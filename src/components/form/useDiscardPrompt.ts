@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useConfirmation, type Confirmation } from '../overlays/confirmation';
+
+export const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard your changes?',
+  message: 'What you’ve entered here hasn’t been saved.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+  tone: 'danger',
+};
+
+/** Asks before the screen closes with changes. Call the returned function once they are saved. */
+export function useDiscardPrompt(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave = isSavedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function markSaved(): void {
+    isSavedRef.current = true;
+  };
+}

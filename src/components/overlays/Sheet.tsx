@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppTheme } from '../../core/theme/appTheme';
+import { SPACE } from '../../core/theme/metrics';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  /** Fills the screen's height and leaves scrolling to `children`, for a virtualised list. */
+  isFullHeight?: boolean;
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A panel at the bottom of the screen, within reach of a thumb. Open while it is mounted. */
+export function Sheet({ title, onDismiss, isFullHeight, footer, children }: SheetProps): ReactNode {
+  const { palette } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const sheetStyle = {
+    flexGrow: isFullHeight ? 1 : 0,
+    marginTop: insets.top + SPACE.xl,
+    paddingBottom: insets.bottom,
+    backgroundColor: palette.page,
+    borderColor: palette.border,
+  };
+
+  return (
+    <Overlay onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
+        <View role="dialog" aria-label={title} style={[styles.sheet, sheetStyle]}>
+          <View style={styles.header}>
+            <AppText variant="smallTitle" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton glyph={X} accessibilityLabel="Close" onPress={onDismiss} />
+          </View>
+          {isFullHeight ? (
+            children
+          ) : (
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  keyboardFrame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, borderTopWidth: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.lg },
+  title: { flex: 1 },
+  content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
+});

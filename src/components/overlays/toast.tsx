@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { SPACE, TOUCH_TARGET } from '../../core/theme/metrics';
+import { Notice } from '../Notice';
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 = '', isVisible }) => (
+    <View style={styles.toast}>
+      {isVisible && <Notice tone="primary" glyph={CircleCheck} message={text1} />}
+    </View>
+  ),
+  error: ({ text1 = '', isVisible }) => (
+    <View style={styles.toast}>{isVisible && <Notice tone="critical" message={text1} />}</View>
+  ),
+};
+
+/** Toasts show under the header, clear of the main button and the keyboard, and take no taps. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + TOUCH_TARGET.large + SPACE.sm}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+export function showToast(message: string): void {
+  Toast.show({ type: 'success', text1: message, visibilityTime: 2_000 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: 6_000 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  toast: { alignSelf: 'stretch', paddingHorizontal: SPACE.lg, pointerEvents: 'none' },
+});

@@ -1,0 +1,58 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '../../core/theme/appTheme';
+import { SPACE, TOUCH_TARGET } from '../../core/theme/metrics';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { goBack } from './goBack';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** `tab` has a large title, `stack` a Back button and `modal` a Close button. */
+  variant?: 'tab' | 'stack' | 'modal';
+  /** `IconButton`s or an `OverflowMenu`. */
+  headerActions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  variant = 'stack',
+  headerActions,
+}: ScreenHeaderProps): ReactNode {
+  const { palette } = useAppTheme();
+  const isTab = variant === 'tab';
+  return (
+    <View style={[styles.header, { borderColor: palette.border }]}>
+      {variant === 'stack' && (
+        <IconButton glyph={ChevronLeft} accessibilityLabel="Back" onPress={goBack} />
+      )}
+      {variant === 'modal' && <IconButton glyph={X} accessibilityLabel="Close" onPress={goBack} />}
+      <AppText
+        variant={isTab ? 'title' : 'smallTitle'}
+        role="heading"
+        isCentered={!isTab}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.actions}>{headerActions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET.large,
+    paddingHorizontal: SPACE.xs,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1, paddingHorizontal: SPACE.md },
+  actions: { flexDirection: 'row', minWidth: TOUCH_TARGET.standard },
+});

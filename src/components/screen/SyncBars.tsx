@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+
+import { formatCount } from '../../core/text';
+import { useAppTheme } from '../../core/theme/appTheme';
+import { MOTION_DURATION_MS, SPACE } from '../../core/theme/metrics';
+import type { Tone } from '../../core/theme/palette';
+import { ActiveSessionContext, useUnsavedWork } from '../../sync/sessionHooks';
+import { useSyncStatus } from '../../sync/workspaceHooks';
+import { AppText } from '../AppText';
+import { Icon, type Glyph } from '../icons/Icon';
+import { Touchable } from '../Touchable';
+
+interface BarProps {
+  text: string;
+  glyph: Glyph;
+  tone: Tone;
+  hasChevron?: boolean;
+}
+
+function Bar({ text, glyph, tone, hasChevron }: BarProps): ReactNode {
+  const colors = useAppTheme().palette.tones[tone];
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_DURATION_MS)}
+      style={[styles.bar, { backgroundColor: colors.fill }]}
+    >
+      <Icon glyph={glyph} size={18} color={colors.text} />
+      <AppText variant="emphasis" tone={tone} style={styles.text}>
+        {text}
+      </AppText>
+      {hasChevron && <Icon glyph={ChevronRight} size={18} color={colors.text} />}
+    </Animated.View>
+  );
+}
+
+function SyncProblemBar(): ReactNode {
+  const problem = useSyncStatus((status) => status.problem);
+  if (problem === 'offline') {
+    return <Bar text="Offline – changes will sync" glyph={CloudOff} tone="warning" />;
+  }
+  if (problem === 'storage_failed') {
+    return <Bar text="Can’t sync – free up space on this phone" glyph={HardDrive} tone="danger" />;
+  }
+  return null;
+}
+
+function UnsavedWorkBar(): ReactNode {
+  const entryCount = useUnsavedWork((state) => state.entries.length);
+  if (entryCount === 0) return null;
+  const text = `${formatCount(entryCount, 'change')} not saved`;
+  return (
+    <Touchable onPress={() => router.navigate('/not-saved')}>
+      <Bar text={text} glyph={TriangleAlert} tone="danger" hasChevron />
+    </Touchable>
+  );
+}
+
+/** The state of sync, under the header of every signed-in screen. */
+export function SyncBars({ hasUnsavedWorkBar }: { hasUnsavedWorkBar: boolean }): ReactNode {
+  const activeSession = use(ActiveSessionContext);
+  if (activeSession === null) return null;
+  return (
+    <View aria-live="polite" style={styles.bars}>
+      {activeSession.workspace && <SyncProblemBar />}
+      {hasUnsavedWorkBar && <UnsavedWorkBar />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { overflow: 'hidden' },
+  bar: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  text: { flexShrink: 1 },
+});
