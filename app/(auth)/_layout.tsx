@@ -1,0 +1,3 @@
+export { RouteStack as default } from '../../src/bootstrap/RouteStack';
+
+export const unstable_settings = { anchor: 'sign-in' };

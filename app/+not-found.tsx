@@ -1,0 +1,1 @@
+export { UnknownRouteRedirect as default } from '../src/bootstrap/UnknownRouteRedirect';

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { ActiveSessionContext, useSessionState } from '../sync/sessionHooks';
+import { useTeamState } from '../sync/workspaceHooks';
+import { FirstDownloadScreen } from './FirstDownloadScreen';
+import { RouteStack } from './RouteStack';
+
+function TeamRoutes(): ReactNode {
+  const hasRecords = useTeamState((state) => state.snapshot !== null);
+  return hasRecords ? <RouteStack /> : <FirstDownloadScreen />;
+}
+
+export function TeamLayout(): ReactNode {
+  const activeSession = useSessionState((state) => state.activeSession);
+  if (!activeSession?.workspace) return null;
+  return (
+    <ActiveSessionContext value={activeSession}>
+      <TeamRoutes />
+    </ActiveSessionContext>
+  );
+}
