@@ -1,0 +1,42 @@
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { AppProviders } from '../../src/bootstrap/AppProviders';
+import { saveSession } from '../../src/db/sessionStorage';
+
+configure({ asyncUtilTimeout: 5_000 });
+
+/**
+ * Renders the real routes at `url` with fake services, and waits for the first real screen.
+ * `account` starts the app signed in. Pass earlier `services` to restart the same phone.
+ */
+export async function renderApp({
+  server,
+  account = null,
+  url = '/',
+  services = createFakeServices({ apiUrl: server.url }),
+}) {
+  // Sync runs on real HTTP and real timers, so the app updates outside `act`, as on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  if (account !== null) await saveSession(services, account);
+  const { unmountAsync } = render(
+    <AppProviders services={services}>
+      <ExpoRoot context={getMockContext('./app')} location={url} />
+    </AppProviders>,
+  );
+  await waitFor(() => {
+    expect(services.systemUi.isSplashScreenVisible).toBe(false);
+    expect(screen.queryAllByText('Getting your team’s work').length).toBe(0);
+  });
+
+  return {
+    services,
+    closeApp: unmountAsync,
+    setConnected: (isConnected) =>
+      act(async () => services.networkMonitor.setConnected(isConnected)),
+    /** Returns to the foreground, which updates the clock and starts a sync. */
+    resumeApp: () => act(async () => services.appStateMonitor.setForeground(true)),
+  };
+}

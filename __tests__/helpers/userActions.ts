@@ -1,0 +1,29 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+export async function pressControl(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** `date` is YYYY-MM-DD, and `time` is HH:mm for a date and time field. */
+export async function pickDate(label, date, time = undefined) {
+  await pressButton(new RegExp(`^${label}:`));
+  await fillField('Date', date);
+  if (time !== undefined) await fillField('Time', time);
+  await pressButton('Done');
+}
+
+/** Waits until the server's records of `entity`, as `account` sees them, match `expectedRecords`. */
+export function expectServerRecords(account, entity, expectedRecords) {
+  return waitFor(async () => {
+    const records = await account.pullRecords();
+    expect([...records[entity].values()]).toMatchObject(expectedRecords);
+  });
+}

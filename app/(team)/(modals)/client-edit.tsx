@@ -1,0 +1,1 @@
+export { ClientEditScreen as default } from '../../../src/features/clients';

@@ -1,0 +1,40 @@
+import type { Scenario } from '../scenario';
+
+const getClientPath: Scenario['path'] = (team) => `/clients/${team.clientIds.millHouse}`;
+
+export const scenarios: Scenario[] = [
+  { name: 'clients-list', account: 'owner', path: '/clients', isOffline: true },
+  { name: 'clients-list-empty', account: 'emptyTeam', path: '/clients' },
+  {
+    name: 'clients-list-no-results',
+    account: 'member',
+    path: '/clients',
+    prepare: (page) => page.getByLabel('Search clients').fill('sequoia'),
+  },
+  { name: 'clients-detail', account: 'owner', path: getClientPath },
+  { name: 'clients-detail-long', account: 'longContent', path: getClientPath },
+  {
+    name: 'clients-detail-menu',
+    account: 'owner',
+    path: getClientPath,
+    prepare: (page) => page.getByRole('button', { name: 'More actions' }).click(),
+  },
+  {
+    name: 'clients-edit-invalid',
+    account: 'owner',
+    path: '/client-edit',
+    async prepare(page) {
+      await page.getByLabel('Email').fill('mill.house');
+      await page.getByRole('button', { name: 'Save client' }).click();
+    },
+  },
+  {
+    name: 'clients-edit-discard',
+    account: 'owner',
+    path: '/client-edit',
+    async prepare(page) {
+      await page.getByLabel('Client name').fill('Corve Farm');
+      await page.getByRole('button', { name: 'Close' }).click();
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { EmptyState, NoSearchResults } from '../../components/EmptyState';
+import { SearchField } from '../../components/form/SearchField';
+import { ListRow } from '../../components/ListRow';
+import { GroupedList } from '../../components/screen/GroupedList';
+import { Screen } from '../../components/screen/Screen';
+import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
+import { sortByName } from '../../core/collections';
+import { createSearchMatcher, joinDetails } from '../../core/text';
+import type { Client } from '../../domain/records/client';
+import { useIsOwner, useTable } from '../../sync/workspaceHooks';
+
+function ClientRow({ client }: { client: Client }): ReactNode {
+  return (
+    <ListRow
+      title={client.name}
+      subtitle={joinDetails(client.address ?? client.phone ?? client.email)}
+      leading={<Avatar name={client.name} size={42} isDecorative />}
+      onPress={() => router.navigate(`/clients/${client.id}`)}
+    />
+  );
+}
+
+export function ClientListScreen(): ReactNode {
+  const isOwner = useIsOwner();
+  const clientTable = useTable('client');
+  const refreshControl = useSyncRefreshControl();
+  const [query, setQuery] = useState('');
+
+  const clients = sortByName(clientTable.values(), (client) => client.name);
+  const matchesQuery = createSearchMatcher(query);
+  const items = clients.filter(({ name, address, phone }) => matchesQuery(name, address, phone));
+  const hasClients = clients.length > 0;
+
+  const footer = isOwner && (
+    <Button label="Add client" glyph={Plus} onPress={() => router.navigate('/client-edit')} />
+  );
+  const emptyState = hasClients ? (
+    <NoSearchResults query={query} />
+  ) : (
+    <EmptyState
+      title="No clients yet"
+      message="Keep each client’s number, address and past jobs in one place."
+    />
+  );
+
+  return (
+    <Screen title="Clients" isScrollable={false} footer={footer}>
+      <GroupedList
+        toolbar={
+          hasClients && <SearchField label="Search clients" query={query} onChange={setQuery} />
+        }
+        groups={[{ items }]}
+        filterKey={query}
+        getKey={(client) => client.id}
+        renderItem={(client) => <ClientRow client={client} />}
+        emptyState={emptyState}
+        refreshControl={refreshControl}
+      />
+    </Screen>
+  );
+}
