@@ -11,7 +11,15 @@ import { tombstones } from './schema/syncTables';
 // Every query here returns the columns `entity`, `id`, `version` and `record`, so that one
 // `union all` reads any number of tables in one round trip and from one snapshot.
 
-const SELECT_TOMBSTONES = sql`select entity, id, version, null::json as record from ${tombstones}`;
+interface ChangeSource {
+  table: PgTable;
+  columns: SQL;
+}
+
+const TOMBSTONE_SOURCE: ChangeSource = {
+  table: tombstones,
+  columns: sql`entity, id, version, null::json as record`,
+};
 
 function formatJsonEntry([field, column]: [string, PgColumn]): string {
   const columnName = `"${toSnakeCase(field)}"`;
@@ -20,14 +28,18 @@ function formatJsonEntry([field, column]: [string, PgColumn]): string {
     : `'${field}', ${columnName}`;
 }
 
-function selectRecords(entity: EntityName): SQL {
+function buildRecordSource(entity: EntityName): ChangeSource {
   const { table, hasTeamIdField } = RECORD_TABLES[entity];
   const jsonEntries = Object.entries(getTableColumns<PgTable>(table))
     .filter(([field]) => field !== 'version' && (field !== 'teamId' || hasTeamIdField))
     .map(formatJsonEntry)
     .join(', ');
   const columns = `'${entity}'::text as entity, id::text, version, json_build_object(${jsonEntries}) as record`;
-  return sql`select ${sql.raw(columns)} from ${table}`;
+  return { table, columns: sql.raw(columns) };
+}
+
+function selectChanges({ table, columns }: ChangeSource, condition: SQL): SQL {
+  return sql`select ${columns} from ${table} where ${condition}`;
 }
 
 function joinWithUnionAll(queries: SQL[]): SQL {
@@ -54,22 +66,29 @@ export function buildFilterQuery(teamId: string, filters: RecordFilter[]): SQL {
   const queries = groupFilters(filters).flatMap(({ entity, field, values }) => {
     const column = sql.identifier(toSnakeCase(field));
     const condition = sql`team_id = ${teamId} and ${column} = any(${sql.param([...values])})`;
-    const recordQuery = sql`${selectRecords(entity)} where ${condition}`;
+    const recordQuery = selectChanges(buildRecordSource(entity), condition);
     if (field !== 'id') return [recordQuery];
-    return [recordQuery, sql`${SELECT_TOMBSTONES} where entity = ${entity} and ${condition}`];
+    return [recordQuery, selectChanges(TOMBSTONE_SOURCE, sql`entity = ${entity} and ${condition}`)];
   });
   return joinWithUnionAll(queries);
 }
 
-/** Reads the first `limit` rows above version `since` from each table of the team `teamId`. */
+/**
+ * Reads the first `limit` rows above version `since` from each table of the team `teamId`. The limit
+ * is in a subquery so that a plan that sorts a table does not build JSON for all of its rows.
+ */
 export const CHANGES_BY_TABLE_QUERY = joinWithUnionAll(
-  [...ENTITY_NAMES.map(selectRecords), SELECT_TOMBSTONES].map(
-    (selectRows) => sql`
-      ${selectRows}
-      where team_id = ${sql.placeholder('teamId')}
-        and version > ${sql.placeholder('since')}
-        and ${VERSION_INDEX_PREDICATE}
-      order by version
-      limit ${sql.placeholder('limit')}`,
+  [...ENTITY_NAMES.map(buildRecordSource), TOMBSTONE_SOURCE].map(
+    ({ table, columns }) => sql`
+      select ${columns}
+      from (
+        select * from ${table}
+        where team_id = ${sql.placeholder('teamId')}
+          and version > ${sql.placeholder('since')}
+          and ${VERSION_INDEX_PREDICATE}
+        order by version
+        limit ${sql.placeholder('limit')}
+      ) as page
+      order by version`,
   ),
 );
