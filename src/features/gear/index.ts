@@ -1,0 +1,3 @@
+export type { GearEntry } from './gearEntries';
+export { GearRow } from './GearRow';
+export { useGearNeedingAttention } from './useGearEntries';
