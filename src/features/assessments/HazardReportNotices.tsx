@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../components/Notice';
+import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import { useFormatter } from '../../components/useFormatter';
+import { formatRiskScore } from '../../core/labels';
+import { joinDetails } from '../../core/text';
+import type { HazardReport } from '../../domain/records/assessment';
+import { calculateRiskScore } from '../../domain/rules/riskScore';
+import { useCurrentDate } from '../../stores/clockStore';
+import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
+import { sortByRisk } from './hazardGroups';
+
+interface HazardReportNoticesProps {
+  jobId: string;
+  /** Adds a button that moves each report into this draft. */
+  draftId?: string;
+}
+
+function ReportNotice({ report, draftId }: { report: HazardReport; draftId?: string }): ReactNode {
+  const reporter = useRecord('member', report.reportedBy);
+  const { formatDayAndTime } = useFormatter();
+  const currentDate = useCurrentDate();
+  const enqueueMutations = useEnqueueMutations();
+  const summary = joinDetails(
+    formatRiskScore(calculateRiskScore(report)),
+    reporter?.displayName,
+    formatDayAndTime(report.reportedAt, currentDate),
+  );
+
+  async function moveReport(assessmentId: string): Promise<void> {
+    const payload = { id: report.id, assessmentId };
+    await enqueueMutations([{ type: 'moveHazardReport', payload }]);
+  }
+
+  return (
+    <Notice
+      tone="high"
+      title={`Hazard reported: ${report.description}`}
+      message={`${summary}\n${report.controls}`.trim()}
+      action={
+        draftId !== undefined && { label: 'Add to this draft', onPress: () => moveReport(draftId) }
+      }
+    />
+  );
+}
+
+/** One warning for each of the job's reported hazards that no revision includes yet. */
+export function HazardReportNotices({ jobId, draftId }: HazardReportNoticesProps): ReactNode {
+  const reports = useRecordsWhere('hazardReport', 'jobId', jobId);
+  return sortByRisk(reports).map((report) => (
+    <ReportNotice key={report.id} report={report} draftId={draftId} />
+  ));
+}

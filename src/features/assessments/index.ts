@@ -1,0 +1,2 @@
+export { AssessmentSection } from './AssessmentSection';
+export { useOpenAssessment } from './useOpenAssessment';
