@@ -6,7 +6,7 @@ import { showToast } from './overlays/toast';
 import { goBack } from './screen/goBack';
 import { useEnqueueMutations } from './useEnqueueMutations';
 
-interface Deletion extends Pick<Confirmation, 'message' | 'alternative'> {
+export interface Deletion extends Pick<Confirmation, 'message' | 'alternative'> {
   /** In lower case, such as "job". */
   noun: string;
   mutation: Mutation;
