@@ -1,0 +1,1 @@
+export { TreeProtectionScreen as default } from '../../../src/features/treeProtection';

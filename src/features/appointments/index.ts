@@ -1,0 +1,1 @@
+export { AppointmentRow } from './AppointmentRow';

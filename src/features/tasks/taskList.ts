@@ -1,0 +1,30 @@
+import { sortBy, sortByName } from '../../core/collections';
+import type { Formatter } from '../../core/formatter';
+import { toLocalDate, type IsoInstant } from '../../domain/dates';
+import type { Task } from '../../domain/records/job';
+
+export function isTaskOverdue({ done, dueAt }: Task, currentTime: IsoInstant): boolean {
+  return !done && dueAt !== null && dueAt < currentTime;
+}
+
+/** Sorts by due time, undated last. `done` is ignored, so a row stays put when it is toggled. */
+export function sortTasks(tasks: readonly Task[]): Task[] {
+  const tasksByTitle = sortByName(tasks, ({ title }) => title);
+  return sortBy(tasksByTitle, ({ dueAt }) => (dueAt === null ? Infinity : Date.parse(dueAt)));
+}
+
+export function describeTaskTime(
+  task: Task,
+  { formatDayAndTime, formatDayInSentence, formatTime }: Formatter,
+  currentTime: IsoInstant,
+): string | null {
+  const { doneAt, dueAt } = task;
+  const currentDate = toLocalDate(currentTime);
+  if (doneAt !== null) return `Done ${formatDayInSentence(toLocalDate(doneAt), currentDate)}`;
+  if (dueAt === null) return null;
+  if (!isTaskOverdue(task, currentTime)) return formatDayAndTime(dueAt, currentDate);
+
+  const dueDate = toLocalDate(dueAt);
+  if (dueDate === currentDate) return `Was due at ${formatTime(dueAt)}`;
+  return `Was due ${formatDayInSentence(dueDate, currentDate)}`;
+}
