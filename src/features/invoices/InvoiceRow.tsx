@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/icons/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { useFormatter } from '../../components/useFormatter';
+import { joinDetails } from '../../core/text';
+import type { Invoice } from '../../domain/records/invoice';
+import { useCurrentDate } from '../../stores/clockStore';
+import { formatInvoiceNumber } from './invoiceList';
+
+interface InvoiceRowProps {
+  invoice: Invoice;
+  hasClientName?: boolean;
+}
+
+export function InvoiceRow({ invoice, hasClientName = false }: InvoiceRowProps): ReactNode {
+  const { formatDay, formatMoney } = useFormatter();
+  const currentDate = useCurrentDate();
+  const numberText = formatInvoiceNumber(invoice);
+  const isPending = invoice.number === null;
+  return (
+    <ListRow
+      title={hasClientName ? invoice.clientName : numberText}
+      subtitle={joinDetails(hasClientName && numberText, formatDay(invoice.issueDate, currentDate))}
+      leading={
+        <IconTile
+          glyph={isPending ? CloudUpload : ReceiptText}
+          tone={isPending ? 'warning' : 'ok'}
+        />
+      }
+      trailing={
+        <AppText variant="rowTitle" isTabular>
+          {formatMoney(invoice.total, invoice.currency)}
+        </AppText>
+      }
+      onPress={() => router.navigate(`/invoices/${invoice.id}`)}
+    />
+  );
+}

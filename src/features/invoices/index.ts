@@ -1,0 +1,1 @@
+export { JobInvoicesSection } from './JobInvoicesSection';
