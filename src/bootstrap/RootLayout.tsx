@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { ToastHost } from '../components/overlays/toast';
+import { ReminderScheduler } from '../features/reminders';
 import { useServices } from '../services/servicesContext';
 import { useSessionState } from '../sync/sessionHooks';
 import { AppThemeProvider } from './AppThemeProvider';
@@ -42,7 +43,9 @@ function RootNavigator(): ReactNode {
 export function RootLayout(): ReactNode {
   return (
     <AppThemeProvider>
-      <RootNavigator />
+      <ReminderScheduler>
+        <RootNavigator />
+      </ReminderScheduler>
       <ToastHost />
     </AppThemeProvider>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useReminderTaps } from '../features/reminders';
 import { ActiveSessionContext, useSessionState } from '../sync/sessionHooks';
 import { useTeamState } from '../sync/workspaceHooks';
 import { FirstDownloadScreen } from './FirstDownloadScreen';
@@ -7,6 +8,7 @@ import { RouteStack } from './RouteStack';
 
 function TeamRoutes(): ReactNode {
   const hasRecords = useTeamState((state) => state.snapshot !== null);
+  useReminderTaps(hasRecords);
   return hasRecords ? <RouteStack /> : <FirstDownloadScreen />;
 }
 
