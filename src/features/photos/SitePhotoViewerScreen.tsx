@@ -1,0 +1,114 @@
+import { useLocalSearchParams } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconText } from '../../components/IconText';
+import { OverflowMenu } from '../../components/overlays/ActionSheet';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { Screen } from '../../components/screen/Screen';
+import { UnsentLabel } from '../../components/UnsentLabel';
+import { useDeleteRecord } from '../../components/useDeleteRecord';
+import { useFormatter } from '../../components/useFormatter';
+import { joinDetails } from '../../core/text';
+import { useAppTheme } from '../../core/theme/appTheme';
+import { SPACE } from '../../core/theme/metrics';
+import type { SitePhoto } from '../../domain/records/job';
+import { canEditSitePhoto } from '../../domain/rules/permissions';
+import { useCurrentDate } from '../../stores/clockStore';
+import { useCurrentMember, useRecord } from '../../sync/workspaceHooks';
+import { CaptionSheet } from './CaptionSheet';
+import { useIsUploadPending, useSitePhotos } from './photoHooks';
+import { PhotoPager } from './PhotoPager';
+import { PENDING_UPLOAD_LABEL } from './SitePhotoThumbnail';
+
+function SitePhotoMenu({ id }: { id: string }): ReactNode {
+  const deleteRecord = useDeleteRecord();
+
+  function deletePhoto(): Promise<void> {
+    return deleteRecord({
+      noun: 'photo',
+      message: 'The photo and its caption will be deleted for the whole team.',
+      mutation: { type: 'deleteSitePhoto', payload: { id } },
+    });
+  }
+
+  return (
+    <OverflowMenu
+      title="Site photo"
+      actions={[{ label: 'Delete photo', glyph: Trash, isDestructive: true, onPress: deletePhoto }]}
+    />
+  );
+}
+
+function SitePhotoDetails({ sitePhoto }: { sitePhoto: SitePhoto }): ReactNode {
+  const { id, photoId, caption, takenAt, addedBy } = sitePhoto;
+  const { warning } = useAppTheme().palette.tones;
+  const { formatDayAndTime } = useFormatter();
+  const currentDate = useCurrentDate();
+  const author = useRecord('member', addedBy);
+  const isUploadPending = useIsUploadPending(photoId);
+  return (
+    <View style={styles.details}>
+      {caption !== '' && <AppText variant="rowTitle">{caption}</AppText>}
+      <AppText variant="secondary" numberOfLines={2}>
+        {joinDetails(formatDayAndTime(takenAt, currentDate), author?.displayName)}
+      </AppText>
+      {isUploadPending ? (
+        <IconText glyph={CloudUpload} text={PENDING_UPLOAD_LABEL} color={warning.text} />
+      ) : (
+        <UnsentLabel recordId={id} />
+      )}
+    </View>
+  );
+}
+
+export function SitePhotoViewerScreen(): ReactNode {
+  const params = useLocalSearchParams<{ jobId: string; id: string }>();
+  const member = useCurrentMember();
+  const sitePhotos = useSitePhotos(params.jobId);
+  const [visibleId, setVisibleId] = useState(params.id);
+  const [isEditingCaption, setIsEditingCaption] = useState(false);
+
+  const pageIndex = sitePhotos.findIndex(({ id }) => id === visibleId);
+  const sitePhoto = sitePhotos[pageIndex];
+  if (sitePhoto === undefined) return <DeletedRecordScreen title="Photo" />;
+
+  const canEdit = canEditSitePhoto(member, sitePhoto);
+  const footer = canEdit && (
+    <Button
+      label={sitePhoto.caption === '' ? 'Add caption' : 'Edit caption'}
+      glyph={Pencil}
+      onPress={() => setIsEditingCaption(true)}
+    />
+  );
+
+  return (
+    <Screen
+      title={`Photo ${pageIndex + 1} of ${sitePhotos.length}`}
+      isScrollable={false}
+      headerActions={canEdit && <SitePhotoMenu id={sitePhoto.id} />}
+      footer={footer}
+    >
+      <PhotoPager
+        // Remounts on the visible photo when a teammate adds or deletes another.
+        key={sitePhotos.map(({ id }) => id).join()}
+        sitePhotos={sitePhotos}
+        pageIndex={pageIndex}
+        onPageChange={({ id }) => setVisibleId(id)}
+      />
+      <SitePhotoDetails sitePhoto={sitePhoto} />
+      {isEditingCaption && (
+        <CaptionSheet sitePhoto={sitePhoto} onClose={() => setIsEditingCaption(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { justifyContent: 'center', minHeight: 80, padding: SPACE.lg, gap: SPACE.xs },
+});
