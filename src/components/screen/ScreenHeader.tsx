@@ -11,8 +11,8 @@ import { goBack } from './goBack';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** `tab` has a large title, `stack` a Back button and `modal` a Close button. */
-  variant?: 'tab' | 'stack' | 'modal';
+  /** `tab` and `root` (no tab bar) have a large title, `stack` has Back and `modal` has Close. */
+  variant?: 'tab' | 'root' | 'stack' | 'modal';
   /** `IconButton`s or an `OverflowMenu`. */
   headerActions?: ReactNode;
 }
@@ -23,7 +23,7 @@ export function ScreenHeader({
   headerActions,
 }: ScreenHeaderProps): ReactNode {
   const { palette } = useAppTheme();
-  const isTab = variant === 'tab';
+  const hasLargeTitle = variant === 'tab' || variant === 'root';
   return (
     <View style={[styles.header, { borderColor: palette.border }]}>
       {variant === 'stack' && (
@@ -31,9 +31,9 @@ export function ScreenHeader({
       )}
       {variant === 'modal' && <IconButton glyph={X} accessibilityLabel="Close" onPress={goBack} />}
       <AppText
-        variant={isTab ? 'title' : 'smallTitle'}
+        variant={hasLargeTitle ? 'title' : 'smallTitle'}
         role="heading"
-        isCentered={!isTab}
+        isCentered={!hasLargeTitle}
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
