@@ -1,0 +1,51 @@
+import { createSearchMatcher } from '../../core/text';
+import { ARTICLES, type BundledArticle } from './articleCatalog';
+import {
+  ARTICLE_CATEGORIES,
+  ARTICLE_CATEGORY_LABELS,
+  type ArticleCategory,
+  type GuidanceTopic,
+} from './safetyArticle';
+
+const EMERGENCY_GROUP_TITLE = 'In an emergency';
+
+const GROUP_TITLES = [
+  EMERGENCY_GROUP_TITLE,
+  ...ARTICLE_CATEGORIES.map((category) => ARTICLE_CATEGORY_LABELS[category].full),
+];
+
+interface ArticleGroup {
+  title: string;
+  items: BundledArticle[];
+}
+
+export function findArticle(id: string): BundledArticle | undefined {
+  return ARTICLES.find((article) => article.id === id);
+}
+
+export function listArticlesForTopic(topic: GuidanceTopic): BundledArticle[] {
+  return ARTICLES.filter((article) => article.topics.includes(topic));
+}
+
+export function getGroupTitle({ isEmergency, category }: BundledArticle): string {
+  return isEmergency ? EMERGENCY_GROUP_TITLE : ARTICLE_CATEGORY_LABELS[category].full;
+}
+
+/** A null `category` includes every category. */
+export function searchArticles(query: string, category: ArticleCategory | null): BundledArticle[] {
+  const matchesQuery = createSearchMatcher(query);
+  return ARTICLES.filter((article) => {
+    if (category !== null && article.category !== category) return false;
+    const { title, summary, keywords } = article;
+    const categoryLabel = ARTICLE_CATEGORY_LABELS[article.category].full;
+    return matchesQuery(title, summary, keywords, categoryLabel, getGroupTitle(article));
+  });
+}
+
+/** Returns the non-empty groups: emergency articles, then one group for each category. */
+export function groupArticles(articles: BundledArticle[]): ArticleGroup[] {
+  return GROUP_TITLES.map((title) => ({
+    title,
+    items: articles.filter((article) => getGroupTitle(article) === title),
+  })).filter((group) => group.items.length > 0);
+}

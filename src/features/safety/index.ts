@@ -1,0 +1,3 @@
+export { ArticleScreen } from './ArticleScreen';
+export { GuidanceLinks } from './GuidanceLinks';
+export { SafetyScreen } from './SafetyScreen';
