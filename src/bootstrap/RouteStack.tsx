@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmationProvider } from '../components/overlays/confirmation';
 import { OverlayHost } from '../components/overlays/OverlayHost';
+import { ExportProgressHost } from '../features/exports';
 
 // A form slides up as a full screen instead of a native modal. A native modal would cover dialogs
 // and toasts, and a gloved hand could swipe it away.
@@ -21,7 +22,9 @@ export function RouteStack(): ReactNode {
   return (
     <OverlayHost>
       <ConfirmationProvider>
-        <Stack screenOptions={getScreenOptions} />
+        <ExportProgressHost>
+          <Stack screenOptions={getScreenOptions} />
+        </ExportProgressHost>
       </ConfirmationProvider>
     </OverlayHost>
   );

@@ -1,0 +1,3 @@
+export { ExportProgressHost } from './ExportProgressHost';
+export { JobExportSheet } from './JobExportSheet';
+export { useExports } from './useExports';

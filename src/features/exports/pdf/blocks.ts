@@ -1,0 +1,62 @@
+import type { Tone } from '../../../core/theme/palette';
+import { html, type Html, type HtmlContent } from './html';
+
+export type Fact = readonly [label: string, value: HtmlContent];
+
+export function renderBadge(label: string, tone: Tone): Html {
+  return html`<span class="badge tone-${tone}">${label}</span>`;
+}
+
+export function renderFigure(value: string | number): Html {
+  return html`<span class="figure">${value}</span>`;
+}
+
+/** Renders a line of secondary text for each of `lines` that has content. */
+export function renderDetails(...lines: HtmlContent[]): Html[] {
+  return lines.filter(Boolean).map((line) => html`<div class="detail">${line}</div>`);
+}
+
+export function renderNameWithDetails(name: HtmlContent, ...lines: HtmlContent[]): Html {
+  return html`<strong>${name}</strong>${renderDetails(...lines)}`;
+}
+
+export function renderNotice(title: string, message: string, tone: Tone): Html {
+  return html`<p class="notice tone-${tone}"><strong>${title}</strong> ${message}</p>`;
+}
+
+/** Sets the facts side by side, without those that have no value. */
+export function renderFacts(facts: readonly Fact[]): Html {
+  const items = facts
+    .filter(([, value]) => Boolean(value))
+    .map(
+      ([label, value]) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
+    );
+  return html`<dl>${items}</dl>`;
+}
+
+/** Renders nothing when there is no content. */
+export function renderSection(title: string, content: HtmlContent): Html | null {
+  return content
+    ? html`<section>
+        <h2>${title}</h2>
+        ${content}
+      </section>`
+    : null;
+}
+
+export function renderTextSection(title: string, text: string | null): Html | null {
+  return renderSection(title, text && html`<p>${text}</p>`);
+}
+
+export function keepOnOnePage(content: HtmlContent): Html {
+  return html`<div class="unbroken">${content}</div>`;
+}
+
+/** Renders a line to fill in by hand under each label. */
+export function renderBlankFields(...labels: string[]): Html {
+  return renderFacts(labels.map((label) => [label, html`<div class="blank-line"></div>`]));
+}

@@ -1,0 +1,71 @@
+import type { Formatter } from '../../../core/formatter';
+import { requireRecord } from '../../../domain/mutations/preconditions';
+import type { Invoice } from '../../../domain/records/invoice';
+import { calculateLineAmount } from '../../../domain/rules/invoiceTotals';
+import type { ExportContext } from '../exportContext';
+import type { ExportFile } from '../exportFile';
+import {
+  keepOnOnePage,
+  renderFigure,
+  renderNameWithDetails,
+  renderSection,
+  renderTextSection,
+} from './blocks';
+import type { Html } from './html';
+import { buildPdfFile } from './pdfFile';
+import { renderTable } from './table';
+import { renderTotals } from './totals';
+
+function renderLines(
+  { formatMoney, formatNumber }: Formatter,
+  { lines, currency }: Invoice,
+): Html | null {
+  return renderTable(lines, [
+    { header: 'Description', widthPct: 58, renderCell: (line) => line.description },
+    { header: 'Qty', widthPct: 10, isNumeric: true, renderCell: (line) => formatNumber(line.qty) },
+    {
+      header: 'Unit price',
+      widthPct: 17,
+      isNumeric: true,
+      renderCell: (line) => formatMoney(line.unitPrice, currency),
+    },
+    {
+      header: 'Amount',
+      widthPct: 15,
+      isNumeric: true,
+      renderCell: (line) => formatMoney(calculateLineAmount(line).toNumber(), currency),
+    },
+  ]);
+}
+
+export function buildInvoicePdf(
+  { records, team, formatter }: ExportContext,
+  invoiceId: string,
+): ExportFile {
+  const invoice = requireRecord(records, 'invoice', invoiceId);
+  const job = invoice.jobId === null ? undefined : records.job.get(invoice.jobId);
+  const numberText = invoice.number ?? 'Number pending';
+  return buildPdfFile(team, {
+    title: 'Pro-forma invoice',
+    subtitle: numberText,
+    fileTitle: `Pro-forma invoice ${numberText} - ${invoice.clientName}`,
+    summary: [
+      ['To', renderNameWithDetails(invoice.clientName, invoice.clientAddress)],
+      ['For', job && renderNameWithDetails(job.title, job.siteAddress)],
+      ['Issue date', formatter.formatDate(invoice.issueDate)],
+      [
+        `Total (${invoice.currency})`,
+        renderFigure(formatter.formatMoney(invoice.total, invoice.currency)),
+      ],
+    ],
+    body: [
+      renderSection('Work and materials', [
+        renderLines(formatter, invoice),
+        renderTotals(formatter, invoice),
+      ]),
+      renderTextSection('Notes', invoice.notes),
+      keepOnOnePage(renderTextSection('How to pay', team.paymentDetails)),
+    ],
+    footnote: 'This is a pro-forma invoice. It is not a tax invoice.',
+  });
+}

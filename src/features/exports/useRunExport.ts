@@ -1,0 +1,28 @@
+import { useFormatter } from '../../components/useFormatter';
+import { useRequiredContext } from '../../core/useRequiredContext';
+import { useServices } from '../../services/servicesContext';
+import { useIsOwner, useTeam, useWorkspace } from '../../sync/workspaceHooks';
+import type { ExportContext } from './exportContext';
+import type { ExportFile } from './exportFile';
+import { RunExportContext, type ExportDestination } from './ExportProgressHost';
+
+/** Returns a function that builds a file from the latest records and opens it. It never rejects. */
+export function useRunExport(): (
+  buildFile: (context: ExportContext) => ExportFile,
+  destination?: ExportDestination,
+) => Promise<void> {
+  const runExport = useRequiredContext(RunExportContext, 'RunExportContext');
+  const { clock } = useServices();
+  const { teamStore } = useWorkspace();
+  const team = useTeam();
+  const canSeePrices = useIsOwner();
+  const formatter = useFormatter();
+
+  function readContext(): ExportContext {
+    const currentTime = clock.getCurrentTime().toISOString();
+    return { records: teamStore.getState().records, team, canSeePrices, currentTime, formatter };
+  }
+
+  return (buildFile, destination = 'share') =>
+    runExport(() => buildFile(readContext()), destination);
+}
