@@ -11,6 +11,8 @@ export interface Formatter {
   formatDayInSentence: (date: IsoDate, currentDate: IsoDate) => string;
   /** Tuesday 12 January */
   formatLongDay: (date: IsoDate) => string;
+  /** T */
+  formatWeekdayInitial: (date: IsoDate) => string;
   /** January 2027 */
   formatMonth: (date: IsoDate) => string;
   /** 08:00 */
@@ -103,6 +105,7 @@ export function createFormatter(locale: LocaleSettings): Formatter {
       findDayName(date, currentDate)?.toLowerCase() ?? formatShortDate(date, currentDate),
     formatLongDay: (date) =>
       formatDateParts(date, { weekday: 'long', day: 'numeric', month: 'long' }),
+    formatWeekdayInitial: (date) => formatDateParts(date, { weekday: 'narrow' }),
     formatMonth: (date) => formatDateParts(date, { month: 'long', year: 'numeric' }),
     formatDayAndTime: (instant, currentDate) =>
       `${formatDay(toLocalDate(instant), currentDate)}, ${formatTime(instant)}`,
