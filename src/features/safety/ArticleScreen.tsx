@@ -1,14 +1,17 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/icons/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
+import { useEmergencyNumber } from '../../components/useEmergencyNumber';
 import { useLinks } from '../../components/useLinks';
 import { SPACE } from '../../core/theme/metrics';
 import { ArticleBody } from './ArticleBody';
@@ -27,13 +30,26 @@ function SourceRow({ source }: { source: ArticleSource }): ReactNode {
   );
 }
 
+function EmergencyCallButton(): ReactNode {
+  const { callNumber } = useLinks();
+  const emergencyNumber = useEmergencyNumber();
+  return (
+    <Button
+      label={`Call ${emergencyNumber}`}
+      variant="danger"
+      glyph={Phone}
+      onPress={() => callNumber(emergencyNumber)}
+    />
+  );
+}
+
 export function ArticleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const article = findArticle(id);
   if (article === undefined) return <Redirect href="/safety" />;
 
   return (
-    <Screen title="Guidance">
+    <Screen title="Guidance" footer={article.isEmergency && <EmergencyCallButton />}>
       <View style={styles.titleBlock}>
         <AppText variant="section">{getGroupTitle(article)}</AppText>
         <AppText variant="largeTitle" role="heading">

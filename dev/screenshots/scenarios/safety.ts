@@ -1,0 +1,27 @@
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  { name: 'safety-list', account: 'member', path: '/safety' },
+  {
+    name: 'safety-list-no-results',
+    account: 'owner',
+    path: '/safety',
+    async prepare(page) {
+      await page.getByRole('radio', { name: 'Chainsaws' }).click();
+      await page.getByLabel('Search guidance').fill('tourniquet');
+    },
+  },
+  { name: 'safety-article-emergency', account: 'member', path: '/safety/severe-bleeding' },
+  {
+    name: 'safety-article-offline',
+    account: 'member',
+    path: '/safety/shock-loading',
+    isOffline: true,
+  },
+  {
+    name: 'safety-article-sources',
+    account: 'owner',
+    path: '/safety/power-lines',
+    prepare: (page) => page.getByRole('button', { name: /Queensland/ }).scrollIntoViewIfNeeded(),
+  },
+];

@@ -1,0 +1,67 @@
+import type { SafetyArticle } from '../safetyArticle';
+
+export const powerLines: SafetyArticle<'power-lines'> = {
+  id: 'power-lines',
+  title: 'Working near power lines',
+  summary: 'Distances and who to call',
+  category: 'site_hazards',
+  topics: ['power_lines'],
+  keywords: 'overhead electricity wires cables utility DNO flashover',
+  body: `
+> - Treat every line as live until its owner confirms otherwise.
+> - Electricity can jump a gap. You don’t have to touch the wire.
+> - Distances differ by country. Never use another country’s figure.
+
+## Before work starts
+
+1. **Find every line.** Look through the crown, over the drop zone and along the way in. A wire on a wooden pole may not be a phone line.
+2. **Allow for reach.** Count anywhere that timber, ropes, poles or a platform could swing or fall.
+3. **Call the network operator** and agree a disconnection. Allow time for it.
+4. **Record what was agreed** and who confirmed it, then brief the crew.
+
+Damp or dirty wood, plastic and rubber can all carry a fatal shock. Don’t rely on gloves or boots.
+
+## Great Britain
+
+Consult the network operator before any tree work within **10 m** of a line. Measure along the ground from directly below the nearest wire.
+
+## United States
+
+Work within **10 ft** of a line of up to 50 kV is line-clearance work, for qualified people only. Add 4 in for every further 10 kV. The industry standard, ANSI Z133, counts communication lines too.
+
+## Queensland, Australia
+
+General safety advice is to stay at least **3 m** away. That isn’t permission to cut at that distance, so ask the operator what applies to your job.
+
+## Anywhere else
+
+Ask the network operator or your safety regulator before you start.
+`,
+  sources: [
+    {
+      title: 'Tree work near power lines',
+      publisher: 'HSE, Great Britain',
+      url: 'https://www.hse.gov.uk/treework/safety-topics/power-lines.htm',
+    },
+    {
+      title: 'Overhead power lines',
+      publisher: 'HSE, Great Britain',
+      url: 'https://www.hse.gov.uk/electricity/information/overhead.htm',
+    },
+    {
+      title: 'Line-clearance tree trimming, 29 CFR 1910',
+      publisher: 'Cornell Law School, United States',
+      url: 'https://law.cornell.edu/definitions/index.php?def_id=71daee55458abfb35c1e8643830e2bb7&height=800&iframe=true&term_occur=999&term_src=Title%3A29%3ASubtitle%3AB%3AChapter%3AXVII%3APart%3A1910%3ASubpart%3AR%3A1910.268&width=840',
+    },
+    {
+      title: 'Work practices near utility conductors',
+      publisher: 'TCI Magazine, United States',
+      url: 'https://tcimag.tcia.org/safety/part-5-work-practices-near-utility-conductors-different-categories-of-tree-workers/',
+    },
+    {
+      title: 'Respect the power',
+      publisher: 'Electrical Safety Office, Queensland',
+      url: 'https://www.electricalsafety.qld.gov.au/electrical-safety-outside-home/respect-power',
+    },
+  ],
+};
