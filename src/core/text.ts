@@ -30,3 +30,13 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
     .join(' · ')
     .replace(/,?\s*\n\s*/g, ', ');
 }
+
+/** Returns "Sam", "Sam and Tom" or "Sam, Tom and Priya". Hermes has no `Intl.ListFormat`. */
+export function joinWithAnd(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Returns "52.36760, -2.71390". Five decimals resolve about 1 m. */
+export function formatCoordinates(latitude: number, longitude: number): string {
+  return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
+}
