@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
 
+import { sortBy } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
 import { addDaysToDate, toLocalDate, type IsoDate, type IsoInstant } from '../../domain/dates';
 import type { Appointment, AppointmentType } from '../../domain/records/job';
@@ -58,4 +59,16 @@ export function formatInterval(
   }
   const isSingleDay = toLocalDate(start) === toLocalDate(end);
   return `${formatInstant(start)} to ${isSingleDay ? formatTime(end) : formatInstant(end)}`;
+}
+
+/** Returns those that have not ended, earliest first, followed by the rest, latest first. */
+export function sortAppointments(
+  appointments: readonly Appointment[],
+  currentTime: IsoInstant,
+): Appointment[] {
+  const sortedAppointments = sortBy(appointments, ({ start }) => start);
+  return [
+    ...sortedAppointments.filter(({ end }) => end > currentTime),
+    ...sortedAppointments.filter(({ end }) => end <= currentTime).reverse(),
+  ];
 }

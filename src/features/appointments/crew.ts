@@ -1,8 +1,12 @@
 import { sortBy } from '../../core/collections';
+import type { Formatter } from '../../core/formatter';
+import { joinWithAnd } from '../../core/text';
+import type { IsoDate } from '../../domain/dates';
 import type { Appointment } from '../../domain/records/job';
 import type { RecordSet } from '../../domain/recordSet';
+import { formatInterval } from './appointmentTimes';
 
-export interface CrewConflict {
+interface CrewConflict {
   /** The existing appointment that overlaps. */
   appointment: Appointment;
   jobTitle: string;
@@ -33,4 +37,14 @@ export function listCrewConflicts(
     const memberNames = listMemberNames(records.member, memberIds);
     return { appointment, jobTitle: job.title, memberNames };
   });
+}
+
+export function describeCrewConflict(
+  { appointment, jobTitle, memberNames }: CrewConflict,
+  formatter: Formatter,
+  currentDate: IsoDate,
+): string {
+  const subject = `${joinWithAnd(memberNames)} ${memberNames.length === 1 ? 'is' : 'are'}`;
+  const interval = formatInterval(appointment, formatter, currentDate);
+  return `${subject} already booked on ${jobTitle} (${interval}).`;
 }

@@ -1,1 +1,3 @@
+export { AppointmentEditScreen } from './AppointmentEditScreen';
 export { AppointmentRow } from './AppointmentRow';
+export { JobAppointmentsSection } from './JobAppointmentsSection';

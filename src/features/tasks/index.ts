@@ -1,1 +1,3 @@
+export { JobTasksSection } from './JobTasksSection';
+export { TaskEditScreen } from './TaskEditScreen';
 export { TaskRow } from './TaskRow';

@@ -1,0 +1,1 @@
+export { AppointmentEditScreen as default } from '../../../src/features/appointments';

@@ -1,0 +1,1 @@
+export { JobEditScreen as default } from '../../../src/features/jobs';

@@ -1,0 +1,1 @@
+export { JobQuoteScreen as default } from '../../../src/features/jobs';

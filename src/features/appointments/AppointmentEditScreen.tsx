@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { useCurrentTime } from '../../stores/clockStore';
+import { useRecord } from '../../sync/workspaceHooks';
+import { AppointmentEditForm } from './AppointmentEditForm';
+import { createDefaultInput } from './appointmentForm';
+
+type AppointmentEditParams = { id?: string; jobId?: string; date?: string; type?: string };
+
+export function AppointmentEditScreen(): ReactNode {
+  const { id, jobId, ...params } = useLocalSearchParams<AppointmentEditParams>();
+  const currentTime = useCurrentTime();
+  const appointment = useRecord('appointment', id);
+  const job = useRecord('job', jobId);
+  if (id !== undefined && appointment === undefined)
+    return <DeletedRecordScreen title="Appointment" />;
+  if (jobId !== undefined && job === undefined) return <DeletedRecordScreen title="Job" />;
+
+  return (
+    <OwnerOnly>
+      <AppointmentEditForm
+        appointment={appointment}
+        initialInput={appointment ?? createDefaultInput(job, params, currentTime)}
+      />
+    </OwnerOnly>
+  );
+}

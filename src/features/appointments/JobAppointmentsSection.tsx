@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/icons/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useFormatter } from '../../components/useFormatter';
+import { APPOINTMENT_TYPE_LABELS, REMINDER_OFFSET_LABELS } from '../../core/labels';
+import { joinDetails } from '../../core/text';
+import { toLocalDate } from '../../domain/dates';
+import type { Appointment } from '../../domain/records/job';
+import { useCurrentTime } from '../../stores/clockStore';
+import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
+import { AppointmentRow } from './AppointmentRow';
+import { getDateRange, sortAppointments } from './appointmentTimes';
+
+function JobAppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
+  const isOwner = useIsOwner();
+  const currentTime = useCurrentTime();
+  const { formatDay, formatDayInSentence, formatTime } = useFormatter();
+  const { id, type, start, end, reminderMinutes } = appointment;
+  const { startDate, endDate } = getDateRange(appointment);
+  const currentDate = toLocalDate(currentTime);
+  const hasReminder = reminderMinutes !== null && start > currentTime;
+
+  function openForm(): void {
+    router.navigate({ pathname: '/appointment-edit', params: { id } });
+  }
+
+  return (
+    <AppointmentRow
+      appointment={appointment}
+      title={joinDetails(APPOINTMENT_TYPE_LABELS[type], formatDay(startDate, currentDate))}
+      subtitle={joinDetails(
+        endDate > startDate &&
+          `Until ${formatDayInSentence(endDate, currentDate)}, ${formatTime(end)}`,
+        hasReminder && `Reminder ${REMINDER_OFFSET_LABELS[reminderMinutes]} before`,
+      )}
+      onPress={isOwner ? openForm : undefined}
+    />
+  );
+}
+
+export function JobAppointmentsSection({ jobId }: { jobId: string }): ReactNode {
+  const isOwner = useIsOwner();
+  const currentTime = useCurrentTime();
+  const appointments = useRecordsWhere('appointment', 'jobId', jobId);
+  const addAction = {
+    label: '+ Add',
+    accessibilityLabel: 'Add appointment',
+    onPress: () => router.navigate({ pathname: '/appointment-edit', params: { jobId } }),
+  };
+
+  return (
+    <Section title="Appointments" action={isOwner && addAction}>
+      <RowGroup>
+        {sortAppointments(appointments, currentTime).map((appointment) => (
+          <JobAppointmentRow key={appointment.id} appointment={appointment} />
+        ))}
+        {appointments.length === 0 && (
+          <ListRow
+            title="Nothing booked"
+            subtitle={isOwner && 'Book a visit and choose who goes'}
+            leading={<IconTile glyph={Calendar} tone="neutral" />}
+            onPress={isOwner ? addAction.onPress : undefined}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

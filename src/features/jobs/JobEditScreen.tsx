@@ -1,0 +1,84 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { ChipOption } from '../../components/Chips';
+import { useRecordId } from '../../components/form/useRecordId';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import { useFormatter } from '../../components/useFormatter';
+import { JOB_STATUS_LABELS } from '../../core/labels';
+import type { Job, JobStatus } from '../../domain/records/job';
+import { INITIAL_JOB_STATUSES, listStatusTransitions } from '../../domain/rules/jobStatus';
+import { useRecord } from '../../sync/workspaceHooks';
+import { JobEditForm } from './JobEditForm';
+import { createJobPayload, getSitePin, listJobUpdateMutations, type JobValues } from './jobForm';
+import { useStatusChange } from './useStatusChange';
+
+function createStatusOption(status: JobStatus): ChipOption<JobStatus> {
+  return { value: status, label: JOB_STATUS_LABELS[status] };
+}
+
+function NewJobForm({ clientId }: { clientId: string | undefined }): ReactNode {
+  const id = useRecordId();
+  const client = useRecord('client', clientId);
+  const enqueueMutations = useEnqueueMutations();
+  return (
+    <JobEditForm
+      isNew
+      initialInput={{
+        clientId: client?.id ?? null,
+        title: '',
+        description: '',
+        siteAddress: client?.address ?? '',
+        sitePin: null,
+        quotedAmount: '',
+        status: 'enquiry',
+      }}
+      statusOptions={INITIAL_JOB_STATUSES.map(createStatusOption)}
+      onSave={(values) =>
+        enqueueMutations([{ type: 'saveJob', payload: createJobPayload(id, values) }])
+      }
+      onSaved={() => router.replace(`/jobs/${id}`)}
+    />
+  );
+}
+
+function ExistingJobForm({ job }: { job: Job }): ReactNode {
+  const { formatDecimalInput } = useFormatter();
+  const { confirmStatus } = useStatusChange(job);
+  const enqueueMutations = useEnqueueMutations();
+
+  async function saveJob(values: JobValues): Promise<boolean> {
+    if (values.status !== null && !(await confirmStatus(values.status))) return false;
+    return enqueueMutations(listJobUpdateMutations(job.id, values));
+  }
+
+  return (
+    <JobEditForm
+      isNew={false}
+      initialInput={{
+        ...job,
+        sitePin: getSitePin(job),
+        quotedAmount: formatDecimalInput(job.quotedAmount),
+        status: null,
+      }}
+      statusOptions={[
+        { value: null, label: JOB_STATUS_LABELS[job.status] },
+        ...listStatusTransitions(job.status, 'owner').map(createStatusOption),
+      ]}
+      onSave={saveJob}
+    />
+  );
+}
+
+export function JobEditScreen(): ReactNode {
+  const { id, clientId } = useLocalSearchParams<{ id?: string; clientId?: string }>();
+  const job = useRecord('job', id);
+  if (id !== undefined && job === undefined) return <DeletedRecordScreen title="Job" />;
+  return (
+    <OwnerOnly>
+      {job ? <ExistingJobForm job={job} /> : <NewJobForm clientId={clientId} />}
+    </OwnerOnly>
+  );
+}

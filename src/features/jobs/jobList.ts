@@ -1,0 +1,91 @@
+import { groupBy, sortBy } from '../../core/collections';
+import { createSearchMatcher } from '../../core/text';
+import type { IsoInstant } from '../../domain/dates';
+import type { Appointment, Job, JobStatus } from '../../domain/records/job';
+import type { Member } from '../../domain/records/team';
+import type { RecordSet } from '../../domain/recordSet';
+import { isOpenStatus } from '../../domain/rules/jobStatus';
+
+export type JobFilter = JobStatus | 'open' | 'all';
+
+export interface JobEntry {
+  job: Job;
+  clientName: string | undefined;
+  /** The earliest appointment that has not ended. */
+  nextAppointment: Appointment | undefined;
+  /** Always false for the owner, whose list is not split. */
+  isAssigned: boolean;
+}
+
+type JobListRecords = Pick<RecordSet, 'job' | 'client' | 'appointment' | 'task'>;
+
+function collectAssignedJobIds(records: JobListRecords, member: Member): Set<string> {
+  const jobIds = new Set<string>();
+  if (member.role === 'owner') return jobIds;
+  records.task.forEach((task) => {
+    if (task.assigneeId === member.id) jobIds.add(task.jobId);
+  });
+  records.appointment.forEach((appointment) => {
+    if (appointment.crewMemberIds.includes(member.id)) jobIds.add(appointment.jobId);
+  });
+  return jobIds;
+}
+
+function getSortTimeMs({ job, nextAppointment }: JobEntry): number {
+  if (nextAppointment && isOpenStatus(job.status)) return Date.parse(nextAppointment.start);
+  return job.status === 'in_progress' ? -Infinity : Infinity;
+}
+
+/**
+ * Order: work in progress with no further appointment, open jobs by their next appointment, then
+ * the rest by their last update.
+ */
+export function listJobEntries(
+  records: JobListRecords,
+  member: Member,
+  currentTime: IsoInstant,
+): JobEntry[] {
+  const assignedJobIds = collectAssignedJobIds(records, member);
+  const upcomingAppointments = Array.from(records.appointment.values()).filter(
+    ({ end }) => end > currentTime,
+  );
+  const appointmentsByJobId = groupBy(
+    sortBy(upcomingAppointments, ({ start }) => start),
+    ({ jobId }) => jobId,
+  );
+  const entries = sortBy(records.job.values(), (job) => job.updatedAt, 'descending').map((job) => ({
+    job,
+    clientName: records.client.get(job.clientId)?.name,
+    nextAppointment: job.status === 'cancelled' ? undefined : appointmentsByJobId.get(job.id)?.[0],
+    isAssigned: assignedJobIds.has(job.id),
+  }));
+  return sortBy(entries, getSortTimeMs);
+}
+
+/** Returns the entries that match `query` under each filter. A status with no match is absent. */
+export function searchJobEntries(
+  entries: readonly JobEntry[],
+  query: string,
+): Map<JobFilter, JobEntry[]> {
+  const matchesQuery = createSearchMatcher(query);
+  const matches = entries.filter(({ job, clientName }) =>
+    matchesQuery(job.title, clientName, job.siteAddress),
+  );
+  const openMatches = matches.filter(({ job }) => isOpenStatus(job.status));
+  return new Map<JobFilter, JobEntry[]>([
+    ['all', matches],
+    ['open', openMatches],
+    ...groupBy(matches, ({ job }) => job.status),
+  ]);
+}
+
+export function groupByAssignment(
+  entries: readonly JobEntry[],
+): { title?: string; items: readonly JobEntry[] }[] {
+  const assignedEntries = entries.filter((entry) => entry.isAssigned);
+  if (assignedEntries.length === 0) return [{ items: entries }];
+  return [
+    { title: 'Your jobs', items: assignedEntries },
+    { title: 'Other jobs', items: entries.filter((entry) => !entry.isAssigned) },
+  ];
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/icons/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { joinDetails } from '../../core/text';
+import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
+import { sortTasks } from './taskList';
+import { TaskRow } from './TaskRow';
+
+function openTaskForm(params: { id: string } | { jobId: string }): void {
+  router.navigate({ pathname: '/task-edit', params });
+}
+
+export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
+  const isOwner = useIsOwner();
+  const tasks = useRecordsWhere('task', 'jobId', jobId);
+  const doneCount = tasks.filter((task) => task.done).length;
+  const title = joinDetails('Tasks', tasks.length > 0 && `${doneCount} of ${tasks.length} done`);
+  const addAction = {
+    label: '+ Add',
+    accessibilityLabel: 'Add task',
+    onPress: () => openTaskForm({ jobId }),
+  };
+
+  return (
+    <Section title={title} action={isOwner && addAction}>
+      <RowGroup>
+        {sortTasks(tasks).map((task) => (
+          <TaskRow
+            key={task.id}
+            task={task}
+            onPress={isOwner ? () => openTaskForm({ id: task.id }) : undefined}
+          />
+        ))}
+        {tasks.length === 0 && (
+          <ListRow
+            title="No tasks"
+            subtitle={isOwner && 'List what needs doing, and by whom'}
+            leading={<IconTile glyph={ListChecks} tone="neutral" />}
+            onPress={isOwner ? addAction.onPress : undefined}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
