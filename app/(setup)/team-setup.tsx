@@ -1,0 +1,1 @@
+export { TeamSetupScreen as default } from '../../src/features/teamSetup';

@@ -1,0 +1,4 @@
+export { DisplayNameField, displayNameFormSchema } from './DisplayNameField';
+export { PasswordEditScreen } from './PasswordEditScreen';
+export { useAccount } from './useAccount';
+export { useAccountDeletion } from './useAccountDeletion';

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+import { useAppForm, type AppForm } from '../../components/form/useAppForm';
+import {
+  inviteCodeSchema,
+  type CreateTeamRequest,
+  type JoinTeamRequest,
+} from '../../domain/api/teamSchemas';
+import { useServices } from '../../services/servicesContext';
+import { displayNameFormSchema } from '../account';
+import { createTeamFormEntries } from './teamFormSchemas';
+
+const inputSchema = v.object({
+  mode: v.picklist(['create', 'join']),
+  displayName: v.string(),
+  name: v.string(),
+  currency: v.nullable(v.string()),
+  taxRatePct: v.string(),
+  inviteCode: v.string(),
+});
+
+type TeamSetupInput = v.InferInput<typeof inputSchema>;
+type TeamSetupValues =
+  ({ mode: 'create' } & CreateTeamRequest) | ({ mode: 'join' } & JoinTeamRequest);
+
+const omittedNameSchema = v.pipe(
+  v.nullable(v.string()),
+  v.transform(() => undefined),
+);
+
+/** One form for both modes, so that switching `mode` keeps the input. */
+export function useTeamSetupForm(
+  isNameRequired: boolean,
+): AppForm<TeamSetupInput, TeamSetupValues> {
+  const { locale } = useServices();
+  const displayName = isNameRequired ? displayNameFormSchema : omittedNameSchema;
+  const inviteCode = v.message(inviteCodeSchema, 'Enter the code from your team’s owner');
+  const requestSchema = v.variant('mode', [
+    v.object({ mode: v.literal('create'), displayName, ...createTeamFormEntries(locale) }),
+    v.object({ mode: v.literal('join'), displayName, inviteCode }),
+  ]);
+  return useAppForm(v.pipe(inputSchema, requestSchema), {
+    mode: 'create',
+    displayName: '',
+    name: '',
+    currency: locale.currencyCode,
+    taxRatePct: '',
+    inviteCode: '',
+  });
+}
