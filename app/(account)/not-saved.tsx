@@ -1,0 +1,1 @@
+export { UnsavedWorkScreen as default } from '../../src/features/unsavedWork';

@@ -1,0 +1,1 @@
+export { UnsavedWorkScreen } from './UnsavedWorkScreen';
