@@ -1,0 +1,1 @@
+export { TeamEditScreen as default } from '../../../src/features/settings';
