@@ -1,18 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeleteMenu } from '../../components/DeleteMenu';
 import { IconText } from '../../components/IconText';
-import { OverflowMenu } from '../../components/overlays/ActionSheet';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { UnsentLabel } from '../../components/UnsentLabel';
-import { useDeleteRecord } from '../../components/useDeleteRecord';
 import { useFormatter } from '../../components/useFormatter';
 import { joinDetails } from '../../core/text';
 import { useAppTheme } from '../../core/theme/appTheme';
@@ -25,25 +23,6 @@ import { CaptionSheet } from './CaptionSheet';
 import { useIsUploadPending, useSitePhotos } from './photoHooks';
 import { PhotoPager } from './PhotoPager';
 import { PENDING_UPLOAD_LABEL } from './SitePhotoThumbnail';
-
-function SitePhotoMenu({ id }: { id: string }): ReactNode {
-  const deleteRecord = useDeleteRecord();
-
-  function deletePhoto(): Promise<void> {
-    return deleteRecord({
-      noun: 'photo',
-      message: 'The photo and its caption will be deleted for the whole team.',
-      mutation: { type: 'deleteSitePhoto', payload: { id } },
-    });
-  }
-
-  return (
-    <OverflowMenu
-      title="Site photo"
-      actions={[{ label: 'Delete photo', glyph: Trash, isDestructive: true, onPress: deletePhoto }]}
-    />
-  );
-}
 
 function SitePhotoDetails({ sitePhoto }: { sitePhoto: SitePhoto }): ReactNode {
   const { id, photoId, caption, takenAt, addedBy } = sitePhoto;
@@ -79,6 +58,14 @@ export function SitePhotoViewerScreen(): ReactNode {
   if (sitePhoto === undefined) return <DeletedRecordScreen title="Photo" />;
 
   const canEdit = canEditSitePhoto(member, sitePhoto);
+  const headerActions = canEdit && (
+    <DeleteMenu
+      title="Site photo"
+      noun="photo"
+      message="The photo and its caption will be deleted for the whole team."
+      mutation={{ type: 'deleteSitePhoto', payload: { id: sitePhoto.id } }}
+    />
+  );
   const footer = canEdit && (
     <Button
       label={sitePhoto.caption === '' ? 'Add caption' : 'Edit caption'}
@@ -91,7 +78,7 @@ export function SitePhotoViewerScreen(): ReactNode {
     <Screen
       title={`Photo ${pageIndex + 1} of ${sitePhotos.length}`}
       isScrollable={false}
-      headerActions={canEdit && <SitePhotoMenu id={sitePhoto.id} />}
+      headerActions={headerActions}
       footer={footer}
     >
       <PhotoPager

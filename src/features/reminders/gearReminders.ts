@@ -42,10 +42,10 @@ function describeDueGear(dueDates: GearDueDate[]): Omit<Reminder, 'id' | 'trigge
   const [firstDueDate] = dueDates;
   if (firstDueDate !== undefined && gearItems.size === 1) {
     const target = { screen: 'gearItem', id: firstDueDate.gearItem.id } as const;
-    return { title: `${firstDueDate.reason} due today`, body, summary: body, target };
+    return { title: `${firstDueDate.reason} due today`, body, target };
   }
   const title = `${gearItems.size} gear items due today`;
-  return { title, body, summary: body, target: { screen: 'gearList' } };
+  return { title, body, target: { screen: 'gearList' } };
 }
 
 /** Returns one morning notice per due date. A member's omits gear that is issued to others. */

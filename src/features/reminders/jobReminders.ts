@@ -4,14 +4,9 @@ import type { Formatter } from '../../core/formatter';
 import { APPOINTMENT_TYPE_LABELS, REMINDER_OFFSET_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import { toLocalDate, type IsoInstant } from '../../domain/dates';
-import type { Appointment, Job, Task } from '../../domain/records/job';
-import type { RecordSet } from '../../domain/recordSet';
+import type { Appointment, Task } from '../../domain/records/job';
+import { findUncancelledJob } from '../../domain/rules/agenda';
 import type { ReminderCandidate, ReminderContext } from './reminder';
-
-function findUncancelledJob(records: RecordSet, jobId: string): Job | undefined {
-  const job = records.job.get(jobId);
-  return job?.status === 'cancelled' ? undefined : job;
-}
 
 /** Returns "tomorrow at 08:00", relative to the date on which the notification fires. */
 function formatEventTime(formatter: Formatter, eventAt: IsoInstant, triggerAt: IsoInstant): string {
@@ -24,7 +19,7 @@ export function findAppointmentReminder(
   { id, jobId, type, start, reminderMinutes, crewMemberIds }: Appointment,
   { records, member, formatter }: ReminderContext,
 ): ReminderCandidate | null {
-  const job = findUncancelledJob(records, jobId);
+  const job = findUncancelledJob(records.job, jobId);
   const isRecipient =
     member.role === 'owner' || crewMemberIds.length === 0 || crewMemberIds.includes(member.id);
   if (job === undefined || reminderMinutes === null || !isRecipient) return null;
@@ -52,7 +47,7 @@ export function findTaskReminder(
   { id, jobId, title, assigneeId, dueAt, reminderMinutes }: Task,
   { records, member, formatter }: ReminderContext,
 ): ReminderCandidate | null {
-  const job = findUncancelledJob(records, jobId);
+  const job = findUncancelledJob(records.job, jobId);
   const isRecipient = member.role === 'owner' || assigneeId === member.id;
   if (job === undefined || dueAt === null || reminderMinutes === null || !isRecipient) return null;
 

@@ -6,7 +6,7 @@ import type { ScheduledNotification } from '../../services/deviceServices';
 
 export interface Reminder extends ScheduledNotification {
   /** Describes it in a list. `body` cannot, because its "today" is the date of `triggerAt`. */
-  summary: string;
+  summary?: string;
 }
 
 /** Defers formatting, which is slow on a phone, until the soonest reminders are selected. */

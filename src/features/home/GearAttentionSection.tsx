@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Section } from '../../components/Section';
+import { useCurrentMember } from '../../sync/workspaceHooks';
+import { GearRow, useGearNeedingAttention } from '../gear';
+import { CappedRows } from './CappedRows';
+import { sortGearForMember } from './homeContent';
+
+const SEE_ALL_ACTION = {
+  label: 'See all',
+  accessibilityLabel: 'See all gear',
+  onPress: () => router.navigate('/gear'),
+};
+
+export function GearAttentionSection(): ReactNode {
+  const member = useCurrentMember();
+  const entries = useGearNeedingAttention();
+  if (entries.length === 0) return null;
+
+  return (
+    <Section title="Gear to check" action={SEE_ALL_ACTION}>
+      <CappedRows
+        items={sortGearForMember(entries, member)}
+        pluralNoun="gear to check"
+        renderItem={(entry) => <GearRow key={entry.gearItem.id} entry={entry} />}
+      />
+    </Section>
+  );
+}

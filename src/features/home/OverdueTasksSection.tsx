@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Section } from '../../components/Section';
+import { useCurrentTime } from '../../stores/clockStore';
+import { useCurrentMember, useTable } from '../../sync/workspaceHooks';
+import { TaskRow } from '../tasks';
+import { CappedRows } from './CappedRows';
+import { listOverdueTasks } from './homeContent';
+
+export function OverdueTasksSection(): ReactNode {
+  const tasks = useTable('task');
+  const jobs = useTable('job');
+  const member = useCurrentMember();
+  const currentTime = useCurrentTime();
+  const overdueTasks = listOverdueTasks({ task: tasks, job: jobs }, member, currentTime);
+  if (overdueTasks.length === 0) return null;
+
+  return (
+    <Section title="Overdue tasks">
+      <CappedRows
+        items={overdueTasks}
+        pluralNoun="overdue tasks"
+        renderItem={(task) => (
+          <TaskRow
+            key={task.id}
+            task={task}
+            hasJobTitle
+            onPress={() => router.navigate(`/jobs/${task.jobId}`)}
+          />
+        )}
+      />
+    </Section>
+  );
+}

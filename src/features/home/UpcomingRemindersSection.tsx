@@ -1,0 +1,40 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '../../components/icons/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useFormatter } from '../../components/useFormatter';
+import { joinDetails } from '../../core/text';
+import { toLocalDate } from '../../domain/dates';
+import { useCurrentTime } from '../../stores/clockStore';
+import { openReminderTarget, useReminders } from '../reminders';
+import { CappedRows } from './CappedRows';
+
+/** Omits gear notices, because gear has its own section. */
+export function UpcomingRemindersSection(): ReactNode {
+  const { formatDayAndTime } = useFormatter();
+  const currentTime = useCurrentTime();
+  const reminders = useReminders().filter(
+    ({ triggerAt, target }) => triggerAt > currentTime && target.screen === 'job',
+  );
+  if (reminders.length === 0) return null;
+
+  return (
+    <Section title="Upcoming reminders">
+      <CappedRows
+        items={reminders}
+        pluralNoun="reminders"
+        renderItem={({ id, title, summary, triggerAt, target }) => (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={joinDetails(formatDayAndTime(triggerAt, toLocalDate(currentTime)), summary)}
+            leading={<IconTile glyph={Bell} />}
+            onPress={() => openReminderTarget(target)}
+          />
+        )}
+      />
+    </Section>
+  );
+}

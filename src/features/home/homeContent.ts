@@ -1,0 +1,101 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { sortBy } from '../../core/collections';
+import { toLocalDate, type IsoInstant } from '../../domain/dates';
+import type { GearItem } from '../../domain/records/gear';
+import type { Job, Task } from '../../domain/records/job';
+import type { Member } from '../../domain/records/team';
+import { listWhere, type RecordSet } from '../../domain/recordSet';
+import {
+  findUncancelledJob,
+  getTimeRange,
+  isOwnAppointment,
+  listAgendaEntries,
+  type AgendaEntry,
+  type AgendaRecords,
+} from '../../domain/rules/agenda';
+import type { GearStatus } from '../../domain/rules/gearStatus';
+
+const TASK_UNDO_WINDOW_MINUTES = 1;
+
+interface TodayAgenda {
+  /** The current or next appointment today. */
+  featuredEntry: AgendaEntry | undefined;
+  otherEntries: AgendaEntry[];
+  /** The first appointment that starts after today. */
+  laterEntry: AgendaEntry | undefined;
+  /** Excludes the job of `featuredEntry`. Jobs with an appointment today come first. */
+  otherJobsInProgress: Job[];
+}
+
+/** A stable partition: both parts keep their order. */
+function moveToFront<Item>(items: readonly Item[], isFirst: (item: Item) => boolean): Item[] {
+  return sortBy(items, (item) => (isFirst(item) ? 0 : 1));
+}
+
+function isUnfinished({ appointment, job }: AgendaEntry, currentTime: IsoInstant): boolean {
+  const isWorkCompleted = appointment.type === 'work' && job.status === 'completed';
+  return appointment.end > currentTime && !isWorkCompleted;
+}
+
+/** The member's own appointments take precedence in each field. */
+export function getTodayAgenda(
+  records: AgendaRecords,
+  member: Member,
+  currentTime: IsoInstant,
+): TodayAgenda {
+  const todayRange = getTimeRange(toLocalDate(currentTime));
+  const entries = moveToFront(
+    listAgendaEntries(records, { start: todayRange.start }),
+    ({ appointment }) => isOwnAppointment(member, appointment),
+  );
+  const todayEntries = entries.filter(({ appointment }) => appointment.start < todayRange.end);
+  const featuredEntry = todayEntries.find((entry) => isUnfinished(entry, currentTime));
+  const jobsInProgress = new Set([
+    ...todayEntries.map(({ job }) => job).filter(({ status }) => status === 'in_progress'),
+    ...sortBy(
+      listWhere(records.job, 'status', 'in_progress'),
+      (job) => job.updatedAt,
+      'descending',
+    ),
+  ]);
+
+  return {
+    featuredEntry,
+    otherEntries: todayEntries.filter((entry) => entry !== featuredEntry),
+    laterEntry: entries.find(
+      (entry) => entry.appointment.start >= todayRange.end && isUnfinished(entry, currentTime),
+    ),
+    otherJobsInProgress: [...jobsInProgress].filter((job) => job !== featuredEntry?.job),
+  };
+}
+
+/** Oldest first, the member's own before the rest. A task just done stays, so it can be undone. */
+export function listOverdueTasks(
+  records: Pick<RecordSet, 'task' | 'job'>,
+  member: Member,
+  currentTime: IsoInstant,
+): Task[] {
+  // The upper bound excludes a `doneAt` from a phone whose clock is ahead.
+  const undoStart = addMinutes(currentTime, -TASK_UNDO_WINDOW_MINUTES).toISOString();
+  const undoEnd = addMinutes(currentTime, TASK_UNDO_WINDOW_MINUTES).toISOString();
+  const tasks = Array.from(records.task.values())
+    .filter(({ done, doneAt }) => !done || (doneAt && doneAt > undoStart && doneAt < undoEnd))
+    .filter(({ dueAt }) => dueAt !== null && dueAt < currentTime)
+    .filter(({ jobId }) => findUncancelledJob(records.job, jobId));
+  return moveToFront(
+    sortBy(tasks, ({ dueAt }) => dueAt ?? ''),
+    ({ assigneeId }) => assigneeId === member.id,
+  );
+}
+
+/** Quarantined gear precedes even the member's own, so that the row limit hides it last. */
+export function sortGearForMember<Entry extends { gearItem: GearItem; status: GearStatus }>(
+  entries: readonly Entry[],
+  member: Member,
+): Entry[] {
+  return moveToFront(
+    moveToFront(entries, ({ gearItem }) => gearItem.issuedToId === member.id),
+    ({ status }) => status === 'quarantined',
+  );
+}
