@@ -43,7 +43,7 @@ export function importGearItem(
     completeRecord('gearInspection', {
       ...inspection,
       gearId: fields.id,
-      kind: 'imported',
+      kind: inspection.kind ?? 'imported',
       recordedAt: context.currentTime,
     }),
   );

@@ -109,7 +109,13 @@ export const payloadSchemaByType = {
     ...allowOmission(gearItemFields),
     isRetired: v.boolean(),
     inspections: createRecordListSchema(
-      v.object({ id: idSchema, ...gearInspectionFields, inspectorName: optionalShortTextSchema }),
+      v.object({
+        id: idSchema,
+        /** Defaults to `imported`. A `pre_use` failure quarantines without moving the due date. */
+        kind: v.optional(v.picklist(['imported', 'pre_use'])),
+        ...gearInspectionFields,
+        inspectorName: optionalShortTextSchema,
+      }),
     ),
   }),
   retireGearItem: idPayloadSchema,
