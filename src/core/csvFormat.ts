@@ -31,10 +31,10 @@ export const GEAR_CSV_HEADERS = {
 
 /**
  * Matches the text that an export prefixes with an apostrophe, so that a spreadsheet does not run
- * it. It includes text that already has such a prefix, which makes the guard reversible.
+ * it. Text that starts with an apostrophe is included, which makes the guard reversible.
  */
-export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+export const FORMULA_PATTERN = /^['=+\-@\t\r]/;
 
 export function removeFormulaGuard(text: string): string {
-  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+  return text.startsWith("'") && FORMULA_PATTERN.test(text.slice(1)) ? text.slice(1) : text;
 }
