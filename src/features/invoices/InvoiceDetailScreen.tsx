@@ -1,0 +1,117 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { DetailRow } from '../../components/DetailRow';
+import { IconTile } from '../../components/icons/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
+import { UnsentLabel } from '../../components/UnsentLabel';
+import { useFormatter } from '../../components/useFormatter';
+import type { Invoice } from '../../domain/records/invoice';
+import { useRecord, useSyncStatus } from '../../sync/workspaceHooks';
+import { useExports } from '../exports';
+import { InvoiceLineRows } from './InvoiceLineRows';
+import { formatInvoiceNumber } from './invoiceList';
+import { InvoiceMenu } from './InvoiceMenu';
+import { InvoiceTotalsCard } from './InvoiceTotalsCard';
+import { LetterheadNotice } from './LetterheadNotice';
+
+function InvoiceSyncState({ invoice }: { invoice: Invoice }): ReactNode {
+  const isOffline = useSyncStatus((status) => status.problem === 'offline');
+  if (invoice.number !== null || !isOffline) return <UnsentLabel recordId={invoice.id} />;
+  return (
+    <Notice
+      glyph={CloudUpload}
+      message="Saved on this phone. It gets its number, and can be shared, once you have signal."
+    />
+  );
+}
+
+function ClientAndJobRows({ invoice }: { invoice: Invoice }): ReactNode {
+  const job = useRecord('job', invoice.jobId);
+  return (
+    <RowGroup>
+      <ListRow
+        title={invoice.clientName}
+        subtitle="Client"
+        leading={<IconTile glyph={User} />}
+        onPress={() => router.navigate(`/clients/${invoice.clientId}`)}
+      />
+      {job && (
+        <ListRow
+          title={job.title}
+          subtitle="Job"
+          leading={<IconTile glyph={TreeDeciduous} />}
+          onPress={() => router.navigate(`/jobs/${job.id}`)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
+  const { formatDate } = useFormatter();
+  const { previewInvoicePdf, shareInvoicePdf } = useExports();
+  const { id, lines, currency, taxRatePct, notes } = invoice;
+
+  function editInvoice(): void {
+    router.navigate({ pathname: '/invoice-edit', params: { id } });
+  }
+
+  const footer = (
+    <Columns>
+      <Button
+        label="Preview PDF"
+        glyph={FileText}
+        variant="outlined"
+        onPress={() => previewInvoicePdf(id)}
+      />
+      <Button label="Share" glyph={Share} onPress={() => shareInvoicePdf(id)} />
+    </Columns>
+  );
+
+  return (
+    <Screen
+      title={formatInvoiceNumber(invoice)}
+      headerActions={<InvoiceMenu invoice={invoice} onEdit={editInvoice} />}
+      footer={footer}
+    >
+      <InvoiceSyncState invoice={invoice} />
+      <LetterheadNotice />
+      <ClientAndJobRows invoice={invoice} />
+      <RowGroup>
+        <DetailRow label="Issue date" value={formatDate(invoice.issueDate)} />
+      </RowGroup>
+      <Section
+        title="Line items"
+        action={{ label: 'Edit', accessibilityLabel: 'Edit line items', onPress: editInvoice }}
+      >
+        <InvoiceLineRows lines={lines} currency={currency} />
+      </Section>
+      <InvoiceTotalsCard lines={lines} currency={currency} taxRatePct={taxRatePct} />
+      <RowGroup>{notes !== null && <DetailRow label="Notes" value={notes} />}</RowGroup>
+    </Screen>
+  );
+}
+
+export function InvoiceDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const invoice = useRecord('invoice', id);
+  return (
+    <OwnerOnly>
+      {invoice ? <InvoiceDetail invoice={invoice} /> : <DeletedRecordScreen title="Invoice" />}
+    </OwnerOnly>
+  );
+}

@@ -1,0 +1,118 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { Columns } from '../../components/Columns';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useRecordId } from '../../components/form/useRecordId';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { goBack } from '../../components/screen/goBack';
+import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import type { Invoice } from '../../domain/records/invoice';
+import type { Job } from '../../domain/records/job';
+import { useServices } from '../../services/servicesContext';
+import { useRecord, useTeam } from '../../sync/workspaceHooks';
+import { ClientField } from '../clients';
+import {
+  createInvoiceFormSchema,
+  createInvoiceInput,
+  createTaxRateSchema,
+  listQuoteLines,
+  type InvoiceValues,
+} from './invoiceForm';
+import { InvoiceJobField } from './InvoiceJobField';
+import { InvoiceLinesField } from './InvoiceLinesField';
+import { InvoiceTotalsCard } from './InvoiceTotalsCard';
+
+interface InvoiceEditFormProps {
+  invoice: Invoice | undefined;
+  initialJob: Job | undefined;
+}
+
+function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNode {
+  const { clock, locale } = useServices();
+  const team = useTeam();
+  const id = useRecordId(invoice?.id);
+  const enqueueMutations = useEnqueueMutations();
+  const form = useAppForm(
+    createInvoiceFormSchema(locale),
+    createInvoiceInput({ invoice, job: initialJob, team, locale }, clock.getCurrentTime()),
+  );
+  const { control } = form;
+  const [jobId = null, lines, taxRateText] = useWatch({
+    control,
+    name: ['jobId', 'lines', 'taxRatePct'],
+  });
+  const job = useRecord('job', jobId);
+  const taxRate = v.safeParse(createTaxRateSchema(locale), taxRateText);
+  const { currency } = invoice ?? team;
+
+  function selectJob(selectedJob: Job | undefined): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('jobId', selectedJob?.id ?? null, options);
+    if (selectedJob === undefined || invoice !== undefined) return;
+
+    form.setValue('clientId', selectedJob.clientId, options);
+    const { isTouched, invalid } = form.getFieldState('lines');
+    if (!isTouched)
+      form.setValue('lines', listQuoteLines(selectedJob), { shouldValidate: invalid });
+  }
+
+  function saveInvoice(values: InvoiceValues): Promise<boolean> {
+    const payload = { id, ...values, jobId: job?.id ?? null };
+    return enqueueMutations([{ type: 'saveInvoice', payload }]);
+  }
+
+  return (
+    <FormScreen
+      title={invoice ? `Edit ${invoice.number ?? 'invoice'}` : 'New invoice'}
+      form={form}
+      saveLabel="Save invoice"
+      onSave={saveInvoice}
+      onSaved={invoice ? goBack : () => router.replace(`/invoices/${id}`)}
+    >
+      <InvoiceJobField jobId={jobId} onSelect={selectJob} />
+      <ClientField control={control} name="clientId" />
+      <Columns minColumnWidth={156}>
+        <DateField control={control} name="issueDate" label="Issue date" mode="date" />
+        <TextField control={control} name="taxRatePct" label="Tax rate" kind="decimal" suffix="%" />
+      </Columns>
+      <InvoiceLinesField control={control} currency={currency} />
+      <InvoiceTotalsCard
+        lines={lines}
+        currency={currency}
+        taxRatePct={taxRate.success ? taxRate.output : null}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        kind="note"
+        placeholder="Order number, what isn’t included…"
+        hint="Printed on the invoice."
+        isOptional
+      />
+    </FormScreen>
+  );
+}
+
+export function InvoiceEditScreen(): ReactNode {
+  const { id, jobId } = useLocalSearchParams<{ id?: string; jobId?: string }>();
+  const invoice = useRecord('invoice', id);
+  const job = useRecord('job', jobId);
+  const isDeleted = id !== undefined && invoice === undefined;
+  return (
+    <OwnerOnly>
+      {isDeleted ? (
+        <DeletedRecordScreen title="Invoice" />
+      ) : (
+        <InvoiceEditForm invoice={invoice} initialJob={job} />
+      )}
+    </OwnerOnly>
+  );
+}
