@@ -25,9 +25,11 @@ export const GEAR_CATEGORIES = [
 ] as const;
 export const INSPECTION_RESULTS = ['pass', 'monitor', 'fail'] as const;
 export const DEFAULT_INSPECTION_INTERVAL_DAYS = 180;
+export const MAX_INSPECTION_INTERVAL_DAYS = 365;
+export const MAX_SERVICE_INTERVAL_DAYS = 3650;
 
-export const inspectionIntervalSchema = createIntegerSchema(1, 365);
-export const serviceIntervalSchema = createIntegerSchema(1, 3650);
+export const inspectionIntervalSchema = createIntegerSchema(1, MAX_INSPECTION_INTERVAL_DAYS);
+export const serviceIntervalSchema = createIntegerSchema(1, MAX_SERVICE_INTERVAL_DAYS);
 
 export const gearItemFields = {
   name: nameSchema,
