@@ -1,0 +1,1 @@
+export { ToolkitScreen as default } from '../../../src/features/toolkit';

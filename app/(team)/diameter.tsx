@@ -1,0 +1,1 @@
+export { DiameterScreen as default } from '../../src/features/toolkit';

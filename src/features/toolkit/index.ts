@@ -1,0 +1,3 @@
+export { DiameterScreen } from './DiameterScreen';
+export { LogWeightScreen } from './LogWeightScreen';
+export { ToolkitScreen } from './ToolkitScreen';
