@@ -1,0 +1,1 @@
+export { GearImportScreen as default } from '../../src/features/gearImport';

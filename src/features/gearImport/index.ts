@@ -1,0 +1,1 @@
+export { GearImportScreen } from './GearImportScreen';
