@@ -1,17 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { EmergencyCallButton } from '../../components/EmergencyCallButton';
 import { Icon } from '../../components/icons/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
-import { useEmergencyNumber } from '../../components/useEmergencyNumber';
 import { useLinks } from '../../components/useLinks';
 import { SPACE } from '../../core/theme/metrics';
 import { ArticleBody } from './ArticleBody';
@@ -26,19 +24,6 @@ function SourceRow({ source }: { source: ArticleSource }): ReactNode {
       subtitle={source.publisher}
       trailing={<Icon glyph={ExternalLink} size={20} />}
       onPress={() => openWebPage(source.url)}
-    />
-  );
-}
-
-function EmergencyCallButton(): ReactNode {
-  const { callNumber } = useLinks();
-  const emergencyNumber = useEmergencyNumber();
-  return (
-    <Button
-      label={`Call ${emergencyNumber}`}
-      variant="danger"
-      glyph={Phone}
-      onPress={() => callNumber(emergencyNumber)}
     />
   );
 }

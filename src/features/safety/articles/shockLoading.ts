@@ -9,7 +9,7 @@ export const shockLoading: SafetyArticle<'shock-loading'> = {
   keywords: 'loading log weight lowering negative snatching block WLL SWL',
   body: `
 > - A falling piece loads the rigging with a multiple of its weight.
-> - The surest way to cut the force is to cut a smaller piece.
+> - Less weight means less force, so keep pieces small.
 > - Let it run. Don’t stop it dead.
 
 ## Weight is only the start
