@@ -26,10 +26,10 @@ export function NoAppointmentCard({
   const currentDate = useCurrentDate();
 
   function describeLaterEntry(): string {
-    if (laterEntry === undefined) return 'There are no appointments coming up.';
+    if (laterEntry === undefined) return 'No appointments coming up';
     const date = toLocalDate(laterEntry.appointment.start);
     const isTomorrow = countDaysBetween(currentDate, date) === 1;
-    return `Next up is ${isTomorrow ? 'tomorrow' : `on ${formatLongDay(date)}`}.`;
+    return `Next up: ${isTomorrow ? 'tomorrow' : formatLongDay(date)}`;
   }
 
   return (
@@ -41,7 +41,7 @@ export function NoAppointmentCard({
           </AppText>
           <AppText variant="secondary">{describeLaterEntry()}</AppText>
         </View>
-        <TreeDrawing width={104} />
+        <TreeDrawing width={88} />
       </View>
       {laterEntry && <AgendaRow entry={laterEntry} date={currentDate} />}
     </RowGroup>

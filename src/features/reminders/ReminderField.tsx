@@ -35,11 +35,14 @@ export function ReminderField<Input extends FieldValues, Output>({
   const { permissionStatus, requestPermission } = useAlertPermission();
   const requestConfirmation = useConfirmation();
 
-  async function selectOffset(reminderMinutes: ReminderMinutes | null): Promise<void> {
+  async function offerAlerts(): Promise<void> {
+    if (await requestConfirmation(PERMISSION_RATIONALE)) await requestPermission();
+  }
+
+  function selectOffset(reminderMinutes: ReminderMinutes | null): void {
     const isTurningOn = value === null && reminderMinutes !== null;
     onChange(reminderMinutes);
-    if (!isTurningOn || permissionStatus !== 'undetermined') return;
-    if (await requestConfirmation(PERMISSION_RATIONALE)) await requestPermission();
+    if (isTurningOn && permissionStatus === 'undetermined') void offerAlerts();
   }
 
   return (
