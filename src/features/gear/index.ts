@@ -1,3 +1,20 @@
-export type { GearEntry } from './gearEntries';
-export { GearRow } from './GearRow';
-export { useGearNeedingAttention } from './useGearEntries';
+export type { DraftResult, InspectionDraft } from './batchDraftStore';
+export { GearDetailScreen } from './GearDetailScreen';
+export { GearEditScreen } from './GearEditScreen';
+export { isDue, type GearEntry } from './gearEntries';
+export { groupByCategory, searchGear } from './gearFilters';
+export { GearListScreen } from './GearListScreen';
+export { GearRow, GearSummaryRow } from './GearRow';
+export { listGearScopes, MEMBER_SCOPE_KEY, REGISTER_SCOPE_KEY, type GearScope } from './gearScopes';
+export { InspectionDetailsFields } from './InspectionDetailsFields';
+export { InspectionEditScreen } from './InspectionEditScreen';
+export {
+  createInspectionDetailsSchema,
+  MISSING_FINDING_MESSAGE,
+  type InspectionDetails,
+} from './inspectionFormSchemas';
+export { planQuarantineRelease } from './quarantineRelease';
+export { ResultButtons } from './ResultButtons';
+export { ScopePicker } from './ScopePicker';
+export { useBatchDraft } from './useBatchDraft';
+export { useGearEntries, useGearNeedingAttention } from './useGearEntries';

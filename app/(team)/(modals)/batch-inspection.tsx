@@ -1,0 +1,1 @@
+export { BatchInspectionScreen as default } from '../../../src/features/gearChecks';

@@ -1,0 +1,1 @@
+export { GearEditScreen as default } from '../../../src/features/gear';

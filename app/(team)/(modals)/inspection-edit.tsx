@@ -1,0 +1,1 @@
+export { InspectionEditScreen as default } from '../../../src/features/gear';

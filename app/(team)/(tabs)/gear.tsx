@@ -1,0 +1,1 @@
+export { GearListScreen as default } from '../../../src/features/gear';

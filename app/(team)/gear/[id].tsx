@@ -1,0 +1,1 @@
+export { GearDetailScreen as default } from '../../../src/features/gear';

@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/icons/IconTile';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { GroupedList } from '../../components/screen/GroupedList';
+import { Screen } from '../../components/screen/Screen';
+import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
+import { sortBy } from '../../core/collections';
+import { useRecordsWhere } from '../../sync/workspaceHooks';
+import { GearDetails } from './GearDetails';
+import { sortNewestFirst } from './gearEntries';
+import { GearHistoryRow, type GearHistoryRecord } from './GearHistoryRow';
+import { GearIdentity } from './GearIdentity';
+import { GearMenu } from './GearMenu';
+import { InspectionSchedule, ServiceSchedule } from './GearSchedule';
+import { ServiceSheet } from './ServiceSheet';
+import { useGearEntry } from './useGearEntry';
+
+export function GearDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useGearEntry(id);
+  const inspections = sortNewestFirst(useRecordsWhere('gearInspection', 'gearId', id));
+  const services = sortBy(
+    useRecordsWhere('gearService', 'gearId', id),
+    ({ date }) => date,
+    'descending',
+  );
+  const refreshControl = useSyncRefreshControl();
+  const [isLoggingService, setIsLoggingService] = useState(false);
+  if (entry === undefined) return <DeletedRecordScreen title="Gear" />;
+
+  const fullInspections = inspections.filter(({ kind }) => kind !== 'pre_use');
+  const preUseChecks = inspections.filter(({ kind }) => kind === 'pre_use');
+
+  function openServiceSheet(): void {
+    setIsLoggingService(true);
+  }
+
+  const menu = (
+    <GearMenu
+      gearItem={entry.gearItem}
+      hasInspections={inspections.length > 0}
+      onLogService={openServiceSheet}
+    />
+  );
+  const footer = entry.status !== 'retired' && (
+    <Button
+      label="Add inspection"
+      glyph={Plus}
+      onPress={() => router.navigate({ pathname: '/inspection-edit', params: { gearId: id } })}
+    />
+  );
+  const summary = (
+    <>
+      <GearIdentity entry={entry} />
+      <InspectionSchedule entry={entry} lastDate={fullInspections[0]?.date} />
+      <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={openServiceSheet} />
+      <GearDetails gearItem={entry.gearItem} />
+    </>
+  );
+
+  return (
+    <Screen title="Gear" isScrollable={false} headerActions={menu} footer={footer}>
+      <GroupedList<GearHistoryRecord>
+        header={summary}
+        groups={[
+          { title: 'Inspection history', items: fullInspections },
+          { title: 'Service log', items: services },
+          { title: 'Pre-use checks', items: preUseChecks },
+        ]}
+        getKey={(record) => record.id}
+        renderItem={(record) => <GearHistoryRow record={record} />}
+        refreshControl={refreshControl}
+        emptyState={
+          <EmptyState
+            drawing={<IconTile glyph={ClipboardCheck} tone="neutral" />}
+            title="No inspections yet"
+            message="Every inspection and service of this item will be kept here."
+          />
+        }
+      />
+      {isLoggingService && <ServiceSheet gearId={id} onClose={() => setIsLoggingService(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { CheckRow } from '../../components/CheckRow';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useRecordId } from '../../components/form/useRecordId';
+import { showToast } from '../../components/overlays/toast';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { goBack } from '../../components/screen/goBack';
+import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import { GEAR_CATEGORY_LABELS } from '../../core/labels';
+import { joinDetails } from '../../core/text';
+import { GEAR_CATEGORIES, type GearItem } from '../../domain/records/gear';
+import { useServices } from '../../services/servicesContext';
+import { useCurrentDate } from '../../stores/clockStore';
+import { useRecord } from '../../sync/workspaceHooks';
+import { PhotoField } from '../photos';
+import { KitField, ScheduleFields, SerialField } from './GearFields';
+import {
+  buildGearInput,
+  buildGearInputFromTemplate,
+  createGearFormSchema,
+  type GearValues,
+} from './gearFormSchemas';
+import { MemberField } from './MemberField';
+
+const CATEGORY_OPTIONS = GEAR_CATEGORIES.map((value) => ({
+  value,
+  label: GEAR_CATEGORY_LABELS[value].singular,
+}));
+
+interface GearFormProps {
+  gearItem: GearItem | undefined;
+  /** The item from which a new one copies its details. */
+  template: GearItem | undefined;
+  /** Shown under the serial number. */
+  repeatOption: ReactNode;
+  onSaved: (gearId: string) => void;
+}
+
+function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps): ReactNode {
+  const id = useRecordId(gearItem?.id);
+  const enqueueMutations = useEnqueueMutations();
+  const form = useAppForm(
+    createGearFormSchema(useServices().locale, useCurrentDate()),
+    gearItem ? buildGearInput(gearItem) : buildGearInputFromTemplate(template),
+  );
+  const { control } = form;
+
+  async function saveGear(values: GearValues): Promise<boolean> {
+    const isSaved = await enqueueMutations([{ type: 'saveGearItem', payload: { id, ...values } }]);
+    if (isSaved && !gearItem) showToast(`Added ${joinDetails(values.name, values.serial)}`);
+    return isSaved;
+  }
+
+  return (
+    <FormScreen
+      title={gearItem ? 'Edit gear' : 'New gear'}
+      form={form}
+      saveLabel="Save gear"
+      onSave={saveGear}
+      onSaved={() => onSaved(id)}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Such as Climbing line 45 m"
+      />
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <SerialField control={control} gearId={id} />
+      {repeatOption}
+      <TextField
+        control={control}
+        name="manufacturer"
+        label="Manufacturer"
+        kind="name"
+        isOptional
+      />
+      <ScheduleFields control={control} />
+      <KitField control={control} />
+      <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
+      <TextField
+        control={control}
+        name="workingLoadLimit"
+        label="Working load limit"
+        placeholder="As marked, such as 800 kg"
+        autoCapitalize="none"
+        isOptional
+      />
+      <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
+      <PhotoField control={control} name="photoId" />
+    </FormScreen>
+  );
+}
+
+export function GearEditScreen(): ReactNode {
+  const params = useLocalSearchParams<{ id?: string; templateId?: string }>();
+  const [templateId, setTemplateId] = useState(params.templateId);
+  const [isRepeating, setIsRepeating] = useState(false);
+  const gearItem = useRecord('gearItem', params.id);
+  const template = useRecord('gearItem', templateId);
+  if (params.id !== undefined && gearItem === undefined)
+    return <DeletedRecordScreen title="Gear" />;
+
+  const repeatOption = templateId !== undefined && (
+    <RowGroup>
+      <CheckRow
+        label="Add another after this one"
+        isChecked={isRepeating}
+        onChange={setIsRepeating}
+      />
+    </RowGroup>
+  );
+  return (
+    <OwnerOnly>
+      <GearForm
+        key={templateId}
+        {...{ gearItem, template, repeatOption }}
+        onSaved={isRepeating ? setTemplateId : goBack}
+      />
+    </OwnerOnly>
+  );
+}

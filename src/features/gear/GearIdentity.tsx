@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { GEAR_GLYPHS } from '../../components/icons/gearGlyphs';
+import { IconTile } from '../../components/icons/IconTile';
+import { Sheet } from '../../components/overlays/Sheet';
+import { GearStatusBadge } from '../../components/statusBadges';
+import { Touchable } from '../../components/Touchable';
+import { UnsentLabel } from '../../components/UnsentLabel';
+import { GEAR_CATEGORY_LABELS } from '../../core/labels';
+import { joinDetails } from '../../core/text';
+import { RADIUS, SPACE } from '../../core/theme/metrics';
+import { PhotoImage } from '../photos';
+import type { GearEntry } from './gearEntries';
+
+const THUMBNAIL_SIZE = 76;
+
+function GearPhoto({ photoId, name }: { photoId: string; name: string }): ReactNode {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const imageProps = { photoId, accessibilityLabel: `Photo of ${name}` };
+  return (
+    <>
+      <Touchable
+        aria-label="Enlarge photo"
+        onPress={() => setIsEnlarged(true)}
+        style={styles.thumbnail}
+      >
+        <PhotoImage {...imageProps} style={styles.thumbnail} />
+      </Touchable>
+      {isEnlarged && (
+        <Sheet title={name} onDismiss={() => setIsEnlarged(false)}>
+          <PhotoImage {...imageProps} style={styles.enlargedPhoto} isFullSize />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function GearIdentity({ entry: { gearItem, status } }: { entry: GearEntry }): ReactNode {
+  const { id, name, category, serial, photoId } = gearItem;
+  return (
+    <View style={styles.identity}>
+      {photoId === null ? (
+        <IconTile glyph={GEAR_GLYPHS[category]} tone="neutral" size={THUMBNAIL_SIZE} />
+      ) : (
+        <GearPhoto photoId={photoId} name={name} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="title" role="heading">
+          {name}
+        </AppText>
+        <AppText variant="secondary" selectable>
+          {joinDetails(GEAR_CATEGORY_LABELS[category].singular, serial && `Serial ${serial}`)}
+        </AppText>
+        {(status === 'quarantined' || status === 'retired') && (
+          <View style={styles.badge}>
+            <GearStatusBadge status={status} />
+          </View>
+        )}
+        <UnsentLabel recordId={id} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', gap: SPACE.md },
+  texts: { flex: 1, justifyContent: 'center' },
+  badge: { alignSelf: 'flex-start', marginVertical: SPACE.xs },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control },
+  enlargedPhoto: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.card },
+});

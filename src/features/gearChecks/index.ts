@@ -1,0 +1,2 @@
+export { BatchInspectionScreen } from './BatchInspectionScreen';
+export { PreUseCheckScreen } from './PreUseCheckScreen';
