@@ -202,13 +202,13 @@ const WEIGHT_BY_TYPE = {
 /**
  * Returns a schema-valid `{ type, payload }` that `actor` might send from a phone showing
  * `records`. Some break a rule on purpose (a deleted id, a missing permission), so `runMutation`
- * may throw a `RuleError`. `random` comes from `createRandom(seed)`.
+ * may throw a `RuleError`. `random` comes from `createRandom(seed)`. The type matches `typePattern`.
  */
-export function generateMutation(records, actor, random) {
+export function generateMutation(records, actor, random, typePattern = /./) {
   const factories = createPayloadFactories(records, actor, random);
-  const weightedTypes = Object.keys(factories).flatMap((type) =>
-    Array(WEIGHT_BY_TYPE[type] ?? 1).fill(type),
-  );
+  const weightedTypes = Object.keys(factories)
+    .filter((type) => typePattern.test(type))
+    .flatMap((type) => Array(WEIGHT_BY_TYPE[type] ?? 1).fill(type));
   const type = random.pickItem(weightedTypes);
   return parseMutation({ type, payload: factories[type]() });
 }
