@@ -1,14 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Columns } from '../../components/Columns';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +17,7 @@ import { UnsentLabel } from '../../components/UnsentLabel';
 import { useFormatter } from '../../components/useFormatter';
 import type { Invoice } from '../../domain/records/invoice';
 import { useRecord, useSyncStatus } from '../../sync/workspaceHooks';
-import { useExports } from '../exports';
+import { InvoiceExportButtons } from './InvoiceExportButtons';
 import { InvoiceLineRows } from './InvoiceLineRows';
 import { formatInvoiceNumber } from './invoiceList';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -63,33 +59,19 @@ function ClientAndJobRows({ invoice }: { invoice: Invoice }): ReactNode {
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   const { formatDate } = useFormatter();
-  const { previewInvoicePdf, shareInvoicePdf } = useExports();
   const { id, lines, currency, taxRatePct, notes } = invoice;
 
   function editInvoice(): void {
     router.navigate({ pathname: '/invoice-edit', params: { id } });
   }
 
-  const footer = (
-    <Columns>
-      <Button
-        label="Preview PDF"
-        glyph={FileText}
-        variant="outlined"
-        onPress={() => previewInvoicePdf(id)}
-      />
-      <Button label="Share" glyph={Share} onPress={() => shareInvoicePdf(id)} />
-    </Columns>
-  );
-
   return (
     <Screen
       title={formatInvoiceNumber(invoice)}
       headerActions={<InvoiceMenu invoice={invoice} onEdit={editInvoice} />}
-      footer={footer}
+      footer={<InvoiceExportButtons invoiceId={id} />}
     >
       <InvoiceSyncState invoice={invoice} />
-      <LetterheadNotice />
       <ClientAndJobRows invoice={invoice} />
       <RowGroup>
         <DetailRow label="Issue date" value={formatDate(invoice.issueDate)} />
@@ -101,6 +83,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         <InvoiceLineRows lines={lines} currency={currency} />
       </Section>
       <InvoiceTotalsCard lines={lines} currency={currency} taxRatePct={taxRatePct} />
+      <LetterheadNotice />
       <RowGroup>{notes !== null && <DetailRow label="Notes" value={notes} />}</RowGroup>
     </Screen>
   );

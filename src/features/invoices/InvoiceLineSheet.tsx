@@ -87,7 +87,7 @@ export function InvoiceLineSheet({
           glyph={Trash}
           variant="text"
           size="standard"
-          onPress={removeLine}
+          onPress={() => void removeLine()}
         />
       )}
     </FormSheet>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
@@ -14,6 +13,7 @@ import { formatInvoiceNumber } from './invoiceList';
 
 interface InvoiceRowProps {
   invoice: Invoice;
+  /** Leads with the client's name, which needs the icon's width. */
   hasClientName?: boolean;
 }
 
@@ -21,17 +21,12 @@ export function InvoiceRow({ invoice, hasClientName = false }: InvoiceRowProps):
   const { formatDay, formatMoney } = useFormatter();
   const currentDate = useCurrentDate();
   const numberText = formatInvoiceNumber(invoice);
-  const isPending = invoice.number === null;
   return (
     <ListRow
       title={hasClientName ? invoice.clientName : numberText}
       subtitle={joinDetails(hasClientName && numberText, formatDay(invoice.issueDate, currentDate))}
-      leading={
-        <IconTile
-          glyph={isPending ? CloudUpload : ReceiptText}
-          tone={isPending ? 'warning' : 'ok'}
-        />
-      }
+      subtitleTone={invoice.number === null ? 'warning' : undefined}
+      leading={!hasClientName && <IconTile glyph={ReceiptText} />}
       trailing={
         <AppText variant="rowTitle" isTabular>
           {formatMoney(invoice.total, invoice.currency)}

@@ -58,7 +58,7 @@ export function LogWeightScreen(): ReactNode {
         />
       )}
       <MeasurementField label="Length" measurement={length} inputs={lengthInputs} />
-      <Columns>
+      <Columns minColumnWidth={140}>
         <MeasurementField
           label="Small end"
           labelDetail="Diameter"

@@ -14,7 +14,7 @@ interface ResultCardProps {
   badge?: ReactNode;
   /** Undefined until the input is valid. */
   result: string | undefined;
-  /** Stands in for a missing result, after a dash. */
+  /** Shown after a dash while `result` is undefined. */
   unit: string;
   /** The result in a second unit. */
   convertedResult?: string;
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   spacedLabels: { justifyContent: 'space-between' },
   results: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
-  drawing: { height: 108 },
+  drawing: { height: 108, marginTop: SPACE.xs },
   thumbnail: { flex: 1, height: 64 },
 });

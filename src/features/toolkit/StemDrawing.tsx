@@ -34,7 +34,7 @@ export function StemDrawing({ circumference, hasLabels }: StemDrawingProps): Rea
         <Circle key={ringRadius} r={ringRadius} opacity={0.25} />
       ))}
       <Path d={`M${6 - radius} -4l-5 4l5 4m-5 -4H${radius - 1}m-5 -4l5 4l-5 4`} />
-      {hasLabels && (
+      {hasLabels && circumference.label !== undefined && (
         <G>
           <Path d={`M${-tapeRadius} 0h-14`} stroke={palette.accent} />
           <DrawingLabel x={-tapeRadius - 20} y={-9} anchor="end" text={circumference.label} />

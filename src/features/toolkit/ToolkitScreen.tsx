@@ -24,7 +24,7 @@ interface ToolCardProps {
 function ToolCard({ title, description, glyph, href }: ToolCardProps): ReactNode {
   return (
     <Card onPress={() => router.navigate(href)} style={styles.card}>
-      <IconTile glyph={glyph} size={56} />
+      <IconTile glyph={glyph} size={48} />
       <View style={styles.texts}>
         <AppText variant="smallTitle">{title}</AppText>
         <AppText variant="secondary">{description}</AppText>
@@ -38,23 +38,23 @@ export function ToolkitScreen(): ReactNode {
   const isOwner = useIsOwner();
   return (
     <Screen title="Toolkit" variant="tab">
-      <AppText variant="secondary">The sums you do on site, with or without signal.</AppText>
+      <AppText variant="secondary">For use on site, with or without signal.</AppText>
       <ToolCard
         title="Diameter calculator"
-        description="Put a tape round the stem to get its diameter and radius."
+        description="Diameter and radius from a tape round the stem"
         glyph={Diameter}
         href="/diameter"
       />
       <ToolCard
         title="Log weight estimator"
-        description="Know roughly what a piece weighs before you rig or lift it."
+        description="What a piece weighs, before you rig or lift it"
         glyph={Weight}
         href="/log-weight"
       />
       {isOwner && (
         <ToolCard
           title="Invoices"
-          description="Make a pro-forma invoice and share it as a PDF."
+          description="Pro-forma invoices, ready to share as a PDF"
           glyph={ReceiptText}
           href="/invoices"
         />
