@@ -94,6 +94,7 @@ export function buildAssessmentPdf(context: ExportContext, assessmentId: string)
   const reports = listWhere(records.hazardReport, 'jobId', job.id);
   const isDraft = assessment.status === 'draft';
   const title = isDraft ? 'Draft risk assessment' : 'Risk assessment';
+  const subtitle = `${job.title} · Revision ${assessment.revision}`;
   const reportNotice = renderNotice(
     `${formatCount(reports.length, 'open hazard report')}.`,
     'This revision does not cover the reported hazards below.',
@@ -102,7 +103,7 @@ export function buildAssessmentPdf(context: ExportContext, assessmentId: string)
 
   return buildPdfFile(team, {
     title,
-    subtitle: `${job.title} · Revision ${assessment.revision}`,
+    subtitle,
     fileTitle: `${title} rev ${assessment.revision} - ${job.title}`,
     summary: [
       ['Client', renderClient(context, job)],
@@ -119,7 +120,7 @@ export function buildAssessmentPdf(context: ExportContext, assessmentId: string)
         renderHazardTable(hazards),
         renderGroupsWithoutHazards(assessment, hazards),
       ]),
-      !isDraft && renderBriefingSection(context, assessmentId),
+      !isDraft && renderBriefingSection(context, assessmentId, subtitle),
     ],
     footnote: `${SCORING_NOTE} Printed on ${formatExportDate(context)}.`,
   });

@@ -5,7 +5,13 @@ import {
 } from '../../../domain/records/assessment';
 import { listWhere } from '../../../domain/recordSet';
 import type { ExportContext } from '../exportContext';
-import { renderDetails, renderNameWithDetails, renderSection, renderTextSection } from './blocks';
+import {
+  keepOnOnePage,
+  renderDetails,
+  renderNameWithDetails,
+  renderSection,
+  renderTextSection,
+} from './blocks';
 import { html, type Html, type HtmlContent } from './html';
 
 const SECTION_TITLE = 'Crew briefing';
@@ -27,7 +33,12 @@ function renderAcknowledgement(
   </div>`;
 }
 
-export function renderBriefingSection(context: ExportContext, assessmentId: string): Html | null {
+/** `subject` identifies the revision, because the signatures can fall on a page of their own. */
+export function renderBriefingSection(
+  context: ExportContext,
+  assessmentId: string,
+  subject: string,
+): Html | null {
   const acknowledgements = sortBy(
     listWhere(context.records.briefingAcknowledgement, 'assessmentId', assessmentId),
     ({ acknowledgedAt }) => acknowledgedAt,
@@ -36,5 +47,7 @@ export function renderBriefingSection(context: ExportContext, assessmentId: stri
     return renderTextSection(SECTION_TITLE, 'Nobody has acknowledged this revision yet.');
   }
   const signatures = acknowledgements.map((entry) => renderAcknowledgement(context, entry));
-  return renderSection(SECTION_TITLE, signatures);
+  return keepOnOnePage(
+    renderSection(SECTION_TITLE, [html`<p>Briefed on ${subject}</p>`, signatures]),
+  );
 }

@@ -47,7 +47,7 @@ export function buildInvoicePdf(
   const numberText = invoice.number ?? 'Number pending';
   return buildPdfFile(team, {
     title: 'Pro-forma invoice',
-    subtitle: numberText,
+    subtitle: `${numberText} · This is not a tax invoice`,
     fileTitle: `Pro-forma invoice ${numberText} - ${invoice.clientName}`,
     summary: [
       ['To', renderNameWithDetails(invoice.clientName, invoice.clientAddress)],
@@ -66,6 +66,6 @@ export function buildInvoicePdf(
       renderTextSection('Notes', invoice.notes),
       keepOnOnePage(renderTextSection('How to pay', team.paymentDetails)),
     ],
-    footnote: 'This is a pro-forma invoice. It is not a tax invoice.',
+    footnote: `Issued by ${team.name}. A pro-forma invoice is not a tax invoice.`,
   });
 }

@@ -5,6 +5,7 @@ import type { ExportFile } from '../exportFile';
 import { renderBlankFields, renderFigure, renderSection, renderTextSection } from './blocks';
 import { renderClient, renderTreeProtection } from './jobFacts';
 import { buildPdfFile } from './pdfFile';
+import { renderTable } from './table';
 import { renderTotals } from './totals';
 
 export function buildQuotePdf(context: ExportContext, jobId: string): ExportFile {
@@ -15,6 +16,14 @@ export function buildQuotePdf(context: ExportContext, jobId: string): ExportFile
   }
   const { taxRatePct, currency } = team;
   const totals = calculateInvoiceTotals([{ qty: 1, unitPrice: job.quotedAmount }], taxRatePct);
+  const priceText = formatter.formatMoney(totals.subtotal, currency);
+  const priceTable = renderTable(
+    [job],
+    [
+      { header: 'Description', widthPct: 80, renderCell: ({ title }) => title },
+      { header: 'Amount', widthPct: 20, isNumeric: true, renderCell: () => priceText },
+    ],
+  );
   const contactText = [team.phone, team.email].filter(Boolean).join(' or ');
 
   return buildPdfFile(team, {
@@ -29,7 +38,10 @@ export function buildQuotePdf(context: ExportContext, jobId: string): ExportFile
     body: [
       renderTextSection('The work', job.description || job.title),
       renderTreeProtection(context, job),
-      renderSection('Price', renderTotals(formatter, { ...totals, taxRatePct, currency })),
+      renderSection('Price', [
+        priceTable,
+        renderTotals(formatter, { ...totals, taxRatePct, currency }),
+      ]),
       renderSection('To accept this quote', renderBlankFields('Name', 'Signature', 'Date')),
     ],
     footnote: `To go ahead, sign and return this quote or contact ${team.name}${contactText && ` on ${contactText}`}.`,

@@ -46,7 +46,10 @@ footer, dl, tbody, tr, .notice, .signature, .unbroken { break-inside: avoid; }
 dl { display: flex; flex-wrap: wrap; gap: 10pt 18pt; margin-top: 8pt; }
 dl > div { flex: 1 1 20%; }
 dd { margin-top: 2pt; }
-.summary dl { margin-top: 14pt; padding: 11pt 13pt; border-radius: 5pt; background: ${page}; }
+.summary dl > div { flex: 1 1 auto; }
+.summary dt, .figure { white-space: nowrap; }
+.summary dd { min-width: 58pt; }
+.summary dl { flex-wrap: nowrap; margin-top: 14pt; padding: 11pt 13pt; border-radius: 5pt; background: ${page}; }
 .figure { font-size: 16pt; font-weight: 600; color: ${primary}; }
 .notice { margin-top: 10pt; padding: 8pt 12pt; border: 0.75pt solid; border-radius: 5pt; }
 .badge { display: inline-block; padding: 1pt 5pt; border-radius: 3pt; font-size: 8pt; font-weight: 600; white-space: nowrap; }
