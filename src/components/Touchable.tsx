@@ -21,7 +21,12 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 export function Touchable({ style, children, onPress, ...props }: TouchableProps): ReactNode {
   const { palette } = useAppTheme();
   return (
-    <Pressable role="button" {...props} onPress={() => onPress()} style={[styles.target, style]}>
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => void onPress()}
+      style={[styles.target, style]}
+    >
       {({ pressed }) => (
         <>
           {children}
