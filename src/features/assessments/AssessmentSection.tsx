@@ -9,16 +9,26 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { RiskBadge } from '../../components/statusBadges';
 import { formatCount, joinDetails } from '../../core/text';
-import type { Assessment } from '../../domain/records/assessment';
+import type { Assessment, Hazard } from '../../domain/records/assessment';
 import {
   findLatestRevision,
   findLatestSignedRevision,
 } from '../../domain/rules/assessmentRevisions';
+import { isMissingControls } from '../../domain/rules/riskScore';
 import { useRecordsWhere } from '../../sync/workspaceHooks';
 import { describeProgress, findHighestScore, listHazardGroups } from './hazardGroups';
 import { HazardReportNotices } from './HazardReportNotices';
 import { useOpenAssessment } from './useOpenAssessment';
 import { useSignOffText } from './useSignOffText';
+
+function describeDraft(draft: Assessment, hazards: readonly Hazard[]): string {
+  const blockingCount = hazards.filter(isMissingControls).length;
+  if (blockingCount === 0) return describeProgress(listHazardGroups(draft, hazards));
+  return joinDetails(
+    formatCount(hazards.length, 'hazard'),
+    formatCount(blockingCount, 'needs controls', 'need controls'),
+  );
+}
 
 function AssessmentRow({ assessment }: { assessment: Assessment }): ReactNode {
   const { id, revision, status } = assessment;
@@ -27,11 +37,10 @@ function AssessmentRow({ assessment }: { assessment: Assessment }): ReactNode {
   const highestScore = findHighestScore(hazards);
   return (
     <ListRow
-      title="Open risk assessment"
+      title={status === 'draft' ? 'Not signed yet' : 'Signed off'}
       subtitle={joinDetails(
         revision > 1 && `Revision ${revision}`,
-        signOffText,
-        status === 'draft' && describeProgress(listHazardGroups(assessment, hazards)),
+        status === 'draft' ? describeDraft(assessment, hazards) : signOffText,
       )}
       leading={<IconTile glyph={ClipboardCheck} tone={status === 'draft' ? 'warning' : 'ok'} />}
       trailing={highestScore === null ? undefined : <RiskBadge score={highestScore} />}

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
+import { sortByRisk } from '../../core/hazards';
 import { formatRiskScore } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import type { HazardReport } from '../../domain/records/assessment';
 import { calculateRiskScore } from '../../domain/rules/riskScore';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
-import { sortByRisk } from './hazardGroups';
 
 interface HazardReportNoticesProps {
   jobId: string;

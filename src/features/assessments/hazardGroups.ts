@@ -1,4 +1,4 @@
-import { sortBy, sortByName } from '../../core/collections';
+import { sortByRisk } from '../../core/hazards';
 import {
   HAZARD_CATEGORIES,
   type Assessment,
@@ -7,24 +7,12 @@ import {
 } from '../../domain/records/assessment';
 import { calculateRiskScore } from '../../domain/rules/riskScore';
 
-/** The fields that a hazard and a hazard report share. */
-export type HazardContent = Pick<
-  Hazard,
-  'category' | 'description' | 'likelihood' | 'severity' | 'controls'
->;
-
 export interface HazardGroup {
   category: HazardCategory;
   /** Highest score first. */
   hazards: Hazard[];
   /** Whether the group has a hazard or is marked "None here". */
   isChecked: boolean;
-}
-
-/** Highest score first, then by description, so that every phone shows the same order. */
-export function sortByRisk<Item extends HazardContent>(hazards: readonly Item[]): Item[] {
-  const hazardsByName = sortByName(hazards, (hazard) => hazard.description);
-  return sortBy(hazardsByName, calculateRiskScore, 'descending');
 }
 
 export function listHazardGroups(
@@ -49,6 +37,6 @@ export function describeProgress(groups: readonly HazardGroup[]): string {
 }
 
 /** Returns null when `hazards` is empty. */
-export function findHighestScore(hazards: readonly HazardContent[]): number | null {
+export function findHighestScore(hazards: readonly Hazard[]): number | null {
   return hazards.length === 0 ? null : Math.max(...hazards.map(calculateRiskScore));
 }

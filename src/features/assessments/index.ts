@@ -1,2 +1,8 @@
+export { AssessmentScreen } from './AssessmentScreen';
 export { AssessmentSection } from './AssessmentSection';
+export { DETAIL_LABELS } from './detailLabels';
+export { HazardEditScreen } from './HazardEditScreen';
+export { HazardReportNotices } from './HazardReportNotices';
+export { ReportHazardButton } from './ReportHazardButton';
+export { SignedContent } from './SignedContent';
 export { useOpenAssessment } from './useOpenAssessment';

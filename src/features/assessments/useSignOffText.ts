@@ -3,10 +3,9 @@ import { joinDetails } from '../../core/text';
 import type { Assessment } from '../../domain/records/assessment';
 import { useCurrentDate } from '../../stores/clockStore';
 
-/** Returns "Signed off by Sam Birch · Today, 07:35", or "Draft". */
+/** Returns "Sam Birch · Today, 07:35", or an empty string for a draft. */
 export function useSignOffText({ signedByName, signedAt }: Assessment): string {
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
-  if (signedAt === null) return 'Draft';
-  return joinDetails(`Signed off by ${signedByName}`, formatDayAndTime(signedAt, currentDate));
+  return joinDetails(signedByName, signedAt && formatDayAndTime(signedAt, currentDate));
 }

@@ -1,1 +1,2 @@
 export { EmergencyButton } from './EmergencyButton';
+export { EmergencyScreen } from './EmergencyScreen';

@@ -1,0 +1,1 @@
+export { HazardEditScreen as default } from '../../../src/features/assessments';

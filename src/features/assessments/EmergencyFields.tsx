@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+
+import { ChoiceChips, MultiChoiceChips } from '../../components/Chips';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { InputBox, type InputBoxProps } from '../../components/form/InputBox';
+import { Section } from '../../components/Section';
+import { describeFormIssue } from '../../core/formSchemas';
+import { SPACE } from '../../core/theme/metrics';
+import { noteSchema } from '../../domain/fieldSchemas';
+import type { Assessment } from '../../domain/records/assessment';
+import { useActiveMembers } from '../../sync/workspaceHooks';
+import { DETAIL_LABELS } from './detailLabels';
+import { selectMissingDetails } from './emergencyOffer';
+import { EmergencyOfferCard } from './EmergencyOfferCard';
+import type { DraftEditor } from './useDraftEditor';
+
+const WEATHER_OPTIONS = ['Dry', 'Rain', 'Calm', 'Breezy', 'Windy', 'Hot', 'Cold', 'Icy'].map(
+  (label) => ({ value: label, label }),
+);
+
+interface DraftTextFieldProps extends InputBoxProps {
+  editor: DraftEditor;
+  name: 'emergencyPlan' | 'hospital' | 'weather';
+}
+
+/** `children` go between the label and the input. */
+function DraftTextField({ editor, name, children, ...inputProps }: DraftTextFieldProps): ReactNode {
+  const text = editor.draft[name];
+  const [issue] = v.safeParse(noteSchema, text).issues ?? [];
+  return (
+    <FieldFrame label={DETAIL_LABELS[name]} errorMessage={issue && describeFormIssue(issue)}>
+      {children}
+      <InputBox
+        aria-label={DETAIL_LABELS[name]}
+        value={text}
+        hasError={issue !== undefined}
+        onChangeText={(typedText) => editor.stageEdits({ [name]: typedText })}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+function RescueClimberField({
+  editor: { draft, commitEdits },
+}: {
+  editor: DraftEditor;
+}): ReactNode {
+  const options = useActiveMembers().map(({ id, displayName }) => ({
+    value: id,
+    label: displayName,
+  }));
+  return (
+    <FieldFrame label={DETAIL_LABELS.rescueClimberId}>
+      <ChoiceChips
+        accessibilityLabel={DETAIL_LABELS.rescueClimberId}
+        options={draft.rescueClimberId ? [...options, { value: null, label: 'Nobody' }] : options}
+        value={draft.rescueClimberId}
+        onChange={(rescueClimberId) => commitEdits({ rescueClimberId })}
+      />
+    </FieldFrame>
+  );
+}
+
+export function EmergencyFields({ editor }: { editor: DraftEditor }): ReactNode {
+  const { draft, commitEdits } = editor;
+  // The offer keeps its height while an input has focus, so that typing does not move the input.
+  const [draftAtFocus, setDraftAtFocus] = useState<Assessment | null>(null);
+  const textFieldProps = {
+    editor,
+    onFocus: () => setDraftAtFocus(draft),
+    onBlur: () => {
+      setDraftAtFocus(null);
+      return commitEdits();
+    },
+  };
+
+  return (
+    <Section title="Emergency details">
+      <View style={styles.fields}>
+        <EmergencyOfferCard
+          draft={draftAtFocus ?? draft}
+          onAccept={(details) => commitEdits(selectMissingDetails(details, draft))}
+        />
+        <DraftTextField
+          {...textFieldProps}
+          name="emergencyPlan"
+          placeholder="Who calls, where to meet the ambulance, where the rescue kit is"
+          multiline
+        />
+        <DraftTextField
+          {...textFieldProps}
+          name="hospital"
+          placeholder="With an emergency department"
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <RescueClimberField editor={editor} />
+        <DraftTextField
+          {...textFieldProps}
+          name="weather"
+          placeholder="Or describe it"
+          enterKeyHint="done"
+        >
+          <MultiChoiceChips
+            options={WEATHER_OPTIONS}
+            values={draft.weather.trim().split(/,\s+/).filter(Boolean)}
+            onChange={(conditions) => commitEdits({ weather: conditions.join(', ') })}
+          />
+        </DraftTextField>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });

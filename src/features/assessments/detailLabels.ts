@@ -1,0 +1,6 @@
+export const DETAIL_LABELS = {
+  emergencyPlan: 'Emergency plan',
+  hospital: 'Nearest hospital',
+  rescueClimberId: 'Rescue climber',
+  weather: 'Weather on the day',
+};

@@ -1,0 +1,64 @@
+import { sortBy } from '../../core/collections';
+import { normalizeForSearch } from '../../core/text';
+import type { Assessment } from '../../domain/records/assessment';
+import type { Job } from '../../domain/records/job';
+import { listWhere, type RecordSet } from '../../domain/recordSet';
+
+/** The weather is never offered, because it describes one day. */
+type OfferedDetails = Partial<Pick<Assessment, 'emergencyPlan' | 'hospital' | 'rescueClimberId'>>;
+
+export interface EmergencyOffer {
+  isSameSite: boolean;
+  sourceJobId: string;
+  details: OfferedDetails;
+}
+
+function normalizeSiteAddress(job: Job | undefined): string {
+  return normalizeForSearch(job?.siteAddress ?? '')
+    .replace(/[\s,.]+/g, ' ')
+    .trim();
+}
+
+/** Returns the details last signed off at the job's address, or else the team's last plan. */
+export function findEmergencyOffer(
+  records: Pick<RecordSet, 'assessment' | 'job' | 'member'>,
+  jobId: string,
+): EmergencyOffer | null {
+  const siteAddress = normalizeSiteAddress(records.job.get(jobId));
+  const sources = sortBy(
+    listWhere(records.assessment, 'status', 'signed').filter(
+      (source) => source.jobId !== jobId && (source.emergencyPlan !== '' || source.hospital !== ''),
+    ),
+    (source) => source.signedAt ?? '',
+    'descending',
+  );
+
+  const siteSource = sources.find(
+    (source) =>
+      siteAddress !== '' && normalizeSiteAddress(records.job.get(source.jobId)) === siteAddress,
+  );
+  if (siteSource !== undefined) {
+    const { emergencyPlan, hospital } = siteSource;
+    const climber = records.member.get(siteSource.rescueClimberId ?? '');
+    const rescueClimberId = climber?.removedAt === null ? climber.id : null;
+    const details = { emergencyPlan, hospital, rescueClimberId };
+    return { isSameSite: true, sourceJobId: siteSource.jobId, details };
+  }
+
+  const planSource = sources.find((source) => source.emergencyPlan !== '');
+  if (planSource === undefined) return null;
+  const details = { emergencyPlan: planSource.emergencyPlan };
+  return { isSameSite: false, sourceJobId: planSource.jobId, details };
+}
+
+/** Returns the offered values for the fields that are blank in `draft`. */
+export function selectMissingDetails(
+  { emergencyPlan, hospital, rescueClimberId }: OfferedDetails,
+  draft: Assessment,
+): OfferedDetails {
+  return {
+    ...(emergencyPlan && draft.emergencyPlan.trim() === '' && { emergencyPlan }),
+    ...(hospital && draft.hospital.trim() === '' && { hospital }),
+    ...(rescueClimberId && draft.rescueClimberId === null && { rescueClimberId }),
+  };
+}

@@ -1,0 +1,57 @@
+import { formatRiskScore, HAZARD_CATEGORY_LABELS } from '../../core/labels';
+import { formatCount } from '../../core/text';
+import type { IsoInstant } from '../../domain/dates';
+import type { Mutation } from '../../domain/mutations/mutation';
+import type { Assessment, Hazard } from '../../domain/records/assessment';
+import { calculateRiskScore } from '../../domain/rules/riskScore';
+import { DETAIL_LABELS } from './detailLabels';
+import { findHighestScore, listHazardGroups } from './hazardGroups';
+
+const DETAIL_FIELDS = ['emergencyPlan', 'hospital', 'rescueClimberId', 'weather'] as const;
+
+function formatLabelList(prefix: string, labels: readonly string[]): string | null {
+  return labels.length === 0 ? null : `${prefix}: ${labels.join(', ').toLowerCase()}.`;
+}
+
+/** `otherCount` is the number of further hazards that also block sign-off. */
+export function describeMissingControls(hazard: Hazard, otherCount: number): string {
+  const score = formatRiskScore(calculateRiskScore(hazard));
+  const reason = `“${hazard.description}” scores ${score} and has no control measures.`;
+  if (otherCount === 0) return reason;
+  return `${reason} ${formatCount(otherCount, 'other hazard needs', 'other hazards need')} them too.`;
+}
+
+/** Returns the text that the signer confirms. It names everything that is left out. */
+export function summarizeSignOff(
+  draft: Assessment,
+  hazards: readonly Hazard[],
+  openReportCount: number,
+): string {
+  const highestScore = findHighestScore(hazards);
+  const uncheckedLabels = listHazardGroups(draft, hazards)
+    .filter((group) => !group.isChecked)
+    .map((group) => HAZARD_CATEGORY_LABELS[group.category]);
+  const blankFields = DETAIL_FIELDS.filter((field) => !draft[field]?.trim());
+  const blankLabels = blankFields.map((field) => DETAIL_LABELS[field]);
+
+  const paragraphs = [
+    highestScore === null
+      ? 'No hazards recorded.'
+      : `${formatCount(hazards.length, 'hazard')}, highest risk ${formatRiskScore(highestScore)}.`,
+    formatLabelList('Not checked', uncheckedLabels),
+    formatLabelList('Left blank', blankLabels),
+    openReportCount > 0 && `Not added: ${formatCount(openReportCount, 'reported hazard')}.`,
+    'Signing locks it. Any later change needs a new revision.',
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
+export function createSignMutation(
+  draft: Assessment,
+  hazards: Hazard[],
+  signedAt: IsoInstant,
+): Mutation {
+  const { id, emergencyPlan, hospital, rescueClimberId, weather, hazardFreeCategories } = draft;
+  const details = { emergencyPlan, hospital, rescueClimberId, weather, hazardFreeCategories };
+  return { type: 'signAssessment', payload: { id, signedAt, hazards, ...details } };
+}

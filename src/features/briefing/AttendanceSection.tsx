@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { RowGroup } from '../../components/Card';
+import { Icon } from '../../components/icons/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { useFormatter } from '../../components/useFormatter';
+import { joinDetails } from '../../core/text';
+import type { BriefingAcknowledgement } from '../../domain/records/assessment';
+import { useCurrentDate } from '../../stores/clockStore';
+import type { Attendance } from './attendance';
+import { SIGNATURE_ASPECT_RATIO, SignatureDrawing } from './SignatureDrawing';
+
+function AcknowledgementRow({
+  name,
+  memberId,
+  acknowledgedAt,
+  signaturePath,
+}: BriefingAcknowledgement): ReactNode {
+  const { formatDayAndTime } = useFormatter();
+  const currentDate = useCurrentDate();
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(
+        memberId === null && 'Subcontractor',
+        formatDayAndTime(acknowledgedAt, currentDate),
+      )}
+      leading={<Avatar name={name} size={42} isDecorative />}
+      trailing={
+        signaturePath === null ? (
+          <Icon glyph={Check} />
+        ) : (
+          <View accessible role="img" aria-label={`Signature of ${name}`} style={styles.signature}>
+            <SignatureDrawing path={signaturePath} strokeWidth={12} />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+export function AttendanceSection({
+  acknowledgements,
+  unbriefedCrew,
+}: Pick<Attendance, 'acknowledgements' | 'unbriefedCrew'>): ReactNode {
+  return (
+    <Section title="Who’s been briefed">
+      {acknowledgements.length === 0 && <Notice message="Nobody has acknowledged this briefing." />}
+      <RowGroup>
+        {acknowledgements.map((acknowledgement) => (
+          <AcknowledgementRow key={acknowledgement.id} {...acknowledgement} />
+        ))}
+        {unbriefedCrew.map(({ id, displayName }) => (
+          <ListRow
+            key={id}
+            title={displayName}
+            subtitle="On the crew, not briefed yet"
+            subtitleTone="warning"
+            leading={<Avatar name={displayName} size={42} isDecorative />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ signature: { width: 72, aspectRatio: SIGNATURE_ASPECT_RATIO } });

@@ -1,0 +1,2 @@
+export { BriefingScreen } from './BriefingScreen';
+export { SignatureScreen } from './SignatureScreen';

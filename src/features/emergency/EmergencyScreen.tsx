@@ -1,0 +1,90 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { RowGroup } from '../../components/Card';
+import { EmergencyCallButton } from '../../components/EmergencyCallButton';
+import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
+import { formatCoordinates } from '../../core/text';
+import { SPACE } from '../../core/theme/metrics';
+import type { TextVariant } from '../../core/theme/textStyles';
+import {
+  findLatestRevision,
+  findLatestSignedRevision,
+} from '../../domain/rules/assessmentRevisions';
+import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
+import { DETAIL_LABELS } from '../assessments';
+import { GuidanceLinks } from '../safety';
+
+interface LargeDetailProps {
+  label: string;
+  value: string | undefined;
+  variant: TextVariant;
+}
+
+function LargeDetail({ label, value, variant }: LargeDetailProps): ReactNode {
+  return (
+    <View accessible style={styles.detail}>
+      <AppText variant="section">{label}</AppText>
+      {value ? (
+        <AppText variant={variant} selectable isTabular>
+          {value}
+        </AppText>
+      ) : (
+        <AppText tone="neutral">Not recorded</AppText>
+      )}
+    </View>
+  );
+}
+
+export function EmergencyScreen(): ReactNode {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const job = useRecord('job', jobId);
+  const revisions = useRecordsWhere('assessment', 'jobId', jobId);
+  const assessment = findLatestSignedRevision(revisions) ?? findLatestRevision(revisions);
+  const rescueClimber = useRecord('member', assessment?.rescueClimberId);
+  if (job === undefined) return <DeletedRecordScreen title="Job" />;
+
+  const { siteAddress, siteLat, siteLng } = job;
+  return (
+    <Screen title="Emergency" footer={<EmergencyCallButton />}>
+      <RowGroup>
+        <LargeDetail label="Site address" value={siteAddress} variant="largeTitle" />
+        {siteLat !== null && siteLng !== null && (
+          <LargeDetail
+            label="Latitude, longitude"
+            value={formatCoordinates(siteLat, siteLng)}
+            variant="title"
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <LargeDetail
+          label={DETAIL_LABELS.rescueClimberId}
+          value={assessment?.rescueClimberName ?? rescueClimber?.displayName}
+          variant="smallTitle"
+        />
+        <LargeDetail
+          label={DETAIL_LABELS.hospital}
+          value={assessment?.hospital}
+          variant="smallTitle"
+        />
+        <LargeDetail
+          label={DETAIL_LABELS.emergencyPlan}
+          value={assessment?.emergencyPlan}
+          variant="body"
+        />
+      </RowGroup>
+      <Section title="First aid">
+        <GuidanceLinks topic="first_aid" />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.xs },
+});
