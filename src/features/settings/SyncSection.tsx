@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../components/useFormatter';
+import { useManualSync } from '../../components/useManualSync';
 import { formatCount } from '../../core/text';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useUnsavedWork } from '../../sync/sessionHooks';
-import { useSyncStatus, useUnsentChangeCount, useWorkspace } from '../../sync/workspaceHooks';
+import { useSyncStatus, useUnsentChangeCount } from '../../sync/workspaceHooks';
 import { SettingsRow } from './SettingsRow';
 
 function formatChangeCount(changeCount: number): string {
@@ -19,19 +20,12 @@ function formatChangeCount(changeCount: number): string {
 }
 
 export function SyncSection(): ReactNode {
-  const { syncEngine } = useWorkspace();
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const unsentCount = useUnsentChangeCount();
   const unsavedCount = useUnsavedWork((state) => state.entries.length);
-  const [isSyncing, setIsSyncing] = useState(false);
-
-  async function syncRecords(): Promise<void> {
-    setIsSyncing(true);
-    await syncEngine.syncRecords();
-    setIsSyncing(false);
-  }
+  const { isSyncing, syncRecords } = useManualSync();
 
   return (
     <Section title="Sync">
