@@ -16,9 +16,9 @@ export interface RequestFailure {
   message: string;
 }
 
-type ApiCall<Data> = (apiClient: ApiClient) => Promise<ApiResult<Data>>;
+export type ApiCall<Data> = (apiClient: ApiClient) => Promise<ApiResult<Data>>;
 
-interface ResultHandlers<Data> {
+export interface ResultHandlers<Data> {
   /** The request stays pending until this resolves. */
   onSuccess: (data: Data) => void | Promise<void>;
   /** Defaults to an error toast. Not called for `unauthenticated` or `not_a_member`. */

@@ -56,7 +56,8 @@ export function PasswordEditScreen(): ReactNode {
     });
   }
 
-  if (account === null) {
+  // A link sign-in needs no current password, so its notice does not wait for `account`.
+  if (account === null && reason === undefined) {
     return (
       <PendingRequestScreen
         title={title}

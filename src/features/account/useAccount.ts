@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
-import { useApiRequest, type RequestFailure } from '../../components/useApiRequest';
+import type { RequestFailure } from '../../components/useApiRequest';
+import { useInitialRequest } from '../../components/useInitialRequest';
 import type { AccountResponse } from '../../domain/api/accountSchemas';
 import { useActiveSession } from '../../sync/sessionHooks';
 
@@ -14,24 +15,9 @@ interface AccountQuery {
 /** Requests the signed-in user's account on mount. It is not stored on the phone. */
 export function useAccount(): AccountQuery {
   const { session } = useActiveSession();
-  const { sendRequest } = useApiRequest();
   const [account, setAccount] = useState<AccountResponse | null>(null);
-  const [failure, setFailure] = useState<RequestFailure | null>(null);
-
-  function loadAccount(): void {
-    void sendRequest((api) => api.getAccount(session), {
-      onSuccess: setAccount,
-      onFailure: setFailure,
-    });
-  }
-
-  function reloadAccount(): void {
-    setFailure(null);
-    loadAccount();
-  }
-
-  const loadOnMount = useEffectEvent(loadAccount);
-  useEffect(() => loadOnMount(), []);
-
-  return { account, failure, reloadAccount };
+  const { failure, retryRequest } = useInitialRequest((api) => api.getAccount(session), {
+    onSuccess: setAccount,
+  });
+  return { account, failure, reloadAccount: retryRequest };
 }

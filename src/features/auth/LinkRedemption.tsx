@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { PendingRequestScreen } from '../../components/screen/PendingRequestScreen';
-import { useApiRequest, type RequestFailure } from '../../components/useApiRequest';
+import { useInitialRequest } from '../../components/useInitialRequest';
 import type { RedeemLinkResponse } from '../../domain/api/accountSchemas';
 
 interface LinkRedemptionProps {
@@ -16,36 +16,22 @@ export function LinkRedemption({
   onRedeemed,
   onExpired,
 }: LinkRedemptionProps): ReactNode {
-  const { sendRequest } = useApiRequest();
-  const [failure, setFailure] = useState<RequestFailure | null>(null);
-
-  function handleFailure(newFailure: RequestFailure): void {
-    const isTokenUnusable = ['link_expired', 'invalid_request'].includes(newFailure.code);
-    if (isTokenUnusable) onExpired();
-    else setFailure(newFailure);
-  }
-
-  function redeemToken(): void {
-    void sendRequest((api) => api.redeemSignInLink({ linkToken }), {
+  const { failure, retryRequest } = useInitialRequest(
+    (api) => api.redeemSignInLink({ linkToken }),
+    {
       onSuccess: onRedeemed,
-      onFailure: handleFailure,
-    });
-  }
-
-  function retryRedemption(): void {
-    setFailure(null);
-    redeemToken();
-  }
-
-  const redeemOnMount = useEffectEvent(redeemToken);
-  useEffect(() => redeemOnMount(), []);
+      onFailure: ({ code }) => {
+        if (code === 'link_expired' || code === 'invalid_request') onExpired();
+      },
+    },
+  );
 
   return (
     <PendingRequestScreen
       title="Sign-in link"
       pendingTitle="Signing you in"
       failure={failure}
-      onRetry={retryRedemption}
+      onRetry={retryRequest}
     />
   );
 }

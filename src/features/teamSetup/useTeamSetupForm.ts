@@ -12,8 +12,8 @@ import { createTeamFormEntries } from './teamFormSchemas';
 
 const inputSchema = v.object({
   mode: v.picklist(['create', 'join']),
-  displayName: v.string(),
-  name: v.string(),
+  displayName: v.nullable(v.string()),
+  name: v.nullable(v.string()),
   currency: v.nullable(v.string()),
   taxRatePct: v.string(),
   inviteCode: v.string(),
@@ -35,11 +35,16 @@ export function useTeamSetupForm(
   const { locale } = useServices();
   const displayName = isNameRequired ? displayNameFormSchema : omittedNameSchema;
   const inviteCode = v.message(inviteCodeSchema, 'Enter the code from your team’s owner');
-  const requestSchema = v.variant('mode', [
-    v.object({ mode: v.literal('create'), displayName, ...createTeamFormEntries(locale) }),
-    v.object({ mode: v.literal('join'), displayName, inviteCode }),
+  const schema: v.GenericSchema<TeamSetupInput, TeamSetupValues> = v.variant('mode', [
+    v.object({
+      ...inputSchema.entries,
+      mode: v.literal('create'),
+      displayName,
+      ...createTeamFormEntries(locale),
+    }),
+    v.object({ ...inputSchema.entries, mode: v.literal('join'), displayName, inviteCode }),
   ]);
-  return useAppForm(v.pipe(inputSchema, requestSchema), {
+  return useAppForm(schema, {
     mode: 'create',
     displayName: '',
     name: '',
