@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   spacedLabels: { justifyContent: 'space-between' },
   results: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
   drawing: { height: 108, marginTop: SPACE.xs },
-  thumbnail: { flex: 1, height: 64 },
+  thumbnail: { flex: 1, minWidth: 52, height: 64 },
 });
