@@ -1,7 +1,9 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
 import { FormIntro } from '../../components/form/FormIntro';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
@@ -15,7 +17,9 @@ import {
 } from '../../sync/workspaceHooks';
 import { useAccountDeletion } from '../account';
 import { MemberList } from './MemberList';
+import { SettingsRow } from './SettingsRow';
 import { TeamExportSection } from './TeamExportSection';
+import { useTeamDeparture } from './useTeamActions';
 
 const TITLE = 'Delete account';
 
@@ -25,6 +29,7 @@ export function DeleteAccountScreen(): ReactNode {
   const nonOwners = useActiveMembers().filter(({ role }) => role === 'member');
   const unsentCount = useUnsentChangeCount();
   const { isDeleting, deleteAccount } = useAccountDeletion();
+  const teamDeparture = useTeamDeparture();
 
   if (isOwner && nonOwners.length > 0) {
     return (
@@ -73,6 +78,16 @@ export function DeleteAccountScreen(): ReactNode {
           message="Wait for this phone to sync first, or your team won’t get that work."
         />
       )}
+      <Section title="Or keep your account">
+        <RowGroup>
+          <SettingsRow
+            title="Just leave the team"
+            subtitle="You can then join another or start your own"
+            glyph={DoorOpen}
+            {...teamDeparture}
+          />
+        </RowGroup>
+      </Section>
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export function TeamExportSection(): ReactNode {
       title: 'Inspection records',
       subtitle: 'PDF',
       recordCount: gearIds.length,
-      onPress: () => teamExports.shareInspectionRecordPdf(gearIds, 'All gear'),
+      onPress: () => teamExports.shareInspectionRecordPdf(gearIds, 'Gear register'),
     },
   ];
 
