@@ -111,9 +111,11 @@ const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.md },
   emptyContent: { flexGrow: 1 },
   cardGap: { paddingBottom: SPACE.sm },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  // FlashList ignores a 1 px change of height, so padding replaces the top border of later rows.
+  row: { borderWidth: 1, borderTopWidth: 0, paddingTop: 1, overflow: 'hidden' },
   firstRow: {
     borderTopWidth: 1,
+    paddingTop: 0,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
