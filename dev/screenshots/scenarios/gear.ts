@@ -94,6 +94,13 @@ export const scenarios: Scenario[] = [
     prepare: (page) => page.getByLabel('Serial number').fill('c 1188'),
   },
   {
+    name: 'gear-edit-photo-denied',
+    account: 'owner',
+    path: getGearPath('dueSoon', '/gear-edit?id='),
+    previewOptions: { isPhotoPermissionDenied: true },
+    prepare: (page) => pressButtons(page, 'Add photo', 'Take'),
+  },
+  {
     name: 'gear-edit-service',
     account: 'member',
     path: getGearPath('serviced'),

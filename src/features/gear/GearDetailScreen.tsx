@@ -1,19 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/icons/IconTile';
+import { Notice } from '../../components/Notice';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { sortBy } from '../../core/collections';
+import { joinDetails } from '../../core/text';
 import { useRecordsWhere } from '../../sync/workspaceHooks';
 import { GearDetails } from './GearDetails';
-import { sortNewestFirst } from './gearEntries';
+import { isOutOfUse, sortNewestFirst } from './gearEntries';
 import { GearHistoryRow, type GearHistoryRecord } from './GearHistoryRow';
 import { GearIdentity } from './GearIdentity';
 import { GearMenu } from './GearMenu';
@@ -37,6 +40,9 @@ export function GearDetailScreen(): ReactNode {
   const fullInspections = inspections.filter(({ kind }) => kind !== 'pre_use');
   const preUseChecks = inspections.filter(({ kind }) => kind === 'pre_use');
 
+  const [lastInspection] = fullInspections;
+  const isMonitored = lastInspection?.result === 'monitor' && !isOutOfUse(entry);
+
   function openServiceSheet(): void {
     setIsLoggingService(true);
   }
@@ -58,7 +64,14 @@ export function GearDetailScreen(): ReactNode {
   const summary = (
     <>
       <GearIdentity entry={entry} />
-      <InspectionSchedule entry={entry} lastDate={fullInspections[0]?.date} />
+      <InspectionSchedule entry={entry} lastDate={lastInspection?.date} />
+      {isMonitored && (
+        <Notice
+          tone="warning"
+          glyph={Eye}
+          message={joinDetails('Keep an eye on it', lastInspection.notes)}
+        />
+      )}
       <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={openServiceSheet} />
       <GearDetails gearItem={entry.gearItem} />
     </>

@@ -82,6 +82,7 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         kind="name"
         isOptional
       />
+      <PhotoField control={control} name="photoId" />
       <ScheduleFields control={control} />
       <KitField control={control} />
       <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
@@ -94,7 +95,6 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         isOptional
       />
       <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
-      <PhotoField control={control} name="photoId" />
     </FormScreen>
   );
 }

@@ -12,7 +12,7 @@ import { GEAR_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
 import { PhotoImage } from '../photos';
-import type { GearEntry } from './gearEntries';
+import { isOutOfUse, type GearEntry } from './gearEntries';
 
 const THUMBNAIL_SIZE = 76;
 
@@ -37,8 +37,8 @@ function GearPhoto({ photoId, name }: { photoId: string; name: string }): ReactN
   );
 }
 
-export function GearIdentity({ entry: { gearItem, status } }: { entry: GearEntry }): ReactNode {
-  const { id, name, category, serial, photoId } = gearItem;
+export function GearIdentity({ entry }: { entry: GearEntry }): ReactNode {
+  const { id, name, category, serial, photoId } = entry.gearItem;
   return (
     <View style={styles.identity}>
       {photoId === null ? (
@@ -53,9 +53,9 @@ export function GearIdentity({ entry: { gearItem, status } }: { entry: GearEntry
         <AppText variant="secondary" selectable>
           {joinDetails(GEAR_CATEGORY_LABELS[category].singular, serial && `Serial ${serial}`)}
         </AppText>
-        {(status === 'quarantined' || status === 'retired') && (
+        {isOutOfUse(entry) && (
           <View style={styles.badge}>
-            <GearStatusBadge status={status} />
+            <GearStatusBadge status={entry.status} />
           </View>
         )}
         <UnsentLabel recordId={id} />

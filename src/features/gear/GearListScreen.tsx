@@ -125,7 +125,7 @@ export function GearListScreen(): ReactNode {
   );
   const header = (
     <>
-      <Columns minColumnWidth={156}>
+      <Columns>
         <ScopePicker
           scopes={scopes}
           selectedScope={scope}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -14,7 +13,6 @@ import { useDeleteRecord } from '../../components/useDeleteRecord';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import type { GearItem } from '../../domain/records/gear';
 import { useIsOwner } from '../../sync/workspaceHooks';
-import { useExports } from '../exports';
 
 interface GearMenuProps {
   gearItem: GearItem;
@@ -25,7 +23,6 @@ interface GearMenuProps {
 export function GearMenu({ gearItem, hasInspections, onLogService }: GearMenuProps): ReactNode {
   const { id, name } = gearItem;
   const isOwner = useIsOwner();
-  const { shareInspectionRecordPdf } = useExports();
   const requestConfirmation = useConfirmation();
   const enqueueMutations = useEnqueueMutations();
   const deleteRecord = useDeleteRecord();
@@ -69,11 +66,6 @@ export function GearMenu({ gearItem, hasInspections, onLogService }: GearMenuPro
           onPress: () => router.navigate({ pathname: '/gear-edit', params: { templateId: id } }),
         },
         !isRetired && { label: 'Log a service', glyph: Wrench, onPress: onLogService },
-        {
-          label: 'Inspection record (PDF)',
-          glyph: FileText,
-          onPress: () => shareInspectionRecordPdf([id], name),
-        },
         canRetire && {
           label: 'Retire gear',
           glyph: Archive,

@@ -10,7 +10,7 @@ import { useFormatter } from '../../components/useFormatter';
 import { joinDetails } from '../../core/text';
 import { GEAR_STATUS_TONES } from '../../core/theme/statusTones';
 import { useCurrentDate } from '../../stores/clockStore';
-import { describeGearStatus } from './gearDescriptions';
+import { describeGearStatus, getGearWarning } from './gearDescriptions';
 import type { GearEntry } from './gearEntries';
 
 interface GearSummaryRowProps {
@@ -20,19 +20,18 @@ interface GearSummaryRowProps {
 
 /** An item's name, serial and status, with the reason for that status. */
 export function GearSummaryRow({ entry, onPress }: GearSummaryRowProps): ReactNode {
-  const { gearItem, status, nextService } = entry;
+  const { gearItem, status } = entry;
+  const warning = getGearWarning(entry);
   const statusText = describeGearStatus(entry, useCurrentDate(), useFormatter());
   const isQuarantined = status === 'quarantined';
   const tileTone = isQuarantined ? 'danger' : GEAR_STATUS_TONES[status];
 
-  // A long failure note is truncated, so the serial precedes it.
-  const details = isQuarantined ? [gearItem.serial, statusText] : [statusText, gearItem.serial];
   const subtitle = (
     <>
-      {joinDetails(...details)}
-      {nextService !== null && nextService.status !== 'ok' && (
-        <AppText variant="secondary" tone={GEAR_STATUS_TONES[nextService.status]}>
-          {nextService.status === 'overdue' ? '\nService overdue' : '\nService due soon'}
+      {joinDetails(statusText, gearItem.serial)}
+      {warning && (
+        <AppText variant="secondary" tone={warning.tone}>
+          {`\n${warning.text}`}
         </AppText>
       )}
     </>

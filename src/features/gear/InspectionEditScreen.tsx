@@ -40,7 +40,11 @@ function InspectionForm({ entry }: { entry: GearEntry }): ReactNode {
     inspectorName: '',
   });
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: 'result' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'result',
+    rules: { deps: 'notes' },
+  });
   const { value: result, onChange: setResult } = field;
   const date = useWatch({ control, name: 'date' });
   const release = planQuarantineRelease(

@@ -1,5 +1,6 @@
 import type { Formatter } from '../../core/formatter';
 import { formatCount, joinDetails } from '../../core/text';
+import type { Tone } from '../../core/theme/palette';
 import { countDaysBetween, toLocalDate, type IsoDate } from '../../domain/dates';
 import type { GearInspection } from '../../domain/records/gear';
 import { DUE_SOON_THRESHOLD_DAYS } from '../../domain/rules/gearStatus';
@@ -32,24 +33,39 @@ export function isPastRetireByDate({ gearItem }: GearEntry, currentDate: IsoDate
   return retiredAt === null && retireByDate !== null && retireByDate < currentDate;
 }
 
-/** Returns the reason for the item's status, short enough for a list row. */
+/** Returns what the item's status means, short enough for a list row. */
 export function describeGearStatus(
   entry: GearEntry,
   currentDate: IsoDate,
   formatter: Formatter,
 ): string {
-  const { gearItem, status, deadline, unresolvedFailures } = entry;
+  const { gearItem, status, deadline } = entry;
   if (gearItem.retiredAt !== null) {
     return `Retired ${formatter.formatDayInSentence(toLocalDate(gearItem.retiredAt), currentDate)}`;
   }
-  if (status === 'quarantined') {
-    return joinDetails('Do not use', unresolvedFailures[0]?.notes || 'Failed an inspection');
-  }
+  if (status === 'quarantined') return 'Do not use';
   if (isPastRetireByDate(entry, currentDate)) return 'Past its retire-by date';
 
   const day = formatRelativeDay(deadline.date, currentDate, formatter);
   if (deadline.reason === 'retirement') return `Retire ${day}`;
   return status === 'overdue' ? `Was due ${day}` : `Due ${day}`;
+}
+
+/** Returns a row's second line: the reason for a quarantine, or else a service that is due. */
+export function getGearWarning({
+  status,
+  unresolvedFailures,
+  nextService,
+}: GearEntry): { text: string; tone: Tone } | null {
+  if (status === 'quarantined') {
+    return {
+      text: joinDetails(unresolvedFailures[0]?.notes) || 'Failed an inspection',
+      tone: 'danger',
+    };
+  }
+  if (nextService?.status === 'overdue') return { text: 'Service overdue', tone: 'danger' };
+  if (nextService?.status === 'due_soon') return { text: 'Service due soon', tone: 'warning' };
+  return null;
 }
 
 /** Returns one paragraph per failure: "Failed 3 Jan 2027 by Tom Reed: Cover cut at 12 m". */

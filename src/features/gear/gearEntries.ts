@@ -58,6 +58,10 @@ export function isDue({ status }: GearEntry): boolean {
   return status === 'overdue' || status === 'due_soon';
 }
 
+export function isOutOfUse({ status }: GearEntry): boolean {
+  return status === 'quarantined' || status === 'retired';
+}
+
 export function needsAttention(entry: GearEntry): boolean {
   return entry.status === 'quarantined' || isDue(entry);
 }

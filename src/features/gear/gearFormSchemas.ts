@@ -12,6 +12,8 @@ import {
   DEFAULT_INSPECTION_INTERVAL_DAYS,
   gearItemFields,
   inspectionIntervalSchema,
+  MAX_INSPECTION_INTERVAL_DAYS,
+  MAX_SERVICE_INTERVAL_DAYS,
   serviceIntervalSchema,
   type GearCategory,
   type GearItem,
@@ -53,10 +55,14 @@ export function createGearFormSchema(
       inspectionIntervalDays: createNumberTextSchema(
         inspectionIntervalSchema,
         locale,
-        'Enter between 1 and 365 days',
+        `Enter between 1 and ${MAX_INSPECTION_INTERVAL_DAYS} days`,
       ),
       serviceIntervalDays: allowBlankText(
-        createNumberTextSchema(serviceIntervalSchema, locale, 'Enter between 1 and 3650 days'),
+        createNumberTextSchema(
+          serviceIntervalSchema,
+          locale,
+          `Enter between 1 and ${MAX_SERVICE_INTERVAL_DAYS} days`,
+        ),
       ),
     }),
     v.forward(

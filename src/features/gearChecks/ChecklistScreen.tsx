@@ -18,7 +18,9 @@ import { FindingSheet, type NoteRequest } from './FindingSheet';
 import { useChecklist, type DraftEditor } from './useChecklist';
 
 const RESULTS_BY_KIND = { periodic: INSPECTION_RESULTS, pre_use: ['pass', 'fail'] } as const;
-const MIN_FILTERABLE_ITEM_COUNT = 9;
+
+// A shorter list has no search, filter or category headings.
+const MIN_LONG_LIST_ITEM_COUNT = 9;
 
 interface ChecklistScreenProps {
   title: string;
@@ -60,7 +62,7 @@ export function ChecklistScreen({
     else setNoteRequest({ entry, result });
   }
 
-  const isFilterable = itemCount >= MIN_FILTERABLE_ITEM_COUNT;
+  const isLongList = itemCount >= MIN_LONG_LIST_ITEM_COUNT;
   const header = (
     <>
       {children}
@@ -69,7 +71,7 @@ export function ChecklistScreen({
           message={`Left out: ${formatCount(deletedCount, 'item')} deleted since you started.`}
         />
       )}
-      {isFilterable && (
+      {isLongList && (
         <ChoiceChips
           accessibilityLabel="Items to show"
           options={[
@@ -96,12 +98,12 @@ export function ChecklistScreen({
     <Screen variant="modal" isScrollable={false} {...{ title, headerActions, footer }}>
       <GroupedList
         toolbar={
-          isFilterable && (
+          isLongList && (
             <SearchField label="Find by name or serial" query={query} onChange={setQuery} />
           )
         }
         header={query === '' && header}
-        groups={groupByCategory(visibleEntries)}
+        groups={isLongList ? groupByCategory(visibleEntries) : [{ items: visibleEntries }]}
         filterKey={query}
         getKey={(entry) => entry.inspectionId}
         renderItem={(entry) => (
