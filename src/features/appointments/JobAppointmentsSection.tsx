@@ -24,6 +24,10 @@ function JobAppointmentRow({ appointment }: { appointment: Appointment }): React
   const { startDate, endDate } = getDateRange(appointment);
   const currentDate = toLocalDate(currentTime);
   const hasReminder = reminderMinutes !== null && start > currentTime;
+  const subtitleLines = [
+    endDate > startDate && `Until ${formatDayInSentence(endDate, currentDate)}, ${formatTime(end)}`,
+    hasReminder && `Reminder ${REMINDER_OFFSET_LABELS[reminderMinutes]} before`,
+  ];
 
   function openForm(): void {
     router.navigate({ pathname: '/appointment-edit', params: { id } });
@@ -33,11 +37,7 @@ function JobAppointmentRow({ appointment }: { appointment: Appointment }): React
     <AppointmentRow
       appointment={appointment}
       title={joinDetails(APPOINTMENT_TYPE_LABELS[type], formatDay(startDate, currentDate))}
-      subtitle={joinDetails(
-        endDate > startDate &&
-          `Until ${formatDayInSentence(endDate, currentDate)}, ${formatTime(end)}`,
-        hasReminder && `Reminder ${REMINDER_OFFSET_LABELS[reminderMinutes]} before`,
-      )}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={isOwner ? openForm : undefined}
     />
   );

@@ -17,14 +17,18 @@ import {
 } from '../../domain/records/job';
 import type { Coordinates } from '../../services/deviceServices';
 
-interface CommonFields extends Pick<Job, 'title' | 'description' | 'siteAddress'> {
+interface CommonFields extends Pick<Job, 'description' | 'siteAddress'> {
   sitePin: Coordinates | null;
   /** Null keeps the stored status, which another device can change while the form is open. */
   status: JobStatus | null;
 }
 
-export type JobInput = CommonFields & { clientId: string | null; quotedAmount: string };
-export type JobValues = CommonFields & Pick<Job, 'clientId' | 'quotedAmount'>;
+export type JobInput = CommonFields & {
+  clientId: string | null;
+  title: string | null;
+  quotedAmount: string;
+};
+export type JobValues = CommonFields & Pick<Job, 'clientId' | 'title' | 'quotedAmount'>;
 
 export function createQuoteTextSchema(locale: LocaleSettings): v.GenericSchema<string, number> {
   const example = `860 or 85${locale.decimalSeparator}50`;

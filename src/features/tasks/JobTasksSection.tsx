@@ -7,6 +7,7 @@ import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../core/text';
+import { useCurrentDate } from '../../stores/clockStore';
 import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
 import { sortTasks } from './taskList';
 import { TaskRow } from './TaskRow';
@@ -17,6 +18,7 @@ function openTaskForm(params: { id: string } | { jobId: string }): void {
 
 export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
   const isOwner = useIsOwner();
+  const currentDate = useCurrentDate();
   const tasks = useRecordsWhere('task', 'jobId', jobId);
   const doneCount = tasks.filter((task) => task.done).length;
   const title = joinDetails('Tasks', tasks.length > 0 && `${doneCount} of ${tasks.length} done`);
@@ -29,7 +31,7 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
   return (
     <Section title={title} action={isOwner && addAction}>
       <RowGroup>
-        {sortTasks(tasks).map((task) => (
+        {sortTasks(tasks, currentDate).map((task) => (
           <TaskRow
             key={task.id}
             task={task}
@@ -39,7 +41,7 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
         {tasks.length === 0 && (
           <ListRow
             title="No tasks"
-            subtitle={isOwner && 'List what needs doing, and by whom'}
+            subtitle={isOwner && 'Share out what needs doing'}
             leading={<IconTile glyph={ListChecks} tone="neutral" />}
             onPress={isOwner ? addAction.onPress : undefined}
           />

@@ -1,16 +1,24 @@
 import { sortBy, sortByName } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
-import { toLocalDate, type IsoInstant } from '../../domain/dates';
+import { toLocalDate, type IsoDate, type IsoInstant } from '../../domain/dates';
 import type { Task } from '../../domain/records/job';
 
 export function isTaskOverdue({ done, dueAt }: Task, currentTime: IsoInstant): boolean {
   return !done && dueAt !== null && dueAt < currentTime;
 }
 
-/** Sorts by due time, undated last. `done` is ignored, so a row stays put when it is toggled. */
-export function sortTasks(tasks: readonly Task[]): Task[] {
+/**
+ * Sorts by due time, undated last. A done task moves to the end only on the following date, so
+ * that rows do not move between taps.
+ */
+export function sortTasks(tasks: readonly Task[], currentDate: IsoDate): Task[] {
   const tasksByTitle = sortByName(tasks, ({ title }) => title);
-  return sortBy(tasksByTitle, ({ dueAt }) => (dueAt === null ? Infinity : Date.parse(dueAt)));
+  const tasksByDueTime = sortBy(tasksByTitle, ({ dueAt }) =>
+    dueAt === null ? Infinity : Date.parse(dueAt),
+  );
+  return sortBy(tasksByDueTime, ({ doneAt }) =>
+    Number(doneAt !== null && toLocalDate(doneAt) < currentDate),
+  );
 }
 
 export function describeTaskTime(

@@ -89,9 +89,11 @@ export function TreeProtectionScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const job = useRecord('job', jobId);
   if (job === undefined) return <DeletedRecordScreen title="Job" />;
+  // Deleting the record changes the key, which resets the form so that no discard prompt follows.
+  const formKey = String(job.treeProtection === null);
   return (
     <OwnerOnly>
-      <TreeProtectionForm job={job} />
+      <TreeProtectionForm key={formKey} job={job} />
     </OwnerOnly>
   );
 }

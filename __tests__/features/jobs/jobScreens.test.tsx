@@ -1,0 +1,292 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  ASSESSMENT_ID,
+  buildAppointment,
+  buildClient,
+  buildJob,
+  buildTask,
+  CLIENT_ID,
+  CREATION_TIME,
+  JOB_ID,
+} from '../../helpers/recordBuilders';
+import { renderApp } from '../../helpers/renderApp';
+import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { createTestServer } from '../../helpers/testServer';
+import {
+  expectServerRecords,
+  fillField,
+  pickDate,
+  pressButton,
+  pressControl,
+} from '../../helpers/userActions';
+
+const JOB_URL = `/jobs/${JOB_ID}`;
+const JOB_EDIT_URL = `/job-edit?id=${JOB_ID}`;
+const SIGN_OFF_MUTATIONS = [
+  { type: 'startAssessment', payload: { jobId: JOB_ID } },
+  { type: 'signAssessment', payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] } },
+];
+const PENDING_CONSENT_MUTATION = {
+  type: 'setTreeProtection',
+  payload: { id: JOB_ID, treeProtection: { type: 'permit', consentState: 'pending' } },
+};
+
+let server;
+let owner;
+
+beforeAll(async () => {
+  server = await createTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  owner = await signUpOwner(server);
+  await owner.pushMutations({
+    type: 'saveClient',
+    payload: buildClient({ address: '2 Weir View' }),
+  });
+});
+
+function seedJob(fields = {}, ...mutations) {
+  return owner.pushMutations({ type: 'saveJob', payload: buildJob(fields) }, ...mutations);
+}
+
+function renderAsOwner(url) {
+  return renderApp({ server, account: owner, url });
+}
+
+describe('job form', () => {
+  it('saves a job at the address of its client with a moved pin, then opens it', async () => {
+    await renderAsOwner('/jobs');
+
+    await pressButton('Add job');
+    await pressButton(/^Client:/);
+    await pressButton(/Mill House/);
+    await fillField('Job title', 'Crown reduction');
+    await pressButton('Use my location');
+    await pressButton('Continue');
+    await pressButton('Move the pin north');
+    await pressButton('Save job');
+
+    expect(await screen.findByRole('button', { name: 'Book a consultation' })).toBeOnTheScreen();
+    await expectServerRecords(owner, 'job', [
+      { status: 'enquiry', siteAddress: '2 Weir View', siteLat: expect.closeTo(52.3677, 5) },
+    ]);
+  });
+
+  it.each([
+    ['denied', /Location is off/],
+    ['unavailable', /Couldn’t find where you are/],
+  ])('saves the typed address when the location is %s', async (kind, expectedMessage) => {
+    const { services } = await renderAsOwner(`/job-edit?clientId=${CLIENT_ID}`);
+    services.locationProvider.setNextResult({ kind });
+
+    await pressButton('Use my location');
+    await pressButton('Continue');
+    await screen.findByText(expectedMessage);
+    await fillField('Job title', 'Crown reduction');
+    await fillField('Site address', 'Church Walk');
+    await pressButton('Save job');
+
+    await expectServerRecords(owner, 'job', [{ siteAddress: 'Church Walk', siteLat: null }]);
+  });
+
+  it('keeps a status that another phone set while the form was open', async () => {
+    await seedJob({ siteLat: 52, siteLng: -2 });
+    await renderAsOwner(JOB_EDIT_URL);
+    await owner.pushMutations({
+      type: 'setJobStatus',
+      payload: { id: JOB_ID, status: 'consultation' },
+    });
+
+    await pressButton('Remove pin');
+    await pressButton('Save job');
+
+    await expectServerRecords(owner, 'job', [{ siteLat: null, status: 'consultation' }]);
+  });
+
+  it('applies the assessment requirement to its status field', async () => {
+    await seedJob({ status: 'scheduled' });
+    await renderAsOwner(JOB_EDIT_URL);
+
+    await pressControl('radio', 'In progress');
+    await pressButton('Save job');
+    await pressButton('Open risk assessment');
+
+    await expectServerRecords(owner, 'assessment', [{ status: 'draft' }]);
+    await expectServerRecords(owner, 'job', [{ status: 'scheduled' }]);
+  });
+});
+
+describe('job detail', () => {
+  it('advances from enquiry to completed through the main button', async () => {
+    await seedJob({}, ...SIGN_OFF_MUTATIONS);
+    await renderAsOwner(JOB_URL);
+
+    await pressButton('Book a consultation');
+    await pressButton('Save appointment');
+    await pressButton('Record the quote');
+    await fillField('Quoted amount', '85,50');
+    await pressButton('Save quote');
+    await pressButton('Book the work');
+    await pressButton('Save appointment');
+    await pressButton('Start work');
+    await pressButton('Complete job');
+    await pressButton('Mark as completed');
+
+    expect(await screen.findByRole('button', { name: 'Create the invoice' })).toBeOnTheScreen();
+    await expectServerRecords(owner, 'job', [{ status: 'completed', quotedAmount: 85.5 }]);
+  });
+
+  it('starts work without consent only after confirmation', async () => {
+    await seedJob({ status: 'scheduled' }, ...SIGN_OFF_MUTATIONS);
+    await renderAsOwner(JOB_URL);
+
+    await pressButton(/No protection recorded/);
+    await pressButton('Save');
+    await pressButton('Start work');
+    await screen.findByText('These trees are protected');
+    await pressButton('Start anyway');
+
+    await expectServerRecords(owner, 'job', [{ status: 'in_progress' }]);
+  });
+
+  it('cancels after a confirmation that says it is final', async () => {
+    await seedJob();
+    await renderAsOwner(JOB_URL);
+
+    await pressButton('Change status');
+    await pressButton('Cancel job');
+    await screen.findByText(/can’t be reopened/);
+    await pressButton('Cancel job');
+
+    await expectServerRecords(owner, 'job', [{ status: 'cancelled' }]);
+  });
+
+  it('shares the signed assessment from the delete dialog and keeps the job', async () => {
+    await seedJob({}, ...SIGN_OFF_MUTATIONS);
+    const { services } = await renderAsOwner(JOB_URL);
+
+    await pressButton('More actions');
+    await pressButton('Delete job');
+    await pressButton('Save assessment PDF first');
+
+    await waitFor(() =>
+      expect(services.fileSharer.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
+    );
+    await expectServerRecords(owner, 'job', [{ id: JOB_ID }]);
+  });
+});
+
+describe('appointment form', () => {
+  it('books a picked job on the given date, with the end following the start', async () => {
+    await seedJob();
+    await renderAsOwner('/appointment-edit?date=2031-02-03');
+
+    await pressButton(/^Job:/);
+    await pressButton(/Crown reduction/);
+    await pressButton(/^Start:/);
+    await fillField('Time', '14:30');
+    await pressButton('Done');
+    await pressButton('Save appointment');
+
+    await expectServerRecords(owner, 'appointment', [
+      { type: 'consultation', start: '2031-02-03T14:30:00.000Z', end: '2031-02-03T15:30:00.000Z' },
+    ]);
+  });
+
+  it('names a crew conflict before saving', async () => {
+    const payload = buildAppointment({ crewMemberIds: [owner.memberId] });
+    await seedJob({}, { type: 'saveAppointment', payload });
+    await renderAsOwner(`/appointment-edit?jobId=${JOB_ID}`);
+
+    await pickDate('Start', '2027-01-12', '10:00');
+    await pressControl('checkbox', 'Sam Birch');
+    await screen.findByText(/Sam Birch is already booked on Crown reduction .*08:00 to 14:00/);
+    await pressButton('Save appointment');
+    await pressButton('Save anyway');
+
+    await expectServerRecords(owner, 'appointment', [{ type: 'work' }, { type: 'consultation' }]);
+  });
+
+  it('books work without consent after confirmation, optionally keeping the status', async () => {
+    await seedJob({ status: 'quoted' }, PENDING_CONSENT_MUTATION);
+    await renderAsOwner(`/appointment-edit?jobId=${JOB_ID}`);
+
+    await pressControl('checkbox', 'Move the job to Scheduled');
+    await pressButton('Save appointment');
+    await pressButton('Book anyway');
+
+    await expectServerRecords(owner, 'appointment', [{ type: 'work' }]);
+    await expectServerRecords(owner, 'job', [{ status: 'quoted' }]);
+  });
+});
+
+describe('task form', () => {
+  it('saves an assigned task with a due time', async () => {
+    await seedJob();
+    await renderAsOwner(JOB_URL);
+
+    await pressButton('Add task');
+    await fillField('Task title', 'Collect the key');
+    await pressControl('radio', 'Sam Birch');
+    await pickDate('Due date', '2031-02-03', '14:00');
+    await pressButton('Save task');
+
+    await expectServerRecords(owner, 'task', [
+      { assigneeId: owner.memberId, dueAt: '2031-02-03T14:00:00.000Z' },
+    ]);
+  });
+});
+
+describe('deleting from a form with unsaved changes', () => {
+  it.each([
+    ['task', /Cone off/, 'Task title', 'No tasks'],
+    ['protection record', 'Edit protected trees', 'Reference', 'No protection recorded'],
+  ])('returns to the job without the %s', async (noun, buttonName, fieldLabel, expectedText) => {
+    await seedJob({}, { type: 'saveTask', payload: buildTask() }, PENDING_CONSENT_MUTATION);
+    await renderAsOwner(JOB_URL);
+
+    await pressButton(buttonName);
+    await fillField(fieldLabel, 'Changed');
+    await pressButton('More actions');
+    await pressButton(`Delete ${noun}`);
+    await screen.findByText(`Delete this ${noun}?`);
+    await pressButton(`Delete ${noun}`);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('as a member', () => {
+  it('toggles only an assigned task', async () => {
+    const member = await signUpMember(server, owner);
+    await seedJob(
+      {},
+      { type: 'saveTask', payload: buildTask({ title: 'Tell the neighbours' }) },
+      { type: 'saveTask', payload: buildTask({ assigneeId: member.memberId }) },
+    );
+    await renderApp({ server, account: member, url: JOB_URL });
+
+    await pressControl('checkbox', /Cone off/);
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+    await expectServerRecords(owner, 'task', [{ done: false }, { done: true }]);
+  });
+
+  it.each(['job-edit', 'job-quote', 'appointment-edit', 'task-edit', 'tree-protection'])(
+    'is redirected from /%s to the tabs',
+    async (route) => {
+      await seedJob();
+
+      await renderApp({
+        server,
+        account: await signUpMember(server, owner),
+        url: `/${route}?jobId=${JOB_ID}`,
+      });
+
+      expect(await screen.findByText('Toolkit')).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /^Save/ })).not.toBeOnTheScreen();
+    },
+  );
+});
