@@ -41,7 +41,7 @@ export function startSyncEngine(
     downloadedRecordCount: 0,
   }));
   const runRecordSync = createRecordSync(context, (downloadedRecordCount) =>
-    statusStore.setState({ downloadedRecordCount }),
+    statusStore.setState({ problem: null, downloadedRecordCount }),
   );
 
   let failureCount = 0;
