@@ -21,6 +21,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<SitePhoto>>(null);
   const [initialPageIndex] = useState(pageIndex);
+  const [height, setHeight] = useState(0);
   const arrowColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   function selectPage(index: number): void {
@@ -34,7 +35,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
   }
 
   return (
-    <View style={styles.pager}>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.pager}>
       <FlatList
         ref={listRef}
         aria-label="Site photos"
@@ -54,7 +55,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
             isFullSize
             photoId={item.photoId}
             accessibilityLabel={item.caption || 'Site photo'}
-            style={[styles.page, { width }]}
+            style={[styles.page, { width, height }]}
           />
         )}
       />
@@ -82,7 +83,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  page: { height: '100%', padding: SPACE.lg },
+  page: { padding: SPACE.lg },
   arrow: { position: 'absolute', bottom: SPACE.lg, borderRadius: RADIUS.control, borderWidth: 1 },
   previousArrow: { left: SPACE.lg },
   nextArrow: { right: SPACE.lg },

@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../components/useFormatter';
-import { joinDetails } from '../../core/text';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
 import type { SitePhoto } from '../../domain/records/job';
 import { useCurrentDate } from '../../stores/clockStore';
@@ -24,7 +23,6 @@ export function SitePhotoThumbnail({ sitePhoto }: { sitePhoto: SitePhoto }): Rea
 
   return (
     <Touchable
-      aria-label={joinDetails(`Photo: ${label}`, isUploadPending && PENDING_UPLOAD_LABEL)}
       onPress={() => router.navigate({ pathname: '/site-photos', params: { jobId, id } })}
       style={styles.thumbnail}
     >
