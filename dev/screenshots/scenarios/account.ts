@@ -1,0 +1,170 @@
+import type { Page } from '@playwright/test';
+
+import { createApiClient } from '../../../src/services/api/apiClient';
+import { createHttpTransport } from '../../../src/services/api/httpTransport';
+import type { SampleTeam } from '../../fixtures/seedSampleTeam';
+import { setOffline, triggerSync } from '../../preview/automation/previewControls';
+import type { Scenario } from '../scenario';
+
+async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name }).click();
+}
+
+async function changeDisplayName(page: Page): Promise<void> {
+  await pressButtons(page, 'Your name');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Thomas Reed');
+  await pressButtons(page, 'Save name');
+}
+
+async function removeMemberWithUnsentWork(page: Page, team: SampleTeam): Promise<void> {
+  await changeDisplayName(page);
+  const apiClient = createApiClient(createHttpTransport(team.apiUrl));
+  await apiClient.removeMember(team.owner, team.member.memberId);
+  await setOffline(page, false);
+  await page.getByText('You’re no longer in your team').waitFor();
+}
+
+async function editDeletedClient(page: Page, team: SampleTeam): Promise<void> {
+  await page.getByLabel('Notes').fill('Gate code 4471. Park on the verge, not on the lawn.');
+  await pressButtons(page, 'Save client');
+  await team.pushAs('owner', [
+    { type: 'deleteClient', payload: { id: team.clientIds.withoutJobs } },
+  ]);
+  await setOffline(page, false);
+  await pressButtons(page, 'not saved');
+}
+
+/** The verification code exists only in the mail, so the responses are supplied here. */
+async function redeemFirstLink(page: Page, team: SampleTeam): Promise<void> {
+  const session = { ...team.owner, isPasswordCleared: true };
+  const account = { ...team.owner, displayName: null, isCurrentPasswordRequired: false };
+  await page.route('**/auth/link/redeem', (route) => route.fulfill({ json: session }));
+  await page.route('**/account', (route) => route.fulfill({ json: account }));
+  await page.getByLabel('Six-digit code').fill('123456');
+  await pressButtons(page, 'Sign in with code');
+  await page.getByText('Your old password has been cleared').waitFor();
+}
+
+const SIGN_IN = { account: 'signedOut', path: '/sign-in' } as const;
+const OWNER_SETTINGS = { account: 'owner', path: '/settings' } as const;
+const OFFLINE_MEMBER_SETTINGS = { account: 'member', path: '/settings', isOffline: true } as const;
+
+export const scenarios: Scenario[] = [
+  { name: 'auth-sign-in', ...SIGN_IN },
+  {
+    name: 'auth-sign-in-unreachable',
+    ...SIGN_IN,
+    isOffline: true,
+    async prepare(page, team) {
+      await page.getByRole('textbox', { name: 'Email' }).fill(team.owner.email);
+      await pressButtons(page, 'Email me a sign-in link');
+    },
+  },
+  {
+    name: 'auth-session-expired',
+    ...OWNER_SETTINGS,
+    async prepare(page, team) {
+      await createApiClient(createHttpTransport(team.apiUrl)).logOut(team.owner);
+      await triggerSync(page);
+      await page.getByText('You’ve been signed out').waitFor();
+    },
+  },
+  {
+    name: 'auth-sign-up-invalid',
+    ...SIGN_IN,
+    prepare: (page) => pressButtons(page, 'Create an account', 'Create account'),
+  },
+  { name: 'auth-forgot-password', account: 'signedOut', path: '/forgot-password' },
+  {
+    name: 'auth-link-wrong-code',
+    ...SIGN_IN,
+    async prepare(page, team) {
+      await page.getByRole('textbox', { name: 'Email' }).fill(team.owner.email);
+      await pressButtons(page, 'Email me a sign-in link');
+      await page.getByLabel('Six-digit code').fill('000000');
+      await pressButtons(page, 'Sign in with code');
+      await page.getByText('That code isn’t right').waitFor();
+    },
+  },
+  { name: 'auth-link-expired', account: 'signedOut', path: '/sign-in-link?token=used' },
+  {
+    name: 'auth-link-unreachable',
+    account: 'signedOut',
+    path: '/sign-in-link?token=unsent',
+    previewOptions: { isOffline: true },
+  },
+  {
+    name: 'auth-password-cleared',
+    account: 'signedOut',
+    path: '/sign-in-link?email=sam@example.com',
+    prepare: redeemFirstLink,
+  },
+
+  { name: 'team-setup-create', account: 'noTeam', path: '/team-setup' },
+  {
+    name: 'team-setup-currency',
+    account: 'noTeam',
+    path: '/team-setup',
+    prepare: (page) => pressButtons(page, 'Currency'),
+  },
+  {
+    name: 'team-setup-wrong-code',
+    account: 'noTeam',
+    path: '/team-setup',
+    async prepare(page) {
+      await page.getByRole('radio', { name: 'Join a team' }).click();
+      await page.getByLabel('Invite code').fill('AAAA AAAA');
+      await pressButtons(page, 'Join team');
+      await page.getByText('That code doesn’t match').waitFor();
+    },
+  },
+  { name: 'team-setup-removed', ...OFFLINE_MEMBER_SETTINGS, prepare: removeMemberWithUnsentWork },
+
+  { name: 'settings-owner', ...OWNER_SETTINGS },
+  { name: 'settings-long', account: 'longContent', path: '/settings' },
+  { name: 'settings-member-offline', ...OFFLINE_MEMBER_SETTINGS, prepare: changeDisplayName },
+  {
+    name: 'settings-leave-with-unsent-work',
+    ...OFFLINE_MEMBER_SETTINGS,
+    async prepare(page) {
+      await changeDisplayName(page);
+      await pressButtons(page, 'Leave the team');
+    },
+  },
+  {
+    name: 'settings-member-sheet',
+    ...OWNER_SETTINGS,
+    prepare: (page) => pressButtons(page, 'Priya Nair'),
+  },
+  {
+    name: 'settings-emergency-number',
+    ...OWNER_SETTINGS,
+    prepare: (page) => pressButtons(page, 'Emergency number'),
+  },
+  { name: 'settings-team-edit', account: 'owner', path: '/team-edit' },
+  { name: 'settings-business-edit', account: 'owner', path: '/business-edit' },
+
+  { name: 'account-password', account: 'member', path: '/password-edit' },
+  { name: 'account-delete-member', account: 'member', path: '/delete-account' },
+  { name: 'account-delete-owner', account: 'owner', path: '/delete-account' },
+  {
+    name: 'account-delete-solo',
+    account: 'owner',
+    path: '/delete-account',
+    async prepare(page) {
+      await pressButtons(page, 'Tom Reed', 'Remove from team', 'Remove member');
+      await pressButtons(page, 'Priya Nair', 'Remove from team', 'Remove member');
+      await page.getByText('Your team goes too').waitFor();
+      await page.getByText('Member removed').waitFor({ state: 'hidden' });
+    },
+  },
+
+  { name: 'not-saved-empty', account: 'member', path: '/not-saved' },
+  {
+    name: 'not-saved-list',
+    account: 'owner',
+    path: (team) => `/client-edit?id=${team.clientIds.withoutJobs}`,
+    isOffline: true,
+    prepare: editDeletedClient,
+  },
+];
