@@ -9,6 +9,7 @@ import { showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { HAZARD_CATEGORIES, type Assessment, type Hazard } from '../../domain/records/assessment';
+import { useServices } from '../../services/servicesContext';
 import { useRecord } from '../../sync/workspaceHooks';
 import { ControlFields } from './ControlFields';
 import { DescriptionFields } from './DescriptionFields';
@@ -40,6 +41,7 @@ function HazardEditForm({
   initialHazard,
   storedHazard,
 }: HazardEditFormProps): ReactNode {
+  const { clock } = useServices();
   const newId = useRecordId();
   const form = useHazardForm(initialHazard);
   const enqueueMutations = useEnqueueMutations();
@@ -52,7 +54,8 @@ function HazardEditForm({
   }
 
   async function reportHazard(values: HazardFormOutput): Promise<boolean> {
-    const payload = { ...values, id: newId, jobId: assessment.jobId };
+    const reportedAt = clock.getCurrentTime().toISOString();
+    const payload = { ...values, id: newId, jobId: assessment.jobId, reportedAt };
     const isSaved = await enqueueMutations([{ type: 'reportHazard', payload }]);
     if (isSaved) showToast('Reported. Tell the crew on site too.');
     return isSaved;

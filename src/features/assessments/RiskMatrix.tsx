@@ -11,10 +11,10 @@ import { calculateRiskScore, getRiskLevel } from '../../domain/rules/riskScore';
 
 const SEVERITY_COLUMNS = [1, 2, 3, 4, 5];
 const LIKELIHOOD_ROWS = [5, 4, 3, 2, 1];
-const CELL_SIZE = 24;
+const CELL_SIZE = 23;
 const CELL_GAP = 3;
 const GRID_SIZE = 5 * CELL_SIZE + 4 * CELL_GAP;
-const MARKER_SIZE = 18;
+const MARKER_SIZE = 17;
 
 function MatrixCell({ score, hazardCount }: { score: number; hazardCount: number }): ReactNode {
   const { palette } = useAppTheme();

@@ -1,4 +1,3 @@
-import { sortBy } from '../../core/collections';
 import { normalizeForSearch } from '../../core/text';
 import type { Assessment } from '../../domain/records/assessment';
 import type { Job } from '../../domain/records/job';
@@ -19,23 +18,28 @@ function normalizeSiteAddress(job: Job | undefined): string {
     .trim();
 }
 
+function findLastSigned(assessments: readonly Assessment[]): Assessment | undefined {
+  return assessments.reduce(
+    (latest, other) => ((other.signedAt ?? '') > (latest?.signedAt ?? '') ? other : latest),
+    assessments[0],
+  );
+}
+
 /** Returns the details last signed off at the job's address, or else the team's last plan. */
 export function findEmergencyOffer(
   records: Pick<RecordSet, 'assessment' | 'job' | 'member'>,
   jobId: string,
 ): EmergencyOffer | null {
   const siteAddress = normalizeSiteAddress(records.job.get(jobId));
-  const sources = sortBy(
-    listWhere(records.assessment, 'status', 'signed').filter(
-      (source) => source.jobId !== jobId && (source.emergencyPlan !== '' || source.hospital !== ''),
-    ),
-    (source) => source.signedAt ?? '',
-    'descending',
+  const sources = listWhere(records.assessment, 'status', 'signed').filter(
+    (source) => source.jobId !== jobId && (source.emergencyPlan !== '' || source.hospital !== ''),
   );
 
-  const siteSource = sources.find(
-    (source) =>
-      siteAddress !== '' && normalizeSiteAddress(records.job.get(source.jobId)) === siteAddress,
+  const siteSource = findLastSigned(
+    sources.filter(
+      (source) =>
+        siteAddress !== '' && normalizeSiteAddress(records.job.get(source.jobId)) === siteAddress,
+    ),
   );
   if (siteSource !== undefined) {
     const { emergencyPlan, hospital } = siteSource;
@@ -45,7 +49,7 @@ export function findEmergencyOffer(
     return { isSameSite: true, sourceJobId: siteSource.jobId, details };
   }
 
-  const planSource = sources.find((source) => source.emergencyPlan !== '');
+  const planSource = findLastSigned(sources.filter((source) => source.emergencyPlan !== ''));
   if (planSource === undefined) return null;
   const details = { emergencyPlan: planSource.emergencyPlan };
   return { isSameSite: false, sourceJobId: planSource.jobId, details };

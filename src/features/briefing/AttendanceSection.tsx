@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../components/useFormatter';
-import { joinDetails } from '../../core/text';
 import type { BriefingAcknowledgement } from '../../domain/records/assessment';
 import { useCurrentDate } from '../../stores/clockStore';
 import type { Attendance } from './attendance';
@@ -23,13 +22,11 @@ function AcknowledgementRow({
 }: BriefingAcknowledgement): ReactNode {
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
+  const timeText = formatDayAndTime(acknowledgedAt, currentDate);
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(
-        memberId === null && 'Subcontractor',
-        formatDayAndTime(acknowledgedAt, currentDate),
-      )}
+      subtitle={memberId === null ? `Subcontractor\n${timeText}` : timeText}
       leading={<Avatar name={name} size={42} isDecorative />}
       trailing={
         signaturePath === null ? (
