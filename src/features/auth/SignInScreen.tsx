@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 
 import { AppText } from '../../components/AppText';
@@ -24,6 +24,9 @@ import { emailSchema, loginRequestSchema } from '../../domain/api/accountSchemas
 import { useSessionState } from '../../sync/sessionHooks';
 import { EmailField } from './EmailField';
 
+// In dp. Below this height, the full-size drawing pushes the sign-up button out of view.
+const MIN_FULL_LAYOUT_HEIGHT = 780;
+
 const signInFormSchema = v.object({
   email: emailSchema,
   password: v.pipe(loginRequestSchema.entries.password, v.nonEmpty('Enter your password')),
@@ -31,10 +34,11 @@ const signInFormSchema = v.object({
 
 function SignInHeader({ isSessionExpired }: { isSessionExpired: boolean }): ReactNode {
   const { palette } = useAppTheme();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isSessionExpired;
   return (
     <>
       <View style={styles.brand}>
-        <TreeDrawing width={isSessionExpired ? 130 : undefined} />
+        <TreeDrawing width={isCompact ? 110 : undefined} />
         <AppText variant="display" role="heading" maxFontSizeMultiplier={1.2}>
           Throwline
         </AppText>
@@ -108,16 +112,16 @@ export function SignInScreen(): ReactNode {
           />
           <Columns minColumnWidth={160}>
             <Button
-              label="Forgot password?"
-              variant="text"
-              size="standard"
-              onPress={() => navigateWithEmail('/forgot-password')}
-            />
-            <Button
               label="Create an account"
               variant="text"
               size="standard"
               onPress={() => navigateWithEmail('/sign-up')}
+            />
+            <Button
+              label="Forgot password?"
+              variant="text"
+              size="standard"
+              onPress={() => navigateWithEmail('/forgot-password')}
             />
           </Columns>
         </View>
