@@ -1,4 +1,4 @@
-import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
+import { createHeadlessFakeServices } from '../../dev/fakes/createHeadlessFakeServices';
 import { createRecordStorage } from '../../src/db/recordStorage';
 import { createDeletion, createUpsert } from '../../src/domain/records/entities';
 import { applyChanges } from '../../src/domain/recordSet';
@@ -12,15 +12,16 @@ import {
 const buildCheckpoint = (cursor) => ({ cursor, role: 'owner', databaseEpoch: 'first' });
 
 async function storeRecords(records) {
-  const keyValueStorage = createFakeKeyValueStorage();
-  const storage = createRecordStorage(keyValueStorage, { userId: 'user', teamId: 'team' });
-  await storage.replaceSnapshot({ records, checkpoint: buildCheckpoint(1) });
+  const services = createHeadlessFakeServices();
+  const storage = createRecordStorage(services, { userId: 'user', teamId: 'team' });
+  const previous = { records, checkpoint: buildCheckpoint(1) };
+  await storage.replaceSnapshot(previous);
 
   function storeChanges(...changes) {
     const snapshot = { records: applyChanges(records, changes), checkpoint: buildCheckpoint(2) };
-    return storage.updateSnapshot(snapshot, records, changes);
+    return storage.updateSnapshot(snapshot, previous, changes);
   }
-  return { keyValueStorage, storage, storeChanges };
+  return { keyValueStorage: services.keyValueStorage, storage, storeChanges };
 }
 
 it('loads what an update stored, tombstones included', async () => {
@@ -43,27 +44,54 @@ it('spreads an entity over 64 keys', async () => {
   expect(keys.filter((key) => key.includes('/task/'))).toHaveLength(64);
 });
 
-describe('when an update is interrupted after one key', () => {
-  async function loadAfterInterruptedUpdate() {
-    const { keyValueStorage, storage, storeChanges } = await storeRecords(buildRecordSet());
-    keyValueStorage.failWritesAfter(1);
+it('removes the buckets that an update replaced', async () => {
+  const task = buildTask();
+  const { keyValueStorage, storeChanges } = await storeRecords(buildRecordSet({ task: [task] }));
+
+  await storeChanges(createUpsert('task', { ...task, title: 'Book the chipper' }));
+
+  const keys = await keyValueStorage.listKeys();
+  expect(keys.filter((key) => key.includes('/task/'))).toHaveLength(1);
+});
+
+it('stores the whole snapshot when storage is ahead of the previous one', async () => {
+  const task = buildTask();
+  const records = buildRecordSet({ task: [task] });
+  const { storage, storeChanges } = await storeRecords(records);
+  await storeChanges(createDeletion('task', task.id));
+
+  await storeChanges();
+
+  expect((await storage.loadSnapshot()).records).toEqual(records);
+});
+
+describe.each([0, 1, 2])('a kill after %i keys', (keyCount) => {
+  // These ids fall in different buckets.
+  const [oldFailure, newFailure, pass] = ['fail', 'fail', 'pass'].map((result, index) =>
+    buildInspection({ id: `00000000-0000-4000-8000-00000000001${index}`, result }),
+  );
+  const records = buildRecordSet({ gearItem: [buildGearItem()], gearInspection: [oldFailure] });
+
+  it('does not store a pass without the fail that the same pull brought', async () => {
+    const { keyValueStorage, storage, storeChanges } = await storeRecords(records);
+    keyValueStorage.failWritesAfter(keyCount);
+
     const update = storeChanges(
-      createUpsert('gearItem', buildGearItem()),
-      createUpsert('gearInspection', buildInspection({ result: 'fail' })),
+      createUpsert('gearInspection', { ...pass, resolvedFailureIds: [oldFailure.id] }),
+      createUpsert('gearInspection', newFailure),
     );
+
     await expect(update).rejects.toThrow();
-    return storage.loadSnapshot();
-  }
-
-  it('keeps the earlier cursor', async () => {
-    const { checkpoint } = await loadAfterInterruptedUpdate();
-
-    expect(checkpoint.cursor).toBe(1);
+    expect(await storage.loadSnapshot()).toEqual({ records, checkpoint: buildCheckpoint(1) });
   });
 
-  it('has stored the failed inspection before its gear item', async () => {
-    const { records } = await loadAfterInterruptedUpdate();
+  it('keeps the snapshot that a full download was replacing', async () => {
+    const { keyValueStorage, storage } = await storeRecords(records);
+    keyValueStorage.failWritesAfter(keyCount);
 
-    expect(records.gearInspection.size).toBe(1);
+    const update = storage.replaceSnapshot({ records, checkpoint: buildCheckpoint(2) });
+
+    await expect(update).rejects.toThrow();
+    expect(await storage.loadSnapshot()).toEqual({ records, checkpoint: buildCheckpoint(1) });
   });
 });

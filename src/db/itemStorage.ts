@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../services/storageServices';
-import { readAllJson } from './jsonStorage';
+import { listKeysWithPrefix, readAllJson } from './jsonStorage';
 
 /** An unordered collection with one key per item, so a write costs the size of that item. */
 export interface ItemStorage<Item> {
@@ -13,7 +13,7 @@ export function createItemStorage<Item extends { id: string }>(
   keyPrefix: string,
 ): ItemStorage<Item> {
   return {
-    loadItems: () => readAllJson<Item>(storage, keyPrefix),
+    loadItems: async () => readAllJson<Item>(storage, await listKeysWithPrefix(storage, keyPrefix)),
     saveItems: (items) =>
       storage.writeEntries(items.map((item) => [keyPrefix + item.id, JSON.stringify(item)])),
     removeItems: (ids) => storage.removeKeys(ids.map((id) => keyPrefix + id)),

@@ -14,20 +14,22 @@ export function writeJson(storage: KeyValueStorage, key: string, value: unknown)
   return storage.writeEntries([[key, JSON.stringify(value)]]);
 }
 
-async function listKeysWithPrefix(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+export async function listKeysWithPrefix(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): Promise<string[]> {
   const keys = await storage.listKeys();
   return keys.filter((key) => key.startsWith(keyPrefix));
 }
 
-/** Rejects when a listed key has no value, which is how iOS reports a lost file. */
+/** Rejects when one of `keys` has no value, which is how iOS reports a lost file. */
 export async function readAllJson<Value>(
   storage: KeyValueStorage,
-  keyPrefix: string,
+  keys: readonly string[],
 ): Promise<Value[]> {
-  const keys = await listKeysWithPrefix(storage, keyPrefix);
   const jsonValues = await storage.readValues(keys);
   return jsonValues.map((json, index) => {
-    if (json === null) throw new Error(`key ${keys[index]} is listed but has no value`);
+    if (json === null) throw new Error(`key ${keys[index]} has no value`);
     return JSON.parse(json);
   });
 }

@@ -3,17 +3,23 @@ import type { RecordChange } from '../domain/records/entities';
 import type { Role } from '../domain/records/team';
 import {
   createEmptyRecordSet,
-  getRecordKey,
   TABLE_NAMES,
   type RecordSet,
   type TableName,
 } from '../domain/recordSet';
-import type { KeyValueStorage } from '../services/storageServices';
-import { readAllJson, readJson, removeKeysWithPrefix, writeJson } from './jsonStorage';
+import type { AppServices } from '../services/appServices';
+import {
+  getBucketName,
+  listBucketNames,
+  listChangedIds,
+  splitIntoBuckets,
+  type Buckets,
+  type Row,
+} from './buckets';
+import { listKeysWithPrefix, readAllJson, readJson, writeJson } from './jsonStorage';
 import { getTeamKeyPrefix, type TeamScope } from './storageKeys';
 
-// Android cannot read a value over about 2 MB, and one key per record would make start-up slow.
-const BUCKET_COUNT = 64;
+const BUCKET_VERSION_LENGTH = 8;
 
 /** How far the stored records go, and what they were downloaded for. */
 export interface SyncCheckpoint {
@@ -28,96 +34,151 @@ export interface Snapshot {
   checkpoint: SyncCheckpoint;
 }
 
+/** A write that fails or is killed leaves either the whole previous snapshot or the whole new one. */
 export interface RecordStorage {
-  /** Returns null until a first download has been stored whole. */
+  /** Returns null until a first download has been stored. Rejects when a bucket is unreadable. */
   loadSnapshot: () => Promise<Snapshot | null>;
   removeSnapshot: () => Promise<void>;
   replaceSnapshot: (snapshot: Snapshot) => Promise<void>;
-  /** Stores `snapshot`, which is `previousRecords` with `changes` applied. */
+  /** Stores `snapshot`, which is `previous` with `changes` applied. */
   updateSnapshot: (
     snapshot: Snapshot,
-    previousRecords: RecordSet,
+    previous: Snapshot,
     changes: readonly RecordChange[],
   ) => Promise<void>;
 }
 
-type Row = { id: string };
-
-function getBucketIndex(id: string): number {
-  let hash = 0;
-  for (let index = 0; index < id.length; index++) {
-    hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
-  }
-  return hash % BUCKET_COUNT;
+/** Names the buckets of the stored snapshot. Writing it commits them, together with the cursor. */
+interface Manifest {
+  checkpoint: SyncCheckpoint;
+  versionByBucketName: Record<string, string>;
 }
 
-export function createRecordStorage(storage: KeyValueStorage, scope: TeamScope): RecordStorage {
-  const checkpointKey = `${getTeamKeyPrefix(scope)}checkpoint`;
+interface Update {
+  previousVersions: Manifest['versionByBucketName'];
+  changedTables: Buckets[];
+}
+
+function createFullUpdate({ records }: Snapshot): Update {
+  const changedTables = TABLE_NAMES.map((tableName) => splitIntoBuckets(records, tableName));
+  return { previousVersions: {}, changedTables };
+}
+
+export function createRecordStorage(
+  services: Pick<AppServices, 'keyValueStorage' | 'generateId' | 'logError'>,
+  scope: TeamScope,
+): RecordStorage {
+  const storage = services.keyValueStorage;
+  const manifestKey = `${getTeamKeyPrefix(scope)}manifest`;
   const bucketKeyPrefix = `${getTeamKeyPrefix(scope)}records/`;
 
+  function getBucketKey({ versionByBucketName }: Manifest, bucketName: string): string {
+    return `${bucketKeyPrefix}${bucketName}/${versionByBucketName[bucketName]}`;
+  }
+
+  function readBuckets(manifest: Manifest, bucketNames: string[]): Promise<Row[][]> {
+    const storedNames = bucketNames.filter((name) => name in manifest.versionByBucketName);
+    const keys = storedNames.map((name) => getBucketKey(manifest, name));
+    return readAllJson<Row[]>(storage, keys);
+  }
+
   async function loadSnapshot(): Promise<Snapshot | null> {
-    const checkpoint = await readJson<SyncCheckpoint>(storage, checkpointKey);
-    if (checkpoint === null) return null;
+    const manifest = await readJson<Manifest>(storage, manifestKey);
+    if (manifest === null) return null;
 
     const records = createEmptyRecordSet();
     for (const tableName of TABLE_NAMES) {
       const table: Map<string, Row> = records[tableName];
-      const buckets = await readAllJson<Row[]>(storage, `${bucketKeyPrefix}${tableName}/`);
-      buckets.forEach((rows) => rows.forEach((row) => table.set(row.id, row)));
+      for (const rows of await readBuckets(manifest, listBucketNames(tableName))) {
+        for (const row of rows) table.set(row.id, row);
+      }
     }
-    return { records, checkpoint };
+    return { records, checkpoint: manifest.checkpoint };
   }
 
-  async function writeRows(records: RecordSet, tableName: TableName, ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    const buckets = [
-      ...groupBy(new Set(ids), (id) => `${bucketKeyPrefix}${tableName}/${getBucketIndex(id)}`),
-    ];
-    const storedValues = await storage.readValues(buckets.map(([key]) => key));
-
-    const entries = buckets.map(([key, changedIds], index): [string, string] => {
-      const storedRows: Row[] = JSON.parse(storedValues[index] ?? '[]');
-      const unchangedRows = storedRows.filter((row) => !changedIds.includes(row.id));
-      const changedRows = changedIds.flatMap<Row>((id) => records[tableName].get(id) ?? []);
-      return [key, JSON.stringify([...unchangedRows, ...changedRows])];
-    });
-    await storage.writeEntries(entries);
-  }
-
-  // Children go before their parents, so a crash never leaves a gear item without its failed
-  // inspection. The checkpoint goes last, so the next pull repeats an unfinished write.
-  async function writeSnapshot(
-    { records, checkpoint }: Snapshot,
-    listChangedIds: (tableName: TableName) => string[],
-  ): Promise<void> {
-    for (const tableName of [...TABLE_NAMES].reverse()) {
-      await writeRows(records, tableName, listChangedIds(tableName));
+  async function mergeChangedRows(
+    manifest: Manifest,
+    records: RecordSet,
+    tableName: TableName,
+    changedIds: ReadonlySet<string>,
+  ): Promise<Buckets> {
+    const buckets: Buckets = new Map();
+    for (const [bucketName, ids] of groupBy(changedIds, (id) => getBucketName(tableName, id))) {
+      const [storedRows = []] = await readBuckets(manifest, [bucketName]);
+      const unchangedRows = storedRows.filter(({ id }) => !changedIds.has(id));
+      const changedRows = ids.flatMap<Row>((id) => records[tableName].get(id) ?? []);
+      buckets.set(bucketName, [...unchangedRows, ...changedRows]);
     }
-    await writeJson(storage, checkpointKey, checkpoint);
+    return buckets;
   }
 
-  // The checkpoint goes first, so a partly removed snapshot is never loaded.
-  async function removeSnapshot(): Promise<void> {
-    await storage.removeKeys([checkpointKey]);
-    await removeKeysWithPrefix(storage, bucketKeyPrefix);
+  /** Rejects when storage does not hold a readable copy of `previous`. */
+  async function createPartialUpdate(
+    { records }: Snapshot,
+    previous: Snapshot,
+    changes: readonly RecordChange[],
+  ): Promise<Update> {
+    const manifest = await readJson<Manifest>(storage, manifestKey);
+    const expectedCheckpoint = JSON.stringify(previous.checkpoint);
+    if (manifest === null || JSON.stringify(manifest.checkpoint) !== expectedCheckpoint) {
+      throw new Error(`key ${manifestKey} does not hold checkpoint ${expectedCheckpoint}`);
+    }
+
+    const changedTables: Buckets[] = [];
+    for (const tableName of TABLE_NAMES) {
+      const changedIds = new Set(listChangedIds(records, previous.records, changes, tableName));
+      changedTables.push(await mergeChangedRows(manifest, records, tableName, changedIds));
+    }
+    return { previousVersions: manifest.versionByBucketName, changedTables };
+  }
+
+  async function removeUnreferencedBuckets(): Promise<void> {
+    const manifest = await readJson<Manifest>(storage, manifestKey);
+    const referencedKeys = new Set(
+      manifest &&
+        Object.keys(manifest.versionByBucketName).map((name) => getBucketKey(manifest, name)),
+    );
+    const storedKeys = await listKeysWithPrefix(storage, bucketKeyPrefix);
+    await storage.removeKeys(storedKeys.filter((key) => !referencedKeys.has(key)));
+  }
+
+  // Buckets go to new keys, because overwriting them is not atomic: a kill could store a pass
+  // without the fail that came with it.
+  async function commitUpdate(update: Update, checkpoint: SyncCheckpoint): Promise<void> {
+    const version = services.generateId().slice(0, BUCKET_VERSION_LENGTH);
+    const manifest = { checkpoint, versionByBucketName: { ...update.previousVersions } };
+    try {
+      for (const buckets of update.changedTables) {
+        for (const name of buckets.keys()) manifest.versionByBucketName[name] = version;
+        await storage.writeEntries(
+          Array.from(buckets, ([name, rows]) => [
+            getBucketKey(manifest, name),
+            JSON.stringify(rows),
+          ]),
+        );
+      }
+      await writeJson(storage, manifestKey, manifest);
+    } finally {
+      await removeUnreferencedBuckets();
+    }
   }
 
   return {
     loadSnapshot,
-    removeSnapshot,
-    async replaceSnapshot(snapshot) {
-      await removeSnapshot();
-      await writeSnapshot(snapshot, (tableName) => [...snapshot.records[tableName].keys()]);
+    async removeSnapshot() {
+      await storage.removeKeys([manifestKey]);
+      await removeUnreferencedBuckets();
     },
-    updateSnapshot(snapshot, previousRecords, changes) {
-      const changedTombstoneIds = changes
-        .map(({ entity, id }) => getRecordKey(entity, id))
-        .filter((id) => previousRecords.tombstone.has(id) !== snapshot.records.tombstone.has(id));
-      return writeSnapshot(snapshot, (tableName) =>
-        tableName === 'tombstone'
-          ? changedTombstoneIds
-          : changes.filter(({ entity }) => entity === tableName).map(({ id }) => id),
+    replaceSnapshot: (snapshot) => commitUpdate(createFullUpdate(snapshot), snapshot.checkpoint),
+    async updateSnapshot(snapshot, previous, changes) {
+      // `snapshot` holds every record, so it can replace stored ones that have become unreadable.
+      const update = await createPartialUpdate(snapshot, previous, changes).catch(
+        (error: unknown) => {
+          services.logError(error);
+          return createFullUpdate(snapshot);
+        },
       );
+      await commitUpdate(update, snapshot.checkpoint);
     },
   };
 }

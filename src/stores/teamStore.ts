@@ -30,7 +30,7 @@ export interface TeamState {
   /** Resolves once all the mutations are persisted. On rejection, none is queued. */
   enqueueMutations: (mutations: readonly Mutation[]) => Promise<void>;
   dequeueMutation: (id: string) => Promise<void>;
-  /** Stores the records, then the cursor, then dequeues the mutations that they now include. */
+  /** Stores the records with the cursor, then dequeues the mutations that they now include. */
   commitDownload: (download: Download, appliedMutationIds: readonly string[]) => Promise<void>;
   /** Resolves when the storage writes started so far have ended. */
   waitForWrites: () => Promise<void>;
@@ -42,7 +42,7 @@ export async function openTeamStore(
   services: Pick<AppServices, 'keyValueStorage' | 'clock' | 'generateId' | 'logError'>,
   scope: TeamScope,
 ): Promise<TeamStore> {
-  const recordStorage = createRecordStorage(services.keyValueStorage, scope);
+  const recordStorage = createRecordStorage(services, scope);
   const queueStorage = createMutationQueueStorage(services.keyValueStorage, scope);
   const runInOrder = createTaskQueue();
 
@@ -98,12 +98,13 @@ export async function openTeamStore(
     { changes, checkpoint, isFull }: Download,
     appliedMutationIds: readonly string[],
   ): Promise<void> {
-    const previousRecords = isFull ? undefined : store.getState().snapshot?.records;
-    if (previousRecords && changes.length === 0 && appliedMutationIds.length === 0) return;
+    const previous = isFull ? null : store.getState().snapshot;
+    const isCursorUnchanged = previous?.checkpoint.cursor === checkpoint.cursor;
+    if (isCursorUnchanged && appliedMutationIds.length === 0) return;
 
-    const records = applyChanges(previousRecords ?? createEmptyRecordSet(), changes);
+    const records = applyChanges(previous?.records ?? createEmptyRecordSet(), changes);
     const snapshot = { records, checkpoint };
-    if (previousRecords) await recordStorage.updateSnapshot(snapshot, previousRecords, changes);
+    if (previous) await recordStorage.updateSnapshot(snapshot, previous, changes);
     else await recordStorage.replaceSnapshot(snapshot);
     await dequeueMutations(appliedMutationIds, snapshot);
   }

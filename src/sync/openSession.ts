@@ -46,7 +46,7 @@ async function evictTeam(
     .map(([, owner]) => createRecordEntry(teamState, owner, 'not_a_member', currentTime));
   await unsavedWorkStore.getState().addEntries([...mutationEntries, ...photoEntries]);
 
-  await createRecordStorage(services.keyValueStorage, scope).removeSnapshot();
+  await createRecordStorage(services, scope).removeSnapshot();
   await removeKeysWithPrefix(services.keyValueStorage, getTeamKeyPrefix(scope));
 }
 

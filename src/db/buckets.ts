@@ -1,0 +1,46 @@
+import { groupBy } from '../core/collections';
+import type { RecordChange } from '../domain/records/entities';
+import { getRecordKey, type RecordSet, type TableName } from '../domain/recordSet';
+
+// Android cannot read a value over about 2 MB, and one key per record would make start-up slow.
+const BUCKET_COUNT = 64;
+
+export interface Row {
+  id: string;
+}
+
+/** The rows of one table, by bucket name. */
+export type Buckets = Map<string, Row[]>;
+
+export function listBucketNames(tableName: TableName): string[] {
+  return Array.from({ length: BUCKET_COUNT }, (_, index) => `${tableName}/${index}`);
+}
+
+export function getBucketName(tableName: TableName, id: string): string {
+  let hash = 0;
+  for (let index = 0; index < id.length; index++) {
+    hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
+  }
+  return `${tableName}/${hash % BUCKET_COUNT}`;
+}
+
+export function splitIntoBuckets(records: RecordSet, tableName: TableName): Buckets {
+  return groupBy<Row, string>(records[tableName].values(), ({ id }) =>
+    getBucketName(tableName, id),
+  );
+}
+
+/** `records` is `previousRecords` with `changes` applied. */
+export function listChangedIds(
+  records: RecordSet,
+  previousRecords: RecordSet,
+  changes: readonly RecordChange[],
+  tableName: TableName,
+): string[] {
+  if (tableName !== 'tombstone') {
+    return changes.filter(({ entity }) => entity === tableName).map(({ id }) => id);
+  }
+  return changes
+    .map(({ entity, id }) => getRecordKey(entity, id))
+    .filter((id) => previousRecords.tombstone.has(id) !== records.tombstone.has(id));
+}
