@@ -1,7 +1,7 @@
 import type { QueuedMutation } from '../db/mutationQueueStorage';
 import { MAX_PUSH_MUTATION_COUNT } from '../domain/limits';
 import { measureMutationBytes } from '../domain/mutations/mutationSize';
-import { handleRejectedMutation } from './rejectedMutations';
+import { dismissAppliedEntries, handleRejectedMutation } from './rejectedMutations';
 import { requireResponse, SyncInterruptedError, type SyncContext } from './syncContext';
 
 // Far below the server's limit, so that a batch fits the request timeout on a weak signal.
@@ -26,9 +26,10 @@ async function pushBatch(context: SyncContext, batch: QueuedMutation[]): Promise
 
   const acknowledgedIds = new Set(response.appliedMutationIds);
   const appliedIds = batch.map(({ id }) => id).filter((id) => acknowledgedIds.has(id));
+  await dismissAppliedEntries(context, appliedIds);
+
   const rejection = 'rejectedMutationId' in response ? response : undefined;
   const rejectedMutation = batch.find(({ id }) => id === rejection?.rejectedMutationId);
-
   if (rejection && rejectedMutation) {
     await handleRejectedMutation(context, rejectedMutation, rejection.error.code);
   } else if (appliedIds.length === 0) {

@@ -1,6 +1,6 @@
 import { pullChanges, startPull, type PullProgress } from './pullChanges';
 import { pushMutations } from './pushMutations';
-import { keepRecordsLostInRestore } from './serverRestore';
+import { recoverFromRestore } from './serverRestore';
 import type { SyncContext } from './syncContext';
 
 /** Returns a function that runs one pass: push, pull to the last page, store, dequeue. */
@@ -16,21 +16,20 @@ export function createRecordSync(
   }
 
   return async function syncRecords(): Promise<void> {
-    const appliedMutationIds = await pushMutations(context);
+    const { snapshot, mutationQueue, commitDownload } = context.teamStore.getState();
+    // Handling a rejection reads the records, so a phone without them downloads first.
+    const isPushDeferred = snapshot === null && mutationQueue.length > 0;
+    const appliedMutationIds = isPushDeferred ? [] : await pushMutations(context);
 
-    const { snapshot, commitDownload } = context.teamStore.getState();
     const initialProgress = interruptedPull ?? startPull(snapshot?.checkpoint ?? null);
     const download = await pullChanges(context, initialProgress, saveProgress);
     interruptedPull = null;
 
-    if (!snapshot || snapshot.checkpoint.databaseEpoch === download.checkpoint.databaseEpoch) {
-      await commitDownload(download, appliedMutationIds);
-      return;
-    }
+    const isServerRestored =
+      snapshot !== null && snapshot.checkpoint.databaseEpoch !== download.checkpoint.databaseEpoch;
+    if (isServerRestored) await recoverFromRestore(context, snapshot, download);
+    else await commitDownload(download, appliedMutationIds);
 
-    // The restore may have undone the push above, so those mutations are sent again.
-    await keepRecordsLostInRestore(context, snapshot, download);
-    await commitDownload(download, []);
-    await syncRecords();
+    if (isServerRestored || isPushDeferred) await syncRecords();
   };
 }
