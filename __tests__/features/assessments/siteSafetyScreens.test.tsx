@@ -4,6 +4,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
+import { rateHazard, startHazard } from '../../helpers/hazardActions';
 import {
   ASSESSMENT_ID,
   buildClient,
@@ -50,17 +51,6 @@ function signOnServer(fields = {}) {
 
 function openAssessment(account = owner) {
   return renderApp({ server, account, url: `/assessments/${ASSESSMENT_ID}` });
-}
-
-async function rateHazard(likelihood, severity) {
-  await pressControl('radio', new RegExp(`^Likelihood ${likelihood}`));
-  await pressControl('radio', new RegExp(`^Severity ${severity}`));
-}
-
-async function startHazard(groupLabel, description) {
-  await pressButton(groupLabel);
-  await pressButton(description);
-  await rateHazard(4, 4);
 }
 
 describe('draft assessment', () => {
@@ -214,10 +204,8 @@ describe('signed assessment', () => {
 
   it('lets a crew leader revise and add a report that arrives afterwards', async () => {
     const leader = await signUpMember(server, owner);
-    await owner.pushMutations({
-      type: 'setMemberPermissions',
-      payload: { id: leader.memberId, canSignAssessments: true },
-    });
+    const payload = { id: leader.memberId, canSignAssessments: true };
+    await owner.pushMutations({ type: 'setMemberPermissions', payload });
     await signOnServer();
     const app = await openAssessment(leader);
     await pressButton('Revise');
