@@ -52,7 +52,8 @@ function JobQuoteForm({ job }: { job: Job }): ReactNode {
       <TextField
         control={form.control}
         name="description"
-        label="What the price covers"
+        label="Description"
+        hint="The job’s description, which prints on the quote"
         kind="note"
         isOptional
       />
