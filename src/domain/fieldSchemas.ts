@@ -89,7 +89,11 @@ function isInstant(text: string): boolean {
 
 export const instantSchema = v.pipe(
   v.string(),
-  v.regex(/^.{10}T\d\d:\d\d:\d\d(\.\d{1,9})?(Z|\+00:00)$/, 'must be an ISO 8601 instant in UTC'),
+  // `Date` reads hour 24 as the next day, which can be outside the range of `isCalendarDate`.
+  v.regex(
+    /^.{10}T(?!24)\d\d:\d\d:\d\d(\.\d{1,9})?(Z|\+00:00)$/,
+    'must be an ISO 8601 instant in UTC',
+  ),
   v.check(isInstant, (issue) => `must be an instant that exists; received ${issue.received}`),
   v.transform((text) => new Date(text).toISOString()),
 );
