@@ -1,11 +1,11 @@
-import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import { on, once } from 'node:events';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import http from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 
+import { startServerProcess } from '../../dev/server/serverProcess';
 import { createTemporaryDatabase } from '../helpers/postgresDatabase';
 import { buildAppointment, buildHazard, buildTask, JOB_ID } from '../helpers/recordBuilders';
 import { startSmtpListener } from '../helpers/smtpListener';
@@ -28,9 +28,7 @@ describe('the server bundle, outside the checkout', () => {
     execFileSync('npm', ['run', 'build:server'], { cwd: PROJECT_DIRECTORY, stdio: 'pipe' });
     cpSync(path.join(PROJECT_DIRECTORY, 'dist/server'), bundleDirectory, { recursive: true });
   });
-  afterEach(() => {
-    serverProcess?.kill('SIGKILL');
-  });
+  afterEach(() => serverProcess?.kill());
   afterAll(async () => {
     rmSync(bundleDirectory, { recursive: true });
     await smtpListener.close();
@@ -38,26 +36,13 @@ describe('the server bundle, outside the checkout', () => {
   });
 
   async function startServer() {
-    const env = {
-      DATABASE_URL: database.url,
-      SMTP_URL: smtpListener.url,
-      MAIL_FROM: 'app@example.com',
-      PUBLIC_URL: 'https://throwline.example',
-      PORT: '0',
-    };
-    serverProcess = spawn(process.execPath, [ENTRY_FILE], {
-      cwd: bundleDirectory,
-      env,
-      stdio: ['ignore', 'pipe', 'inherit'],
+    serverProcess = await startServerProcess({
+      nodeArguments: [ENTRY_FILE],
+      workingDirectory: bundleDirectory,
+      databaseUrl: database.url,
+      smtpUrl: smtpListener.url,
     });
-    const logLines = on(createInterface(serverProcess.stdout), 'line');
-
-    async function waitForLogLine(pattern) {
-      const { value } = await logLines.next();
-      return value[0].match(pattern) ?? waitForLogLine(pattern);
-    }
-    const [url] = await waitForLogLine(/http:\/\/127\.0\.0\.1:\d+/);
-    return { url, waitForLogLine };
+    return serverProcess;
   }
 
   it('exits with the name of a missing setting', () => {
@@ -109,7 +94,7 @@ describe('the server bundle, outside the checkout', () => {
 
   it('finishes a running request after SIGTERM and exits with 0', async () => {
     const server = await startServer();
-    const exitEvent = once(serverProcess, 'exit');
+    const exitEvent = once(server.childProcess, 'exit');
     const request = http.request(`${server.url}/auth/signup`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
@@ -117,7 +102,7 @@ describe('the server bundle, outside the checkout', () => {
     request.flushHeaders();
     await server.waitForLogLine(/incoming request/);
 
-    serverProcess.kill('SIGTERM');
+    server.childProcess.kill('SIGTERM');
     await server.waitForLogLine(/shutting down/);
     request.end(
       JSON.stringify({ email: 'elm@example.com', password: 'tall oak tree', displayName: 'Elm' }),
