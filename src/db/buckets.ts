@@ -12,8 +12,8 @@ export interface Row {
 /** The rows of one table, by bucket name. */
 export type Buckets = Map<string, Row[]>;
 
-export function listBucketNames(tableName: TableName): string[] {
-  return Array.from({ length: BUCKET_COUNT }, (_, index) => `${tableName}/${index}`);
+export function groupByTableName(bucketNames: string[]): Map<string, string[]> {
+  return groupBy(bucketNames, (name) => name.slice(0, name.indexOf('/')));
 }
 
 export function getBucketName(tableName: TableName, id: string): string {

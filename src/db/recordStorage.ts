@@ -10,7 +10,7 @@ import {
 import type { AppServices } from '../services/appServices';
 import {
   getBucketName,
-  listBucketNames,
+  groupByTableName,
   listChangedIds,
   splitIntoBuckets,
   type Buckets,
@@ -87,9 +87,10 @@ export function createRecordStorage(
     if (manifest === null) return null;
 
     const records = createEmptyRecordSet();
+    const bucketNamesByTable = groupByTableName(Object.keys(manifest.versionByBucketName));
     for (const tableName of TABLE_NAMES) {
       const table: Map<string, Row> = records[tableName];
-      for (const rows of await readBuckets(manifest, listBucketNames(tableName))) {
+      for (const rows of await readBuckets(manifest, bucketNamesByTable.get(tableName) ?? [])) {
         for (const row of rows) table.set(row.id, row);
       }
     }
