@@ -104,6 +104,15 @@ describe('Home', () => {
     ).toBeOnTheScreen();
   });
 
+  it('starts the risk assessment that the featured job lacks', async () => {
+    await seedRecords('saveAppointment', buildAppointment());
+    await openApp();
+
+    await pressButton('Start risk assessment');
+
+    await expectServerRecords(owner, 'assessment', [{ jobId: JOB_ID, status: 'draft' }]);
+  });
+
   it('offers the emergency card once the featured job is started', async () => {
     await seedRecords('saveAppointment', buildAppointment());
     await seedRecords('startAssessment', { jobId: JOB_ID });

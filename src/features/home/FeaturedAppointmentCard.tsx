@@ -17,7 +17,7 @@ import { toLocalDate, type IsoDate } from '../../domain/dates';
 import type { Appointment } from '../../domain/records/job';
 import { getTimeRange, type AgendaEntry } from '../../domain/rules/agenda';
 import { useCurrentTime } from '../../stores/clockStore';
-import { useJobNextStep } from '../jobs';
+import { useFeaturedStep } from './useFeaturedStep';
 
 /** Describes the part of the appointment that falls on `date`. */
 function formatHours(
@@ -35,7 +35,7 @@ export function FeaturedAppointmentCard({ appointment, job }: AgendaEntry): Reac
   const { palette } = useAppTheme();
   const formatter = useFormatter();
   const currentTime = useCurrentTime();
-  const nextStep = useJobNextStep(job);
+  const nextStep = useFeaturedStep(job);
   const overline = joinDetails(
     appointment.start <= currentTime ? 'Now' : 'Next',
     APPOINTMENT_TYPE_LABELS[appointment.type],
