@@ -18,12 +18,20 @@ export async function startSmtpListener() {
     },
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
+  let isAvailable = true;
+  listener.on('connection', (socket) => {
+    if (!isAvailable) socket.resetAndDestroy();
+  });
   await once(listener, 'listening');
 
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
     /** Resolves with the oldest unread mail, as parsed by mailparser. */
     receiveMail: async () => (await mailEvents.next()).value[0],
+    /** While false, every new connection is reset. */
+    setAvailable(value) {
+      isAvailable = value;
+    },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }
