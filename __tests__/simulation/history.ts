@@ -7,7 +7,8 @@ export const TYPE_PATTERN_BY_WORKLOAD = {
   all: /./,
   assessments: /Assessment|Hazard|Briefing/,
   gear: /Gear/,
-  jobs: /Client|Job|Task|Invoice/,
+  jobs: /Client|Job|Appointment|Task|Photo/,
+  invoices: /Invoice|deleteJob|Profile/,
 };
 
 function defineStep(type, weight, fields = {}) {

@@ -36,6 +36,11 @@ export const PREDICATE_BY_RACE = {
   'an edit arrives after the deletion': matchEntry(
     ({ reasonCode }) => reasonCode === 'record_deleted',
   ),
+  'an invoice is numbered after another was deleted': matchCommit(
+    ({ before, after }) =>
+      [...before.tombstone.keys()].some((key) => key.startsWith('invoice:')) &&
+      [...after.invoice.keys()].some((id) => !before.invoice.has(id)),
+  ),
   'the app is killed while writing the queue': matchKill(/\/queue\//),
   'the app is killed while writing records': matchKill(/\/records\//),
   'the app is killed before writing the cursor': matchKill(/\/manifest/),

@@ -12,10 +12,10 @@ import { createTestServer } from '../helpers/testServer';
 
 const SAVE_TASK = { type: 'saveTask', payload: buildTask() };
 const START_ASSESSMENT = { type: 'startAssessment', payload: { jobId: JOB_ID } };
-const SIGN_ASSESSMENT = {
+const buildSignature = (hazards) => ({
   type: 'signAssessment',
-  payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] },
-};
+  payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards },
+});
 
 let server;
 let owner;
@@ -95,6 +95,26 @@ describe('a kill between listing a rejected mutation and dequeuing it', () => {
     expect(device.listRecords('task')).toHaveLength(1);
     expect(device.listUnsavedEntries()).toEqual([]);
   });
+
+  it('reports each edit of a signed hazard once, without the values of a later edit', async () => {
+    const hazard = buildHazard({ likelihood: 2, severity: 3 });
+    await owner.pushMutations(START_ASSESSMENT, { type: 'saveHazard', payload: hazard });
+    await syncOnce();
+    await device.enqueueMutations(
+      { type: 'saveHazard', payload: { id: hazard.id, likelihood: 5 } },
+      { type: 'saveHazard', payload: { id: hazard.id, severity: 1 } },
+    );
+    await owner.pushMutations(buildSignature([hazard]));
+    await syncWithWriteLimit(2);
+    await device.restartApp();
+
+    await syncOnce();
+
+    expect(device.listRecords('hazardReport')).toMatchObject([
+      { likelihood: 5, severity: 3 },
+      { severity: 1 },
+    ]);
+  });
 });
 
 describe.each([
@@ -127,7 +147,7 @@ describe.each([
 
   it('does not stop a queued hazard from becoming a report', async () => {
     await device.enqueueMutations(START_ASSESSMENT, { type: 'saveHazard', payload: buildHazard() });
-    await owner.pushMutations(START_ASSESSMENT, SIGN_ASSESSMENT);
+    await owner.pushMutations(START_ASSESSMENT, buildSignature([]));
     corruptBucket();
     await device.restartApp();
 
