@@ -1,9 +1,6 @@
-import { describeErrorCode, STORAGE_FAILURE_MESSAGE } from '../core/errorMessages';
-import { RuleError } from '../domain/errors';
 import type { Mutation } from '../domain/mutations/mutation';
-import { useServices } from '../services/servicesContext';
 import { useTeamState } from '../sync/workspaceHooks';
-import { showErrorToast } from './overlays/toast';
+import { useWriteResult } from './useWriteResult';
 
 /**
  * Returns the function through which screens save. It resolves with true once the mutations are
@@ -11,21 +8,6 @@ import { showErrorToast } from './overlays/toast';
  */
 export function useEnqueueMutations(): (mutations: readonly Mutation[]) => Promise<boolean> {
   const enqueueMutations = useTeamState((state) => state.enqueueMutations);
-  const { haptics, logError } = useServices();
-
-  return async (mutations) => {
-    try {
-      await enqueueMutations(mutations);
-      return true;
-    } catch (error) {
-      haptics.playWarning();
-      if (error instanceof RuleError) {
-        showErrorToast(describeErrorCode(error.code));
-      } else {
-        logError(error);
-        showErrorToast(STORAGE_FAILURE_MESSAGE);
-      }
-      return false;
-    }
-  };
+  const awaitWrite = useWriteResult();
+  return (mutations) => awaitWrite(enqueueMutations(mutations));
 }

@@ -59,7 +59,7 @@ export const HAZARD_CATEGORY_LABELS: Record<HazardCategory, string> = {
   equipment: 'Equipment',
 };
 
-export const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
+const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
   low: 'Low',
   medium: 'Medium',
   high: 'High',

@@ -11,7 +11,7 @@ export type ApiFailure =
 
 export type ApiResult<Data> = { kind: 'ok'; data: Data } | ApiFailure;
 
-export function parseFailure(response: HttpResponse | null): ApiFailure {
+function parseFailure(response: HttpResponse | null): ApiFailure {
   const isClientError = response !== null && response.status >= 400 && response.status < 500;
   if (isClientError && v.is(errorResponseSchema, response.body)) {
     const { code, message } = response.body.error;
