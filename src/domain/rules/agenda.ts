@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { addDaysToDate, type IsoDate, type IsoInstant } from '../dates';
-import type { Appointment, Job } from '../records/job';
+import type { Appointment, Job, Task } from '../records/job';
 import type { Member } from '../records/team';
 import type { RecordSet } from '../recordSet';
 
@@ -50,4 +50,11 @@ export function listAgendaEntries(records: AgendaRecords, range: TimeRange): Age
 /** An appointment without a crew is the owner's. */
 export function isOwnAppointment(member: Member, { crewMemberIds }: Appointment): boolean {
   return crewMemberIds.length === 0 ? member.role === 'owner' : crewMemberIds.includes(member.id);
+}
+
+export function isTaskOverdue(
+  { done, dueAt }: Pick<Task, 'done' | 'dueAt'>,
+  currentTime: IsoInstant,
+): boolean {
+  return !done && dueAt !== null && dueAt < currentTime;
 }

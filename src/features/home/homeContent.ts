@@ -10,6 +10,7 @@ import {
   findUncancelledJob,
   getTimeRange,
   isOwnAppointment,
+  isTaskOverdue,
   listAgendaEntries,
   type AgendaEntry,
   type AgendaRecords,
@@ -80,8 +81,10 @@ export function listOverdueTasks(
   const undoStart = addMinutes(currentTime, -TASK_UNDO_WINDOW_MINUTES).toISOString();
   const undoEnd = addMinutes(currentTime, TASK_UNDO_WINDOW_MINUTES).toISOString();
   const tasks = Array.from(records.task.values())
-    .filter(({ done, doneAt }) => !done || (doneAt && doneAt > undoStart && doneAt < undoEnd))
-    .filter(({ dueAt }) => dueAt !== null && dueAt < currentTime)
+    .filter(({ done, doneAt, dueAt }) => {
+      const isInUndoWindow = doneAt !== null && doneAt > undoStart && doneAt < undoEnd;
+      return isTaskOverdue({ done: done && !isInUndoWindow, dueAt }, currentTime);
+    })
     .filter(({ jobId }) => findUncancelledJob(records.job, jobId));
   return moveToFront(
     sortBy(tasks, ({ dueAt }) => dueAt ?? ''),

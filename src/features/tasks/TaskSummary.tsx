@@ -8,9 +8,10 @@ import { useFormatter } from '../../components/useFormatter';
 import { useAppTheme } from '../../core/theme/appTheme';
 import { joinDetails } from '../../core/text';
 import type { Task } from '../../domain/records/job';
+import { isTaskOverdue } from '../../domain/rules/agenda';
 import { useCurrentTime } from '../../stores/clockStore';
 import { useRecord } from '../../sync/workspaceHooks';
-import { describeTaskTime, isTaskOverdue } from './taskList';
+import { describeTaskTime } from './taskList';
 
 /** The texts and the assignee of a `TaskRow`. */
 export function TaskSummary({

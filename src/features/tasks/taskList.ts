@@ -2,10 +2,7 @@ import { sortBy, sortByName } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
 import { toLocalDate, type IsoDate, type IsoInstant } from '../../domain/dates';
 import type { Task } from '../../domain/records/job';
-
-export function isTaskOverdue({ done, dueAt }: Task, currentTime: IsoInstant): boolean {
-  return !done && dueAt !== null && dueAt < currentTime;
-}
+import { isTaskOverdue } from '../../domain/rules/agenda';
 
 /**
  * Sorts by due time, undated last. A done task moves to the end only on the following date, so
