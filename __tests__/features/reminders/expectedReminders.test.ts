@@ -94,6 +94,13 @@ describe('appointments and tasks', () => {
       { task: [buildTask({ ...TASK_FIELDS, dueAt: '2027-01-10T09:30:00.000Z' })] },
     ],
     [
+      'work that was completed early',
+      {
+        job: [buildJob({ status: 'completed' })],
+        appointment: [buildAppointment({ type: 'work', reminderMinutes: 15 })],
+      },
+    ],
+    [
       'a cancelled job',
       {
         job: [buildJob({ status: 'cancelled' })],

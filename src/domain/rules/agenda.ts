@@ -47,6 +47,11 @@ export function listAgendaEntries(records: AgendaRecords, range: TimeRange): Age
     });
 }
 
+/** Work that was completed early leaves a booking that nobody attends. */
+export function isCompletedWork({ appointment, job }: AgendaEntry): boolean {
+  return appointment.type === 'work' && job.status === 'completed';
+}
+
 /** An appointment without a crew is the owner's. */
 export function isOwnAppointment(member: Member, { crewMemberIds }: Appointment): boolean {
   return crewMemberIds.length === 0 ? member.role === 'owner' : crewMemberIds.includes(member.id);

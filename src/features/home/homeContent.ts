@@ -9,6 +9,7 @@ import { listWhere, type RecordSet } from '../../domain/recordSet';
 import {
   findUncancelledJob,
   getTimeRange,
+  isCompletedWork,
   isOwnAppointment,
   isTaskOverdue,
   listAgendaEntries,
@@ -34,9 +35,8 @@ function moveToFront<Item>(items: readonly Item[], isFirst: (item: Item) => bool
   return sortBy(items, (item) => (isFirst(item) ? 0 : 1));
 }
 
-function isUnfinished({ appointment, job }: AgendaEntry, currentTime: IsoInstant): boolean {
-  const isWorkCompleted = appointment.type === 'work' && job.status === 'completed';
-  return appointment.end > currentTime && !isWorkCompleted;
+function isUnfinished(entry: AgendaEntry, currentTime: IsoInstant): boolean {
+  return entry.appointment.end > currentTime && !isCompletedWork(entry);
 }
 
 /** The member's own appointments take precedence in each field. */

@@ -5,7 +5,7 @@ import { APPOINTMENT_TYPE_LABELS, REMINDER_OFFSET_LABELS } from '../../core/labe
 import { joinDetails } from '../../core/text';
 import { toLocalDate, type IsoInstant } from '../../domain/dates';
 import type { Appointment, Task } from '../../domain/records/job';
-import { findUncancelledJob } from '../../domain/rules/agenda';
+import { findUncancelledJob, isCompletedWork } from '../../domain/rules/agenda';
 import type { ReminderCandidate, ReminderContext } from './reminder';
 
 /** Returns "tomorrow at 08:00", relative to the date on which the notification fires. */
@@ -16,13 +16,15 @@ function formatEventTime(formatter: Formatter, eventAt: IsoInstant, triggerAt: I
 
 /** An appointment reminds its crew and the owner, or the whole team when it has no crew. */
 export function findAppointmentReminder(
-  { id, jobId, type, start, reminderMinutes, crewMemberIds }: Appointment,
+  appointment: Appointment,
   { records, member, formatter }: ReminderContext,
 ): ReminderCandidate | null {
+  const { id, jobId, type, start, reminderMinutes, crewMemberIds } = appointment;
   const job = findUncancelledJob(records.job, jobId);
   const isRecipient =
     member.role === 'owner' || crewMemberIds.length === 0 || crewMemberIds.includes(member.id);
   if (job === undefined || reminderMinutes === null || !isRecipient) return null;
+  if (isCompletedWork({ appointment, job })) return null;
 
   const triggerAt = subMinutes(start, reminderMinutes).toISOString();
   const typeLabel = APPOINTMENT_TYPE_LABELS[type];
