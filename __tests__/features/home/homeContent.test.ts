@@ -72,6 +72,17 @@ describe('getTodayAgenda', () => {
     expect(agenda).toMatchObject({ featuredEntry: undefined, laterEntry: { appointment: next } });
   });
 
+  it.each([
+    ['on the same date', '13', true],
+    ['on a later date', '20', false],
+  ])('prefers the member’s own next appointment %s: %s', (_, day, isPreferred) => {
+    const own = buildJanuaryAppointment(`${day}T14`, `${day}T15`, { crewMemberIds: [member.id] });
+
+    const { laterEntry } = getAgenda([buildJanuaryAppointment('13T08', '13T09'), own]);
+
+    expect(laterEntry.appointment === own).toBe(isPreferred);
+  });
+
   it('lists each job in progress that is not featured', () => {
     const unbookedJob = buildJob({ id: randomUUID(), status: 'in_progress' });
 

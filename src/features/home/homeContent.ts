@@ -24,7 +24,7 @@ interface TodayAgenda {
   /** The current or next appointment today. */
   featuredEntry: AgendaEntry | undefined;
   otherEntries: AgendaEntry[];
-  /** The first appointment that starts after today. */
+  /** An appointment on the next date that has any. */
   laterEntry: AgendaEntry | undefined;
   /** Excludes the job of `featuredEntry`. Jobs with an appointment today come first. */
   otherJobsInProgress: Job[];
@@ -39,18 +39,33 @@ function isUnfinished(entry: AgendaEntry, currentTime: IsoInstant): boolean {
   return entry.appointment.end > currentTime && !isCompletedWork(entry);
 }
 
-/** The member's own appointments take precedence in each field. */
+/** Returns the first of `entries`, which are earliest first, and the others on its date. */
+function listFirstDateEntries(entries: readonly AgendaEntry[]): AgendaEntry[] {
+  const [firstEntry] = entries;
+  if (firstEntry === undefined) return [];
+  const { end } = getTimeRange(toLocalDate(firstEntry.appointment.start));
+  return entries.filter(({ appointment }) => appointment.start < end);
+}
+
+function sortAgendaForMember(entries: readonly AgendaEntry[], member: Member): AgendaEntry[] {
+  return moveToFront(entries, ({ appointment }) => isOwnAppointment(member, appointment));
+}
+
+/** Within a date, the member's own appointments take precedence. */
 export function getTodayAgenda(
   records: AgendaRecords,
   member: Member,
   currentTime: IsoInstant,
 ): TodayAgenda {
   const todayRange = getTimeRange(toLocalDate(currentTime));
-  const entries = moveToFront(
-    listAgendaEntries(records, { start: todayRange.start }),
-    ({ appointment }) => isOwnAppointment(member, appointment),
+  const entries = listAgendaEntries(records, { start: todayRange.start });
+  const todayEntries = sortAgendaForMember(
+    entries.filter(({ appointment }) => appointment.start < todayRange.end),
+    member,
   );
-  const todayEntries = entries.filter(({ appointment }) => appointment.start < todayRange.end);
+  const laterEntries = entries.filter(
+    (entry) => entry.appointment.start >= todayRange.end && !isCompletedWork(entry),
+  );
   const featuredEntry = todayEntries.find((entry) => isUnfinished(entry, currentTime));
   const jobsInProgress = new Set([
     ...todayEntries.map(({ job }) => job).filter(({ status }) => status === 'in_progress'),
@@ -64,9 +79,7 @@ export function getTodayAgenda(
   return {
     featuredEntry,
     otherEntries: todayEntries.filter((entry) => entry !== featuredEntry),
-    laterEntry: entries.find(
-      (entry) => entry.appointment.start >= todayRange.end && isUnfinished(entry, currentTime),
-    ),
+    laterEntry: sortAgendaForMember(listFirstDateEntries(laterEntries), member)[0],
     otherJobsInProgress: [...jobsInProgress].filter((job) => job !== featuredEntry?.job),
   };
 }
