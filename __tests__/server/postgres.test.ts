@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { applyMigrations } from '../../server/src/postgres/createPostgresDatabase';
 import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
+import { buildClient } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
 import { expectError, setUpServer } from './apiSuite';
-import { buildJobMutations } from './mutationBuilders';
+import { buildJobMutations, buildMutation } from './mutationBuilders';
 
 describe('migrations', () => {
   it('run once when several replicas start together', async () => {
@@ -53,6 +56,20 @@ describe('the server on PostgreSQL', () => {
     expect((await owner.pullRecords()).client.size).toBe(0);
     await owner.pushMutations(...mutations);
     expect((await owner.pullRecords()).job.size).toBe(1);
+  });
+
+  it('splits long records into pages of about 1 MiB', async () => {
+    const notes = 'x'.repeat(10_000);
+    await owner.pushMutations(
+      ...Array.from({ length: 150 }, () =>
+        buildMutation('saveClient', buildClient({ id: randomUUID(), notes })),
+      ),
+    );
+
+    const firstPage = (await owner.request('GET', '/sync')).body;
+
+    expect(JSON.stringify(firstPage).length).toBeLessThan(1_100_000);
+    expect((await owner.pullRecords()).client.size).toBe(150);
   });
 
   it('reports an outage on /health and recovers without a restart', async () => {

@@ -69,10 +69,15 @@ export function createRecordRepository(tables: InMemoryTables): RecordRepository
       for (const mutationId of appliedMutationIds) team.appliedMutationIds.add(mutationId);
     },
     async listChanges(teamId, since, limit) {
-      return [...requireTeam(tables, teamId).changes.values()]
+      const rows = [...requireTeam(tables, teamId).changes.values()]
         .filter(({ version }) => version > since)
-        .sort((a, b) => a.version - b.version)
-        .slice(0, limit);
+        .sort((a, b) => a.version - b.version);
+      const page = rows.slice(0, limit);
+      return {
+        changes: page.map(({ change }) => change),
+        cursor: page.at(-1)?.version ?? since,
+        hasMore: rows.length > limit,
+      };
     },
     async listAppliedMutationIds(teamId, mutationIds) {
       const { appliedMutationIds } = requireTeam(tables, teamId);

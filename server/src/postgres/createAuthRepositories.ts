@@ -7,7 +7,6 @@ import type {
   SignInLinkRepository,
   UserRepository,
 } from '../auth/authRepositories';
-import { createLazyValue } from './createLazyValue';
 import { attemptCounters, sessions, signInLinks, users } from './schema/accountTables';
 import { databaseEpoch, teams } from './schema/syncTables';
 import { members } from './schema/teamTables';
@@ -40,34 +39,32 @@ export function createUserRepository(connection: NodePgDatabase): UserRepository
 }
 
 export function createSessionRepository(connection: NodePgDatabase): SessionRepository {
-  const getCallerQuery = createLazyValue(() =>
-    connection
-      .select({
-        session: sessions,
-        user: users,
-        membership: {
-          id: members.id,
-          teamId: members.teamId,
-          role: members.role,
-          displayName: members.displayName,
-        },
-        teamVersion: sql`coalesce(${teams.version}, 0)`.mapWith(Number),
-        databaseEpoch: sql<string>`(select ${databaseEpoch.epoch} from ${databaseEpoch})`,
-      })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .leftJoin(members, eq(members.userId, users.id))
-      .leftJoin(teams, eq(teams.id, members.teamId))
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-      .prepare('find_caller'),
-  );
+  const callerQuery = connection
+    .select({
+      session: sessions,
+      user: users,
+      membership: {
+        id: members.id,
+        teamId: members.teamId,
+        role: members.role,
+        displayName: members.displayName,
+      },
+      teamVersion: sql`coalesce(${teams.version}, 0)`.mapWith(Number),
+      databaseEpoch: sql<string>`(select ${databaseEpoch.epoch} from ${databaseEpoch})`,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(members, eq(members.userId, users.id))
+    .leftJoin(teams, eq(teams.id, members.teamId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_caller');
 
   return {
     async insertSession(session) {
       await connection.insert(sessions).values(session);
     },
     async findCaller(tokenHash) {
-      const [caller] = await getCallerQuery().execute({ tokenHash });
+      const [caller] = await callerQuery.execute({ tokenHash });
       return caller;
     },
     async setLastUsedTime(tokenHash, lastUsedAt) {

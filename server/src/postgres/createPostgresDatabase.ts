@@ -1,6 +1,6 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
 
 import type { Database, Repositories } from '../database';
 import {
@@ -12,10 +12,10 @@ import {
 import { createPhotoRepository } from './createPhotoRepository';
 import { createRecordRepository } from './createRecordRepository';
 import { createTeamRepository } from './createTeamRepository';
+import type { Connection } from './preparedStatements';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** Replicas that start together take turns, and the later ones find nothing to apply. */
 export async function applyMigrations(
@@ -36,16 +36,45 @@ export async function applyMigrations(
   }
 }
 
-function createRepositories(connection: NodePgDatabase): Repositories {
+function createRepositories(connection: Connection): Repositories {
+  const queryBuilder = drizzle(connection, { casing: 'snake_case' });
   return {
-    users: createUserRepository(connection),
-    sessions: createSessionRepository(connection),
-    signInLinks: createSignInLinkRepository(connection),
-    attempts: createAttemptRepository(connection),
-    teams: createTeamRepository(connection),
+    users: createUserRepository(queryBuilder),
+    sessions: createSessionRepository(queryBuilder),
+    signInLinks: createSignInLinkRepository(queryBuilder),
+    attempts: createAttemptRepository(queryBuilder),
+    teams: createTeamRepository(queryBuilder),
     records: createRecordRepository(connection),
-    photos: createPhotoRepository(connection),
+    photos: createPhotoRepository(queryBuilder),
   };
+}
+
+const repositoriesByClient = new WeakMap<PoolClient, Repositories>();
+
+function getClientRepositories(client: PoolClient): Repositories {
+  const repositories = repositoriesByClient.get(client) ?? createRepositories(client);
+  repositoriesByClient.set(client, repositories);
+  return repositories;
+}
+
+// Drizzle's `transaction` never releases a client whose `begin` fails, and replaces the cause of a
+// failure with the error of its `rollback`.
+async function runTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Repositories) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    const result = await operation(getClientRepositories(client));
+    await client.query('commit');
+    client.release();
+    return result;
+  } catch (error) {
+    // Given an error, `release` closes the connection, whose transaction may still be open.
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
 }
 
 /** The pool replaces a lost connection by itself; `onConnectionError` only has to report it. */
@@ -67,18 +96,8 @@ export function createPostgresDatabase(
   pool.on('release', (_error, client) => client.off('error', onConnectionError));
 
   return {
-    ...createRepositories(drizzle(pool, DRIZZLE_OPTIONS)),
-    async runTransaction(operation) {
-      // Given the pool, Drizzle would never release a client whose `begin` fails.
-      const client = await pool.connect();
-      try {
-        return await drizzle(client, DRIZZLE_OPTIONS).transaction((transaction) =>
-          operation(createRepositories(transaction)),
-        );
-      } finally {
-        client.release();
-      }
-    },
+    ...createRepositories(pool),
+    runTransaction: (operation) => runTransaction(pool, operation),
     async checkConnection() {
       await pool.query('select 1');
     },

@@ -1,43 +1,42 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-
 import type { RecordChange } from '../../../src/domain/records/entities';
 import type { RecordRepository } from '../sync/recordRepository';
-import { createLazyValue } from './createLazyValue';
-import { buildFilterQuery, CHANGES_BY_TABLE_QUERY } from './recordReadSql';
+import { runStatement, type Connection } from './preparedStatements';
+import { buildFilterQuery, CHANGE_PAGE_QUERY } from './recordReadSql';
 import { buildSaveStatement } from './recordWriteSql';
-import { appliedMutations } from './schema/syncTables';
 
-export function createRecordRepository(connection: NodePgDatabase): RecordRepository {
-  const getChangesQuery = createLazyValue(() =>
-    connection
-      .select({
-        version: sql`version`.mapWith(Number),
-        change: sql<RecordChange>`json_build_object('entity', entity, 'id', id, 'record', record)`,
-      })
-      .from(sql`(${CHANGES_BY_TABLE_QUERY}) as changes`)
-      .orderBy(sql`version`)
-      .limit(sql.placeholder('limit'))
-      .prepare('list_changes'),
-  );
+// pg returns a `bigint` as text.
+type ChangePageRow = RecordChange & { version: string; hasMore: boolean };
 
+export function createRecordRepository(connection: Connection): RecordRepository {
   return {
     async loadRecords(teamId, filters) {
       if (filters.length === 0) return [];
-      const { rows } = await connection.execute<RecordChange>(buildFilterQuery(teamId, filters));
-      return rows;
+      return runStatement<RecordChange>(connection, (bind) =>
+        buildFilterQuery(bind, teamId, filters),
+      );
     },
     async saveChanges(teamId, batch) {
-      await connection.execute(buildSaveStatement(teamId, batch));
+      await runStatement(connection, (bind) => buildSaveStatement(bind, teamId, batch));
     },
-    listChanges(teamId, since, limit) {
-      return getChangesQuery().execute({ teamId, since, limit });
+    async listChanges(teamId, since, limit) {
+      const { rows } = await connection.query<ChangePageRow>({
+        name: 'list_changes',
+        text: CHANGE_PAGE_QUERY,
+        values: [teamId, since, limit],
+      });
+      const lastRow = rows.at(-1);
+      return {
+        changes: rows.map(({ version, hasMore, ...change }) => change),
+        cursor: Number(lastRow?.version ?? since),
+        hasMore: lastRow?.hasMore ?? false,
+      };
     },
     async listAppliedMutationIds(teamId, mutationIds) {
-      const rows = await connection
-        .select({ id: appliedMutations.id })
-        .from(appliedMutations)
-        .where(and(eq(appliedMutations.teamId, teamId), sql`id = any(${sql.param(mutationIds)})`));
+      const rows = await runStatement<{ id: string }>(
+        connection,
+        (bind) =>
+          `select id from applied_mutations where team_id = ${bind(teamId)} and id = any(${bind(mutationIds)})`,
+      );
       return rows.map(({ id }) => id);
     },
   };

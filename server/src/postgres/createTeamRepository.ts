@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { TeamRepository } from '../teams/teamRepository';
@@ -6,16 +6,19 @@ import { teams } from './schema/syncTables';
 import { teamDetails } from './schema/teamTables';
 
 export function createTeamRepository(connection: NodePgDatabase): TeamRepository {
+  const lockQuery = connection
+    .select({ version: teams.version, invoiceCount: teams.invoiceCount })
+    .from(teams)
+    .where(eq(teams.id, sql.placeholder('teamId')))
+    .for('no key update')
+    .prepare('lock_team');
+
   return {
     async insertTeam(teamId, counters) {
       await connection.insert(teams).values({ id: teamId, ...counters });
     },
     async lockTeam(teamId) {
-      const [counters] = await connection
-        .select({ version: teams.version, invoiceCount: teams.invoiceCount })
-        .from(teams)
-        .where(eq(teams.id, teamId))
-        .for('no key update');
+      const [counters] = await lockQuery.execute({ teamId });
       return counters;
     },
     async findTeamIdByInviteCode(inviteCode) {

@@ -1,94 +1,89 @@
-import { getTableColumns, is, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import { PgTimestampString, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
-
-import { ENTITY_NAMES, type EntityName } from '../../../src/domain/records/entities';
 import type { RecordFilter } from '../sync/recordRepository';
-import { RECORD_TABLES } from './recordTables';
+import type { BindParameter } from './preparedStatements';
+import {
+  formatColumnName,
+  RECORD_SQL_FRAGMENTS,
+  type RecordSqlFragments,
+} from './recordSqlFragments';
 import { VERSION_INDEX_PREDICATE } from './schema/recordKeys';
-import { tombstones } from './schema/syncTables';
 
-// Every query here returns the columns `entity`, `id`, `version` and `record`, so that one
-// `union all` reads any number of tables in one round trip and from one snapshot.
+// Every table is read as the columns of a `RecordChange`, so that one `union all` reads any number
+// of tables in one round trip and from one snapshot.
+const TOMBSTONE_COLUMNS = 'entity, id, null::json as record';
 
-interface ChangeSource {
-  table: PgTable;
-  columns: SQL;
+// Bounds the server's memory, and keeps a page of long records within a phone's request timeout.
+const TARGET_PAGE_BYTES = 1024 * 1024;
+
+function formatChangeColumns({ entity, recordJson }: RecordSqlFragments): string {
+  return `'${entity}'::text as entity, id::text, ${recordJson} as record`;
 }
 
-const TOMBSTONE_SOURCE: ChangeSource = {
-  table: tombstones,
-  columns: sql`entity, id, version, null::json as record`,
-};
-
-function formatJsonEntry([field, column]: [string, PgColumn]): string {
-  const columnName = `"${toSnakeCase(field)}"`;
-  return is(column, PgTimestampString)
-    ? `'${field}', to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : `'${field}', ${columnName}`;
+function joinWithUnionAll(queries: string[]): string {
+  return queries.map((query) => `(${query})`).join(' union all ');
 }
 
-function buildRecordSource(entity: EntityName): ChangeSource {
-  const { table, hasTeamIdField } = RECORD_TABLES[entity];
-  const jsonEntries = Object.entries(getTableColumns<PgTable>(table))
-    .filter(([field]) => field !== 'version' && (field !== 'teamId' || hasTeamIdField))
-    .map(formatJsonEntry)
-    .join(', ');
-  const columns = `'${entity}'::text as entity, id::text, version, json_build_object(${jsonEntries}) as record`;
-  return { table, columns: sql.raw(columns) };
-}
-
-function selectChanges({ table, columns }: ChangeSource, condition: SQL): SQL {
-  return sql`select ${columns} from ${table} where ${condition}`;
-}
-
-function joinWithUnionAll(queries: SQL[]): SQL {
-  return sql.join(
-    queries.map((query) => sql`(${query})`),
-    sql` union all `,
-  );
-}
-
-type FilterGroup = Omit<RecordFilter, 'value'> & { values: Set<string> };
-
-function groupFilters(filters: RecordFilter[]): FilterGroup[] {
-  const groupByKey = new Map<string, FilterGroup>();
-  for (const { entity, field, value } of filters) {
-    const key = `${entity}.${field}`;
-    const group = groupByKey.get(key) ?? { entity, field, values: new Set() };
-    group.values.add(value);
-    groupByKey.set(key, group);
+function groupValuesByField(filters: RecordFilter[]): Map<string, Set<string>> {
+  const valuesByField = new Map<string, Set<string>>();
+  for (const { field, value } of filters) {
+    valuesByField.set(field, (valuesByField.get(field) ?? new Set<string>()).add(value));
   }
-  return [...groupByKey.values()];
+  return valuesByField;
 }
 
-export function buildFilterQuery(teamId: string, filters: RecordFilter[]): SQL {
-  const queries = groupFilters(filters).flatMap(({ entity, field, values }) => {
-    const column = sql.identifier(toSnakeCase(field));
-    const condition = sql`team_id = ${teamId} and ${column} = any(${sql.param([...values])})`;
-    const recordQuery = selectChanges(buildRecordSource(entity), condition);
-    if (field !== 'id') return [recordQuery];
-    return [recordQuery, selectChanges(TOMBSTONE_SOURCE, sql`entity = ${entity} and ${condition}`)];
-  });
+export function buildFilterQuery(
+  bind: BindParameter,
+  teamId: string,
+  filters: RecordFilter[],
+): string {
+  const teamCondition = `team_id = ${bind(teamId)}`;
+  const queries: string[] = [];
+  for (const fragments of RECORD_SQL_FRAGMENTS) {
+    const { entity, tableName } = fragments;
+    const entityFilters = filters.filter((filter) => filter.entity === entity);
+    for (const [field, values] of groupValuesByField(entityFilters)) {
+      const valueList = [...values];
+      queries.push(`
+        select ${formatChangeColumns(fragments)} from ${tableName}
+        where ${teamCondition} and ${formatColumnName(field)} = any(${bind(valueList)})`);
+      if (field !== 'id') continue;
+      queries.push(`
+        select ${TOMBSTONE_COLUMNS} from tombstones
+        where ${teamCondition} and entity = '${entity}' and id = any(${bind(valueList)})`);
+    }
+  }
   return joinWithUnionAll(queries);
 }
 
-/**
- * Reads the first `limit` rows above version `since` from each table of the team `teamId`. The limit
- * is in a subquery so that a plan that sorts a table does not build JSON for all of its rows.
- */
-export const CHANGES_BY_TABLE_QUERY = joinWithUnionAll(
-  [...ENTITY_NAMES.map(buildRecordSource), TOMBSTONE_SOURCE].map(
-    ({ table, columns }) => sql`
-      select ${columns}
+const CHANGE_SOURCES = [
+  ...RECORD_SQL_FRAGMENTS.map((fragments) => ({
+    tableName: fragments.tableName,
+    columns: formatChangeColumns(fragments),
+  })),
+  { tableName: 'tombstones', columns: TOMBSTONE_COLUMNS },
+];
+
+// The limit is in a subquery so that a plan that sorts a table does not build JSON for all of it.
+const CHANGES_BY_TABLE_QUERY = joinWithUnionAll(
+  CHANGE_SOURCES.map(
+    ({ tableName, columns }) => `
+      select ${columns}, version
       from (
-        select * from ${table}
-        where team_id = ${sql.placeholder('teamId')}
-          and version > ${sql.placeholder('since')}
-          and ${VERSION_INDEX_PREDICATE}
+        select * from ${tableName}
+        where team_id = $1 and version > $2 and ${VERSION_INDEX_PREDICATE}
         order by version
-        limit ${sql.placeholder('limit')}
-      ) as page
+        limit $3
+      ) as table_page
       order by version`,
   ),
 );
+
+/** Its parameters are those of `listChanges`. */
+export const CHANGE_PAGE_QUERY = `
+  select entity, id, record, version, version < (select version from teams where id = $1) as "hasMore"
+  from (
+    select *, sum(octet_length(record::text)) over preceding_rows as preceding_bytes
+    from (${CHANGES_BY_TABLE_QUERY} order by version limit $3) as changes
+    window preceding_rows as (order by version rows between unbounded preceding and 1 preceding)
+  ) as page
+  where coalesce(preceding_bytes, 0) < ${TARGET_PAGE_BYTES}
+  order by version`;

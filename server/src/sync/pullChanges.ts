@@ -15,15 +15,6 @@ export async function pullChanges(
     return { changes: [], cursor: teamVersion, hasMore: false, role, databaseEpoch };
   }
 
-  // The extra row shows whether another page follows.
-  const rows = await records.listChanges(teamId, since, MAX_PULL_RECORD_COUNT + 1);
-  const page = rows.slice(0, MAX_PULL_RECORD_COUNT);
-  const changes = page.map(({ change }) => change);
-  return {
-    changes: redactChanges(changes, role),
-    cursor: page.at(-1)?.version ?? teamVersion,
-    hasMore: rows.length > page.length,
-    role,
-    databaseEpoch,
-  };
+  const page = await records.listChanges(teamId, since, MAX_PULL_RECORD_COUNT);
+  return { ...page, changes: redactChanges(page.changes, role), role, databaseEpoch };
 }

@@ -1,3 +1,4 @@
+import type { PullResponse } from '../../../src/domain/api/syncSchemas';
 import type { RecordQuery } from '../../../src/domain/mutations/recordQueries';
 import type { RecordChange } from '../../../src/domain/records/entities';
 import type { TeamCounters } from '../teams/teamRepository';
@@ -19,13 +20,15 @@ export interface ChangeBatch {
   appliedMutationIds: string[];
 }
 
+type ChangePage = Pick<PullResponse, 'changes' | 'cursor' | 'hasMore'>;
+
 export interface RecordRepository {
   /** A filter on `id` also matches a deleted record, which is returned with a null `record`. */
   loadRecords: (teamId: string, filters: RecordFilter[]) => Promise<RecordChange[]>;
   /** The caller must hold the team's lock. */
   saveChanges: (teamId: string, batch: ChangeBatch) => Promise<void>;
-  /** Returns the first `limit` changes above version `since`, in order, from one snapshot. */
-  listChanges: (teamId: string, since: number, limit: number) => Promise<VersionedChange[]>;
+  /** Returns at most `limit` changes that follow version `since`, in order, from one snapshot. */
+  listChanges: (teamId: string, since: number, limit: number) => Promise<ChangePage>;
   /** Returns those of `mutationIds` that an earlier batch stored. */
   listAppliedMutationIds: (teamId: string, mutationIds: string[]) => Promise<string[]>;
 }

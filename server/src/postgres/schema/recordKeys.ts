@@ -16,14 +16,14 @@ export const DECIMAL = { mode: 'number' } as const;
  * repeat it. Otherwise a foreign-key check planned on a nearly empty table can pick that index over
  * the primary key, and then scans the whole team for each row.
  */
-export const VERSION_INDEX_PREDICATE = sql`version > 0`;
+export const VERSION_INDEX_PREDICATE = 'version > 0';
 
 export function defineRecordKeys(
   table: Record<'teamId' | 'id' | 'version', ExtraConfigColumn>,
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [table.teamId, table.id] }),
-    index().on(table.teamId, table.version).where(VERSION_INDEX_PREDICATE),
+    index().on(table.teamId, table.version).where(sql.raw(VERSION_INDEX_PREDICATE)),
   ];
 }
 
