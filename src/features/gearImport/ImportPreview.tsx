@@ -111,7 +111,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
         accessibilityLabel="Rows to show"
         options={tabs.map(({ id, title, entries }) => ({
           value: id,
-          label: `${title} ${entries.length}`,
+          label: `${title} (${entries.length})`,
         }))}
         value={tab?.id}
         onChange={setSelectedTabId}
@@ -119,7 +119,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
       {tab?.id === 'duplicates' && (
         <RowGroup>
           <CheckRow
-            label="These are different items, so add them too"
+            label="Add these as new items too"
             description="An import never changes gear that is already in your register"
             isChecked={isAddingDuplicates}
             onChange={(isChecked) => {
