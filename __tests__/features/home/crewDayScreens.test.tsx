@@ -1,5 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { MAX_SITE_PHOTO_COUNT } from '../../../src/domain/limits';
@@ -308,19 +307,13 @@ describe('site photos', () => {
     await waitFor(() => expect(screen.queryAllByText('Not on this phone yet').length).toBe(0));
   });
 
-  it('deletes the photo that was swiped to', async () => {
+  it('deletes the visible photo after a page change', async () => {
     const newestPhoto = buildSitePhoto({ takenAt: '2027-01-02T09:00:00Z' });
     await seedRecords('saveSitePhoto', newestPhoto, buildSitePhoto());
     await openApp(getViewerUrl(newestPhoto));
 
-    const { width, height } = Dimensions.get('window');
-    await fireEventAsync.scroll(screen.getByLabelText('Site photos'), {
-      nativeEvent: {
-        contentOffset: { x: width, y: 0 },
-        contentSize: { width: 2 * width, height },
-        layoutMeasurement: { width, height },
-      },
-    });
+    await pressButton('Next photo');
+    await screen.findByText('Photo 2 of 2');
     await pressButton('More actions');
     await pressButton('Delete photo');
     await screen.findByText('Delete this photo?');

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '../../components/IconButton';
 import { useAppTheme } from '../../core/theme/appTheme';
@@ -10,53 +11,48 @@ import type { SitePhoto } from '../../domain/records/job';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoPagerProps {
-  sitePhotos: readonly SitePhoto[];
+  sitePhotos: SitePhoto[];
   pageIndex: number;
-  onPageChange: (sitePhoto: SitePhoto) => void;
+  onPageChange: (sitePhotoId: string) => void;
 }
 
-/** One photo per page. The arrows do what a swipe does, for gloves and screen readers. */
+/** One zoomable photo per page. The arrows do what a swipe does, for gloves and screen readers. */
 export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerProps): ReactNode {
   const { palette } = useAppTheme();
-  const { width } = useWindowDimensions();
-  const listRef = useRef<FlatList<SitePhoto>>(null);
-  const [initialPageIndex] = useState(pageIndex);
-  const [height, setHeight] = useState(0);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
   const arrowColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   function selectPage(index: number): void {
     const sitePhoto = sitePhotos[index];
-    if (sitePhoto !== undefined) onPageChange(sitePhoto);
+    if (sitePhoto !== undefined) onPageChange(sitePhoto.id);
   }
 
-  function scrollToPage(index: number): void {
-    listRef.current?.scrollToIndex({ index, animated: false });
+  function showPage(index: number): void {
+    galleryRef.current?.setIndex(index);
     selectPage(index);
   }
 
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.pager}>
-      <FlatList
-        ref={listRef}
-        aria-label="Site photos"
-        tabIndex={0}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
+    <View onLayout={(event) => setPageSize(event.nativeEvent.layout)} style={styles.pager}>
+      <Gallery
+        ref={galleryRef}
         data={sitePhotos}
-        initialScrollIndex={initialPageIndex}
+        initialIndex={pageIndex}
         // A decoded photo takes about 8 MB, so only the neighbouring pages stay mounted.
-        initialNumToRender={1}
         windowSize={3}
-        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-        onScroll={(event) => selectPage(Math.round(event.nativeEvent.contentOffset.x / width))}
-        renderItem={({ item }) => (
-          <PhotoImage
-            isFullSize
-            photoId={item.photoId}
-            accessibilityLabel={item.caption || 'Site photo'}
-            style={[styles.page, { width, height }]}
-          />
+        maxScale={4}
+        tapOnEdgeToItem={false}
+        onIndexChange={selectPage}
+        renderItem={({ photoId, caption }, index) => (
+          <View aria-hidden={index !== pageIndex}>
+            <PhotoImage
+              isFullSize
+              photoId={photoId}
+              accessibilityLabel={caption || 'Site photo'}
+              style={[styles.page, { width, height }]}
+            />
+          </View>
         )}
       />
       {pageIndex > 0 && (
@@ -64,7 +60,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
           <IconButton
             glyph={ChevronLeft}
             accessibilityLabel="Previous photo"
-            onPress={() => scrollToPage(pageIndex - 1)}
+            onPress={() => showPage(pageIndex - 1)}
           />
         </View>
       )}
@@ -73,7 +69,7 @@ export function PhotoPager({ sitePhotos, pageIndex, onPageChange }: PhotoPagerPr
           <IconButton
             glyph={ChevronRight}
             accessibilityLabel="Next photo"
-            onPress={() => scrollToPage(pageIndex + 1)}
+            onPress={() => showPage(pageIndex + 1)}
           />
         </View>
       )}

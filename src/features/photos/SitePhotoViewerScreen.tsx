@@ -77,6 +77,7 @@ export function SitePhotoViewerScreen(): ReactNode {
   return (
     <Screen
       title={`Photo ${pageIndex + 1} of ${sitePhotos.length}`}
+      variant="modal"
       isScrollable={false}
       headerActions={headerActions}
       footer={footer}
@@ -86,7 +87,7 @@ export function SitePhotoViewerScreen(): ReactNode {
         key={sitePhotos.map(({ id }) => id).join()}
         sitePhotos={sitePhotos}
         pageIndex={pageIndex}
-        onPageChange={({ id }) => setVisibleId(id)}
+        onPageChange={setVisibleId}
       />
       <SitePhotoDetails sitePhoto={sitePhoto} />
       {isEditingCaption && (

@@ -1,0 +1,1 @@
+export { SitePhotoViewerScreen as default } from '../../../src/features/photos';

@@ -1,1 +1,0 @@
-export { SitePhotoViewerScreen as default } from '../../src/features/photos';
