@@ -91,8 +91,8 @@ export function MonthGrid({ selectedDate, entriesByDate, onSelect }: MonthGridPr
 }
 
 const styles = StyleSheet.create({
-  // Uses part of the page margin, so that a day is 44 dp wide on a 320 dp screen.
-  grid: { marginHorizontal: -6, marginTop: -SPACE.md, gap: SPACE.xs },
+  // Extends into the page margin, so that a day is over 44 dp wide on a 320 dp screen.
+  grid: { marginHorizontal: -SPACE.md, marginTop: -SPACE.md, gap: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
 });
