@@ -1,6 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { use } from 'react';
 
 import type { Mutation } from '../domain/mutations/mutation';
+import { MarkSavedContext } from './form/useDiscardPrompt';
 import { useConfirmation, type Confirmation } from './overlays/confirmation';
 import { showToast } from './overlays/toast';
 import { goBack } from './screen/goBack';
@@ -16,6 +18,7 @@ export interface Deletion extends Pick<Confirmation, 'message' | 'alternative'> 
 export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
   const requestConfirmation = useConfirmation();
   const enqueueMutations = useEnqueueMutations();
+  const markSaved = use(MarkSavedContext);
 
   return async ({ noun, mutation, message, alternative }) => {
     const isConfirmed = await requestConfirmation({
@@ -27,6 +30,7 @@ export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
       alternative,
     });
     if (!isConfirmed || !(await enqueueMutations([mutation]))) return;
+    markSaved?.();
     goBack();
     showToast(`${noun.charAt(0).toUpperCase()}${noun.slice(1)} deleted`);
   };

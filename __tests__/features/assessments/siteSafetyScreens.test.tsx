@@ -99,7 +99,7 @@ describe('draft assessment', () => {
     );
   });
 
-  it('refuses sign-off and opens the hazard that has no controls', async () => {
+  it('rejects sign-off and opens the hazard that has no controls', async () => {
     const { services } = await openAssessment();
     await startHazard('Equipment', 'Chipper');
     await pressButton('Save hazard');
@@ -170,6 +170,22 @@ describe('draft assessment', () => {
     await expectServerRecords(owner, 'hazardReport', [
       { description: 'Chipper', controls: 'Tom feeds' },
     ]);
+  });
+
+  it('deletes an edited hazard without a discard prompt', async () => {
+    await owner.pushMutations({
+      type: 'saveHazard',
+      payload: buildHazard({ description: 'Split limb' }),
+    });
+    await openAssessment();
+    await startHazard('Tree condition', 'Split limb');
+
+    await pressButton('More actions');
+    await pressButton('Delete hazard');
+    await screen.findByText('Delete this hazard?');
+    await pressButton('Delete hazard');
+
+    expect(await screen.findByText('0 of 7 groups checked')).toBeOnTheScreen();
   });
 
   it('saves a hazard that another phone deletes during the edit', async () => {

@@ -10,7 +10,7 @@ import { goBack } from '../screen/goBack';
 import { Screen } from '../screen/Screen';
 import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
 import type { AppForm } from './useAppForm';
-import { useDiscardPrompt } from './useDiscardPrompt';
+import { MarkSavedContext, useDiscardPrompt } from './useDiscardPrompt';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -72,13 +72,15 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
 
   return (
-    <Screen variant="modal" {...{ title, headerActions, footer }} scrollViewRef={scrollViewRef}>
-      <FieldRegistryContext value={registry}>
-        <View ref={fieldsRef} collapsable={false} style={styles.fields}>
-          {children}
-        </View>
-      </FieldRegistryContext>
-    </Screen>
+    <MarkSavedContext value={markSaved}>
+      <Screen variant="modal" {...{ title, headerActions, footer }} scrollViewRef={scrollViewRef}>
+        <FieldRegistryContext value={registry}>
+          <View ref={fieldsRef} collapsable={false} style={styles.fields}>
+            {children}
+          </View>
+        </FieldRegistryContext>
+      </Screen>
+    </MarkSavedContext>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { createContext, useRef } from 'react';
 
 import { useConfirmation, type Confirmation } from '../overlays/confirmation';
 
@@ -11,6 +11,9 @@ export const DISCARD_CONFIRMATION: Confirmation = {
   cancelLabel: 'Keep editing',
   tone: 'danger',
 };
+
+/** The result of the enclosing form's `useDiscardPrompt`, or null outside a form. */
+export const MarkSavedContext = createContext<(() => void) | null>(null);
 
 /** Asks before the screen closes with changes. Call the returned function once they are saved. */
 export function useDiscardPrompt(hasChanges: boolean): () => void {
