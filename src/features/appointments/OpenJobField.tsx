@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
+import { listJobOptions } from '../../components/form/jobOptions';
 import { PickerField } from '../../components/form/PickerField';
-import { sortBy } from '../../core/collections';
-import { joinDetails } from '../../core/text';
 import type { Job } from '../../domain/records/job';
 import { isOpenStatus } from '../../domain/rules/jobStatus';
 import { useTable } from '../../sync/workspaceHooks';
@@ -15,15 +14,15 @@ interface OpenJobFieldProps {
   onSelect: (job: Job) => void;
 }
 
+function openJobForm(): void {
+  router.navigate({ pathname: '/job-edit', params: { afterSave: 'back' } });
+}
+
 export function OpenJobField({ control, onSelect }: OpenJobFieldProps): ReactNode {
   const jobs = useTable('job');
   const clients = useTable('client');
   const openJobs = Array.from(jobs.values()).filter((job) => isOpenStatus(job.status));
-  const options = sortBy(openJobs, (job) => job.updatedAt, 'descending').map((job) => ({
-    value: job.id,
-    label: job.title,
-    description: joinDetails(clients.get(job.clientId)?.name, job.siteAddress),
-  }));
+  const options = listJobOptions(openJobs, clients);
 
   function selectJob(jobId: string): void {
     const job = jobs.get(jobId);
@@ -39,7 +38,7 @@ export function OpenJobField({ control, onSelect }: OpenJobFieldProps): ReactNod
       searchLabel="Search open jobs"
       options={options}
       onSelect={selectJob}
-      createAction={{ label: 'New job', onPress: () => router.navigate('/job-edit') }}
+      createAction={{ label: 'New job', onPress: openJobForm }}
     />
   );
 }

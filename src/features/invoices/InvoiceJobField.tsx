@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { FieldFrame } from '../../components/form/FieldFrame';
+import { listJobOptions } from '../../components/form/jobOptions';
 import { SelectBox } from '../../components/form/SelectBox';
 import { PickerSheet } from '../../components/overlays/PickerSheet';
 import type { Job } from '../../domain/records/job';
 import { useRecord, useTable } from '../../sync/workspaceHooks';
-import { listJobOptions } from './jobOptions';
 
 const DELETED_JOB_HINT = 'The job was deleted on another phone. You can still save this invoice.';
 
@@ -27,7 +27,7 @@ function JobPickerSheet({
     <PickerSheet
       title="Choose a job"
       searchLabel="Search jobs"
-      options={listJobOptions(jobs, clients)}
+      options={[{ value: null, label: 'No job' }, ...listJobOptions(jobs.values(), clients)]}
       value={jobId}
       onSelect={(id) => onSelect(id === null ? undefined : jobs.get(id))}
       onDismiss={onDismiss}
