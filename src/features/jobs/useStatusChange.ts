@@ -6,10 +6,11 @@ import { useConfirmation, type Confirmation } from '../../components/overlays/co
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { formatCount } from '../../core/text';
 import type { Job, JobStatus, Task } from '../../domain/records/job';
+import { listWhere } from '../../domain/recordSet';
 import { findLatestSignedRevision } from '../../domain/rules/assessmentRevisions';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
-import { useRecordsWhere } from '../../sync/workspaceHooks';
+import { useWorkspace } from '../../sync/workspaceHooks';
 import { useOpenAssessment } from '../assessments';
 import { useConsentConfirmation } from '../treeProtection';
 
@@ -54,14 +55,14 @@ interface StatusChange {
 export function useStatusChange(job: Job): StatusChange {
   const { haptics } = useServices();
   const currentDate = useCurrentDate();
-  const assessments = useRecordsWhere('assessment', 'jobId', job.id);
-  const tasks = useRecordsWhere('task', 'jobId', job.id);
+  const { teamStore } = useWorkspace();
   const enqueueMutations = useEnqueueMutations();
   const requestConfirmation = useConfirmation();
   const confirmConsent = useConsentConfirmation();
   const openAssessment = useOpenAssessment();
 
   async function confirmWorkStart(): Promise<boolean> {
+    const assessments = listWhere(teamStore.getState().records.assessment, 'jobId', job.id);
     if (findLatestSignedRevision(assessments)) {
       return confirmConsent(job, { startDate: currentDate, endDate: currentDate }, 'Start anyway');
     }
@@ -70,13 +71,18 @@ export function useStatusChange(job: Job): StatusChange {
     return false;
   }
 
+  // "Complete job" replaces "Start work" on the same button, so a double tap would trigger it.
+  function confirmCompletion(): Promise<boolean> {
+    const tasks = listWhere(teamStore.getState().records.task, 'jobId', job.id);
+    return requestConfirmation(createCompletionConfirmation(tasks));
+  }
+
   async function confirmStatus(status: JobStatus): Promise<boolean> {
     switch (status) {
       case 'in_progress':
         return confirmWorkStart();
       case 'completed':
-        // "Complete job" replaces "Start work" on the same button, where a double tap reaches it.
-        return requestConfirmation(createCompletionConfirmation(tasks));
+        return confirmCompletion();
       case 'cancelled':
         return requestConfirmation(CANCELLATION_CONFIRMATION);
       default:
