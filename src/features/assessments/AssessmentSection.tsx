@@ -15,7 +15,7 @@ import {
   findLatestSignedRevision,
 } from '../../domain/rules/assessmentRevisions';
 import { isMissingControls } from '../../domain/rules/riskScore';
-import { useRecordsWhere } from '../../sync/workspaceHooks';
+import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { describeProgress, findHighestScore, listHazardGroups } from './hazardGroups';
 import { HazardReportNotices } from './HazardReportNotices';
 import { useOpenAssessment } from './useOpenAssessment';
@@ -69,10 +69,12 @@ function BriefingRow({ assessmentId }: { assessmentId: string }): ReactNode {
 
 /** The job screen's section: open hazard reports, the latest revision and its briefing. */
 export function AssessmentSection({ jobId }: { jobId: string }): ReactNode {
+  const job = useRecord('job', jobId);
   const revisions = useRecordsWhere('assessment', 'jobId', jobId);
   const openAssessment = useOpenAssessment();
   const latestRevision = findLatestRevision(revisions);
   const signedRevision = findLatestSignedRevision(revisions);
+  if (job?.status === 'cancelled' && latestRevision === undefined) return null;
 
   return (
     <Section title="Risk assessment">
