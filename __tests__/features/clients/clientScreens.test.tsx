@@ -33,7 +33,7 @@ describe('client list', () => {
     expect(screen.getByText('Café Noël')).toBeOnTheScreen();
   });
 
-  it('shows a client as soon as it is saved without signal', async () => {
+  it('shows a client as soon as it is saved offline', async () => {
     const app = await renderApp({ server, account: owner, url: '/clients' });
     await app.setConnected(false);
 
@@ -117,7 +117,7 @@ describe('client detail', () => {
     expect(screen.queryByRole('button', { name: 'More actions' })).not.toBeOnTheScreen();
   });
 
-  it('says so when another phone deletes the client', async () => {
+  it('shows the deleted state when another phone deletes the client', async () => {
     await seedClient();
     const app = await renderApp({ server, account: owner, url: CLIENT_URL });
 

@@ -74,6 +74,34 @@ describe('job form', () => {
     ]);
   });
 
+  it('selects a client that is created inline', async () => {
+    await renderAsOwner('/job-edit');
+
+    await pressButton(/^Client:/);
+    await fillField('Search clients', 'Corve Farm');
+    await pressButton('New client');
+    await pressButton('Save client');
+
+    expect(await screen.findByRole('button', { name: 'Client: Corve Farm' })).toBeOnTheScreen();
+  });
+
+  it('lists its input as not saved when another phone deletes the job', async () => {
+    await seedJob();
+    const app = await renderAsOwner(JOB_EDIT_URL);
+    await fillField('Description', 'Leave the logs');
+    await owner.pushMutations(
+      { type: 'deleteJob', payload: { id: JOB_ID } },
+      { type: 'saveClient', payload: buildClient({ name: 'Synced' }) },
+    );
+    await app.resumeApp();
+    await screen.findByRole('button', { name: 'Client: Synced' });
+
+    await pressButton('Save job');
+    await pressButton('1 change not saved');
+
+    expect(await screen.findByText('Leave the logs')).toBeOnTheScreen();
+  });
+
   it.each([
     ['denied', /Location is off/],
     ['unavailable', /Couldn’t find where you are/],
@@ -163,6 +191,15 @@ describe('job detail', () => {
     await expectServerRecords(owner, 'job', [{ status: 'cancelled' }]);
   });
 
+  it('does not require an assessment on a cancelled job', async () => {
+    await seedJob({}, { type: 'setJobStatus', payload: { id: JOB_ID, status: 'cancelled' } });
+
+    await renderAsOwner(JOB_URL);
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.queryByText('Needed before work starts')).not.toBeOnTheScreen();
+  });
+
   it('shares the signed assessment from the delete dialog and keeps the job', async () => {
     await seedJob({}, ...SIGN_OFF_MUTATIONS);
     const { services } = await renderAsOwner(JOB_URL);
@@ -193,6 +230,18 @@ describe('appointment form', () => {
     await expectServerRecords(owner, 'appointment', [
       { type: 'consultation', start: '2031-02-03T14:30:00.000Z', end: '2031-02-03T15:30:00.000Z' },
     ]);
+  });
+
+  it('is shown again after a job is created from its picker', async () => {
+    await renderAsOwner('/appointment-edit');
+
+    await pressButton(/^Job:/);
+    await pressButton(/^Client:/);
+    await pressButton(/Mill House/);
+    await fillField('Job title', 'Crown reduction');
+    await pressButton('Save job');
+
+    expect(await screen.findByRole('button', { name: 'Save appointment' })).toBeOnTheScreen();
   });
 
   it('names a crew conflict before saving', async () => {

@@ -8,9 +8,9 @@ import { DeleteMenu } from '../../components/DeleteMenu';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useAppForm } from '../../components/form/useAppForm';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { Notice } from '../../components/Notice';
 import { useConfirmation } from '../../components/overlays/confirmation';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { JOB_STATUS_LABELS } from '../../core/labels';
 import type { Mutation } from '../../domain/mutations/mutation';
 import type { Appointment } from '../../domain/records/job';
@@ -38,7 +38,7 @@ export function AppointmentEditForm({
   initialInput,
 }: AppointmentEditFormProps): ReactNode {
   const id = useRecordId(appointment?.id);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const requestConfirmation = useConfirmation();
   const confirmConsent = useConsentConfirmation();
   const form = useAppForm(appointmentFormSchema, initialInput);
@@ -79,7 +79,7 @@ export function AppointmentEditForm({
     if (nextStatus !== null && isStatusChangeEnabled) {
       mutations.push({ type: 'setJobStatus', payload: { id: values.jobId, status: nextStatus } });
     }
-    return enqueueMutations(mutations);
+    return saveInput(mutations);
   }
 
   const deleteMenu = appointment && (
@@ -99,9 +99,9 @@ export function AppointmentEditForm({
       onSave={saveAppointment}
       headerActions={deleteMenu}
     >
-      {!hasJobField && (
+      {!hasJobField && job && (
         <AppText variant="smallTitle" numberOfLines={2}>
-          {job?.title}
+          {job.title}
         </AppText>
       )}
       <AppointmentFields form={form} hasJobField={hasJobField} />

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { useCurrentTime } from '../../stores/clockStore';
-import { useRecord } from '../../sync/workspaceHooks';
 import { AppointmentEditForm } from './AppointmentEditForm';
 import { createDefaultInput } from './appointmentForm';
 
@@ -13,8 +13,8 @@ type AppointmentEditParams = { id?: string; jobId?: string; date?: string; type?
 export function AppointmentEditScreen(): ReactNode {
   const { id, jobId, ...params } = useLocalSearchParams<AppointmentEditParams>();
   const currentTime = useCurrentTime();
-  const appointment = useRecord('appointment', id);
-  const job = useRecord('job', jobId);
+  const appointment = useFormRecord('appointment', id);
+  const job = useFormRecord('job', jobId);
   if (id !== undefined && appointment === undefined)
     return <DeletedRecordScreen title="Appointment" />;
   if (jobId !== undefined && job === undefined) return <DeletedRecordScreen title="Job" />;

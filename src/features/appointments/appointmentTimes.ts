@@ -32,9 +32,9 @@ export function getDefaultStart(
   currentTime: IsoInstant,
   date: IsoDate = addDaysToDate(toLocalDate(currentTime), 1),
 ): IsoInstant {
-  const usualStart = setHours(parseISO(date), DEFAULT_TIMES_BY_TYPE[type].startHour);
-  if (date !== toLocalDate(currentTime)) return usualStart.toISOString();
-  return max([usualStart, addHours(startOfHour(currentTime), 1)]).toISOString();
+  const defaultStart = setHours(parseISO(date), DEFAULT_TIMES_BY_TYPE[type].startHour);
+  if (date !== toLocalDate(currentTime)) return defaultStart.toISOString();
+  return max([defaultStart, addHours(startOfHour(currentTime), 1)]).toISOString();
 }
 
 /** Returns the end that keeps the duration when the start moves to `newStart`. */
@@ -61,7 +61,7 @@ export function formatInterval(
   return `${formatInstant(start)} to ${isSingleDay ? formatTime(end) : formatInstant(end)}`;
 }
 
-/** Returns those that have not ended, earliest first, followed by the rest, latest first. */
+/** Returns the appointments that have not ended, earliest first, then the rest, latest first. */
 export function sortAppointments(
   appointments: readonly Appointment[],
   currentTime: IsoInstant,

@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { DeleteMenu } from '../../components/DeleteMenu';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { HAZARD_CATEGORIES, type Assessment, type Hazard } from '../../domain/records/assessment';
 import { useServices } from '../../services/servicesContext';
 import { useRecord } from '../../sync/workspaceHooks';
@@ -44,21 +45,21 @@ function HazardEditForm({
   const { clock } = useServices();
   const newId = useRecordId();
   const form = useHazardForm(initialHazard);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const [initialStatus] = useState(assessment.status);
   const isReport = assessment.status === 'signed';
 
   function saveHazard(values: HazardFormOutput): Promise<boolean> {
     const payload = { ...values, id: storedHazard?.id ?? newId, assessmentId: assessment.id };
-    return enqueueMutations([{ type: 'saveHazard', payload }]);
+    return saveInput([{ type: 'saveHazard', payload }]);
   }
 
-  async function reportHazard(values: HazardFormOutput): Promise<boolean> {
+  function reportHazard(values: HazardFormOutput): Promise<boolean> {
     const reportedAt = clock.getCurrentTime().toISOString();
     const payload = { ...values, id: newId, jobId: assessment.jobId, reportedAt };
-    const isSaved = await enqueueMutations([{ type: 'reportHazard', payload }]);
-    if (isSaved) showToast('Reported. Tell the crew on site too.');
-    return isSaved;
+    return saveInput([{ type: 'reportHazard', payload }], () =>
+      showToast('Reported. Tell the crew on site too.'),
+    );
   }
 
   return (
@@ -88,14 +89,14 @@ function HazardEditForm({
 
 export function HazardEditScreen(): ReactNode {
   const params = useLocalSearchParams<HazardFormParams>();
-  const assessment = useRecord('assessment', params.assessmentId);
+  const assessment = useFormRecord('assessment', params.assessmentId);
   const storedHazard = useRecord('hazard', params.id);
   // The form keeps its input if another phone deletes the hazard or signs off without it.
-  const [openedHazard] = useState(storedHazard);
+  const [hazardAtMount] = useState(storedHazard);
   if (assessment === undefined) return <DeletedRecordScreen title="Risk assessment" />;
-  if (params.id !== undefined && !openedHazard) return <DeletedRecordScreen title="Hazard" />;
+  if (params.id !== undefined && !hazardAtMount) return <DeletedRecordScreen title="Hazard" />;
 
   const category = HAZARD_CATEGORIES.find((value) => value === params.category);
-  const initialHazard = openedHazard ?? { category, description: params.description };
+  const initialHazard = hazardAtMount ?? { category, description: params.description };
   return <HazardEditForm {...{ assessment, initialHazard, storedHazard }} />;
 }

@@ -4,17 +4,12 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { DISCARD_CONFIRMATION } from '../../components/form/useDiscardPrompt';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { useConfirmation } from '../../components/overlays/confirmation';
-import { showErrorToast } from '../../components/overlays/toast';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
-import { STORAGE_FAILURE_MESSAGE } from '../../core/errorMessages';
-import type { Mutation } from '../../domain/mutations/mutation';
 import type { Assessment } from '../../domain/records/assessment';
 import { useServices } from '../../services/servicesContext';
-import { useUnsavedWork } from '../../sync/sessionHooks';
-import { createMutationEntry } from '../../sync/unsavedEntries';
-import { useRecord, useWorkspace } from '../../sync/workspaceHooks';
-import { createDraftEditStore, type DraftEdits, type DraftEditState } from './draftEditStore';
+import { useRecord } from '../../sync/workspaceHooks';
+import { createDraftEditStore, type DraftEditState } from './draftEditStore';
 
 export interface DraftEditor extends Pick<
   DraftEditState,
@@ -24,40 +19,17 @@ export interface DraftEditor extends Pick<
   draft: Assessment;
 }
 
-/** An edit to an assessment that another phone has signed meanwhile goes to "Not saved". */
-function useSaveEdit(assessmentId: string): (edit: DraftEdits) => Promise<boolean> {
-  const { clock, generateId, logError } = useServices();
-  const { teamStore } = useWorkspace();
-  const addUnsavedEntries = useUnsavedWork((state) => state.addEntries);
-  const enqueueMutations = useEnqueueMutations();
-
-  return async (edit) => {
-    const mutation: Mutation = { type: 'updateAssessment', payload: { id: assessmentId, ...edit } };
-    const teamState = teamStore.getState();
-    const isSigned = teamState.records.assessment.get(assessmentId)?.status === 'signed';
-    if (!isSigned) return enqueueMutations([mutation]);
-
-    const queuedAt = clock.getCurrentTime().toISOString();
-    const rejectedMutation = { id: generateId(), sequence: 0, queuedAt, mutation };
-    const entry = createMutationEntry(teamState, rejectedMutation, 'assessment_signed');
-    try {
-      await addUnsavedEntries([entry]);
-      return true;
-    } catch (error) {
-      logError(error);
-      showErrorToast(STORAGE_FAILURE_MESSAGE);
-      return false;
-    }
-  };
-}
-
 /** Saves a draft's fields as they are filled in, and before the screen closes or the app is left. */
 export function useDraftEditor(assessment: Assessment): DraftEditor {
   const { appStateMonitor } = useServices();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const saveEdit = useSaveEdit(assessment.id);
-  const [editStore] = useState(() => createDraftEditStore(saveEdit));
+  const saveInput = useSaveInput(['record_deleted', 'assessment_signed']);
+  const [editStore] = useState(() =>
+    createDraftEditStore((edit) =>
+      saveInput([{ type: 'updateAssessment', payload: { id: assessment.id, ...edit } }]),
+    ),
+  );
   const { visibleEdits, unsavedEdits, stageEdits, flushEdits, commitEdits } = useStore(editStore);
 
   useEffect(() => {

@@ -3,26 +3,26 @@ import type { ReactNode } from 'react';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import type { Client } from '../../domain/records/client';
-import { useRecord } from '../../sync/workspaceHooks';
 import { ClientContactFields } from './ClientContactFields';
 import { useClientForm } from './useClientForm';
 
 function ClientEditForm({ client }: { client: Client | undefined }): ReactNode {
   const id = useRecordId(client?.id);
   const form = useClientForm(client);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
 
   return (
     <FormScreen
       title={client ? 'Edit client' : 'New client'}
       form={form}
       saveLabel="Save client"
-      onSave={(values) => enqueueMutations([{ type: 'saveClient', payload: { id, ...values } }])}
+      onSave={(values) => saveInput([{ type: 'saveClient', payload: { id, ...values } }])}
     >
       <ClientContactFields control={form.control} />
       <TextField
@@ -39,7 +39,7 @@ function ClientEditForm({ client }: { client: Client | undefined }): ReactNode {
 
 export function ClientEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const client = useRecord('client', id);
+  const client = useFormRecord('client', id);
   if (id !== undefined && client === undefined) return <DeletedRecordScreen title="Client" />;
   return (
     <OwnerOnly>

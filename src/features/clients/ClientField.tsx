@@ -13,11 +13,11 @@ import { useTable } from '../../sync/workspaceHooks';
 import { ClientContactFields } from './ClientContactFields';
 import { useClientForm, type ClientValues } from './useClientForm';
 
-type ChosenClient = Pick<Client, 'id' | 'address'>;
+type SelectedClient = Pick<Client, 'id' | 'address'>;
 
 interface NewClientSheetProps {
   initialName: string;
-  onCreate: (client: ChosenClient) => void;
+  onCreate: (client: SelectedClient) => void;
   onClose: () => void;
 }
 
@@ -50,7 +50,7 @@ interface ClientFieldProps<Input extends FieldValues, Output> extends Pick<
   FieldProps<Input, Output>,
   'control' | 'name'
 > {
-  onSelect?: (client: ChosenClient) => void;
+  onSelect?: (client: SelectedClient) => void;
 }
 
 /** Picks a client id, or creates a client without leaving the form. */
@@ -68,7 +68,7 @@ export function ClientField<Input extends FieldValues, Output>({
     description: joinDetails(client.address, client.phone),
   }));
 
-  function selectClient(client: ChosenClient | undefined): void {
+  function selectClient(client: SelectedClient | undefined): void {
     if (client === undefined) return;
     onChange(client.id);
     onSelect?.(client);

@@ -2,8 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { ChipOption } from '../../components/Chips';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
@@ -15,11 +18,14 @@ import { JobEditForm } from './JobEditForm';
 import { createJobPayload, getSitePin, listJobUpdateMutations, type JobValues } from './jobForm';
 import { useStatusChange } from './useStatusChange';
 
+/** Saving a new job opens it, unless `afterSave` is "back". */
+type JobEditParams = { id?: string; clientId?: string; afterSave?: 'back' };
+
 function createStatusOption(status: JobStatus): ChipOption<JobStatus> {
   return { value: status, label: JOB_STATUS_LABELS[status] };
 }
 
-function NewJobForm({ clientId }: { clientId: string | undefined }): ReactNode {
+function NewJobForm({ clientId, afterSave }: JobEditParams): ReactNode {
   const id = useRecordId();
   const client = useRecord('client', clientId);
   const enqueueMutations = useEnqueueMutations();
@@ -39,7 +45,7 @@ function NewJobForm({ clientId }: { clientId: string | undefined }): ReactNode {
       onSave={(values) =>
         enqueueMutations([{ type: 'saveJob', payload: createJobPayload(id, values) }])
       }
-      onSaved={() => router.replace(`/jobs/${id}`)}
+      onSaved={afterSave === 'back' ? goBack : () => router.replace(`/jobs/${id}`)}
     />
   );
 }
@@ -47,11 +53,11 @@ function NewJobForm({ clientId }: { clientId: string | undefined }): ReactNode {
 function ExistingJobForm({ job }: { job: Job }): ReactNode {
   const { formatDecimalInput } = useFormatter();
   const { confirmStatus } = useStatusChange(job);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
 
   async function saveJob(values: JobValues): Promise<boolean> {
     if (values.status !== null && !(await confirmStatus(values.status))) return false;
-    return enqueueMutations(listJobUpdateMutations(job.id, values));
+    return saveInput(listJobUpdateMutations(job.id, values));
   }
 
   return (
@@ -73,12 +79,8 @@ function ExistingJobForm({ job }: { job: Job }): ReactNode {
 }
 
 export function JobEditScreen(): ReactNode {
-  const { id, clientId } = useLocalSearchParams<{ id?: string; clientId?: string }>();
-  const job = useRecord('job', id);
+  const { id, ...params } = useLocalSearchParams<JobEditParams>();
+  const job = useFormRecord('job', id);
   if (id !== undefined && job === undefined) return <DeletedRecordScreen title="Job" />;
-  return (
-    <OwnerOnly>
-      {job ? <ExistingJobForm job={job} /> : <NewJobForm clientId={clientId} />}
-    </OwnerOnly>
-  );
+  return <OwnerOnly>{job ? <ExistingJobForm job={job} /> : <NewJobForm {...params} />}</OwnerOnly>;
 }

@@ -6,22 +6,23 @@ import { AppText } from '../../components/AppText';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { Notice } from '../../components/Notice';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
 import type { Mutation } from '../../domain/mutations/mutation';
 import { jobFields, type Job } from '../../domain/records/job';
 import { useServices } from '../../services/servicesContext';
-import { useRecord, useTeam } from '../../sync/workspaceHooks';
+import { useTeam } from '../../sync/workspaceHooks';
 import { createQuoteTextSchema } from './jobForm';
 
 function JobQuoteForm({ job }: { job: Job }): ReactNode {
   const { locale } = useServices();
   const { currency } = useTeam();
   const { formatDecimalInput } = useFormatter();
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const form = useAppForm(
     v.object({ quotedAmount: createQuoteTextSchema(locale), description: jobFields.description }),
     { quotedAmount: formatDecimalInput(job.quotedAmount), description: job.description },
@@ -32,7 +33,7 @@ function JobQuoteForm({ job }: { job: Job }): ReactNode {
     if (job.status === 'consultation') {
       mutations.push({ type: 'setJobStatus', payload: { id: job.id, status: 'quoted' } });
     }
-    return enqueueMutations(mutations);
+    return saveInput(mutations);
   }
 
   return (
@@ -64,7 +65,7 @@ function JobQuoteForm({ job }: { job: Job }): ReactNode {
 
 export function JobQuoteScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const job = useRecord('job', jobId);
+  const job = useFormRecord('job', jobId);
   return (
     <OwnerOnly>{job ? <JobQuoteForm job={job} /> : <DeletedRecordScreen title="Job" />}</OwnerOnly>
   );

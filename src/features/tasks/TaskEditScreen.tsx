@@ -8,19 +8,20 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import type { Job, Task } from '../../domain/records/job';
-import { useActiveMembers, useRecord } from '../../sync/workspaceHooks';
+import { useActiveMembers } from '../../sync/workspaceHooks';
 import { ReminderField } from '../reminders';
 import { taskFormSchema } from './taskFormSchema';
 
 function TaskEditForm({ task, job }: { task: Task | undefined; job: Job }): ReactNode {
   const id = useRecordId(task?.id);
   const members = useActiveMembers();
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const form = useAppForm(
     taskFormSchema,
     task ?? { jobId: job.id, title: '', assigneeId: null, dueAt: null, reminderMinutes: null },
@@ -45,7 +46,7 @@ function TaskEditForm({ task, job }: { task: Task | undefined; job: Job }): Reac
       title={task ? 'Edit task' : 'New task'}
       form={form}
       saveLabel="Save task"
-      onSave={(values) => enqueueMutations([{ type: 'saveTask', payload: { id, ...values } }])}
+      onSave={(values) => saveInput([{ type: 'saveTask', payload: { id, ...values } }])}
       headerActions={deleteMenu}
     >
       <AppText variant="smallTitle" numberOfLines={2}>
@@ -71,8 +72,8 @@ function TaskEditForm({ task, job }: { task: Task | undefined; job: Job }): Reac
 
 export function TaskEditScreen(): ReactNode {
   const { id, jobId } = useLocalSearchParams<{ id?: string; jobId?: string }>();
-  const task = useRecord('task', id);
-  const job = useRecord('job', task?.jobId ?? jobId);
+  const task = useFormRecord('task', id);
+  const job = useFormRecord('job', task?.jobId ?? jobId);
   if (id !== undefined && task === undefined) return <DeletedRecordScreen title="Task" />;
   if (job === undefined) return <DeletedRecordScreen title="Job" />;
   return (
