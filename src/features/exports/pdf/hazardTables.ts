@@ -1,4 +1,5 @@
-import { sortBy, sortByName } from '../../../core/collections';
+import { sortBy } from '../../../core/collections';
+import { sortByRisk, splitControls } from '../../../core/hazards';
 import { formatRiskScore, HAZARD_CATEGORY_LABELS } from '../../../core/labels';
 import { getRiskTone } from '../../../core/theme/statusTones';
 import type { Hazard, HazardReport } from '../../../domain/records/assessment';
@@ -22,7 +23,7 @@ function renderScore(score: number | null, ratings: (number | null)[]): HtmlCont
 
 function renderControls(hazard: Hazard | HazardReport): HtmlContent {
   if (isMissingControls(hazard)) return renderBadge('Control measures needed', 'danger');
-  const controls = hazard.controls.split('\n').filter((line) => line.trim() !== '');
+  const controls = splitControls(hazard.controls);
   if (controls.length === 0) return renderDetails('None recorded');
   return html`<ul>
     ${controls.map((control) => html`<li>${control}</li>`)}
@@ -45,10 +46,8 @@ const HAZARD_COLUMNS: TableColumn<Hazard | HazardReport>[] = [
   { header: 'Control measures', widthPct: 42, renderCell: renderControls },
 ];
 
-/** Lists the highest risk first. */
 export function renderHazardTable(hazards: readonly Hazard[]): Html | null {
-  const hazardsByName = sortByName(hazards, (hazard) => hazard.description);
-  return renderTable<Hazard>(sortBy(hazardsByName, calculateRiskScore, 'descending'), [
+  return renderTable<Hazard>(sortByRisk(hazards), [
     ...HAZARD_COLUMNS,
     {
       header: 'After controls',

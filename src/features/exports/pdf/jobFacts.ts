@@ -1,4 +1,5 @@
 import { CONSENT_STATE_LABELS, PROTECTION_TYPE_LABELS } from '../../../core/labels';
+import { formatCoordinates } from '../../../core/text';
 import { requireRecord } from '../../../domain/mutations/preconditions';
 import type { Job } from '../../../domain/records/job';
 import type { ExportContext } from '../exportContext';
@@ -13,7 +14,7 @@ export function renderClient({ records }: ExportContext, job: Job): Html {
 
 export function renderSite({ siteAddress, siteLat, siteLng }: Job): HtmlContent {
   if (siteLat === null || siteLng === null) return siteAddress;
-  return [siteAddress, renderDetails(`${siteLat.toFixed(5)}, ${siteLng.toFixed(5)}`)];
+  return [siteAddress, renderDetails(formatCoordinates(siteLat, siteLng))];
 }
 
 export function renderTreeProtection({ formatter }: ExportContext, job: Job): Html | null {
