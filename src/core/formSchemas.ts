@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { taxRateSchema } from '../domain/records/team';
 import type { LocaleSettings } from './locale';
 import { parseDecimal } from './parseDecimal';
 
@@ -40,6 +41,16 @@ export function createNumberTextSchema(
     v.string(),
     v.transform((text) => parseDecimal(text, locale.decimalSeparator) ?? NaN),
     v.check((value) => v.is(schema, value), message),
+  );
+}
+
+/** Accepts a trailing percent sign. */
+export function createTaxRateSchema(locale: LocaleSettings): v.GenericSchema<string, number> {
+  const message = 'Enter a rate from 0 to 100, with up to 3 decimals';
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(/%\s*$/, '')),
+    createNumberTextSchema(taxRateSchema, locale, message),
   );
 }
 

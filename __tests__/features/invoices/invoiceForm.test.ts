@@ -88,6 +88,12 @@ describe('invoice form schema', () => {
 
     expect(errors).toEqual([[name, expect.stringContaining(expectedMessage)]]);
   });
+
+  it('accepts a tax rate with a percent sign', () => {
+    const input = { ...createInput({ invoice: buildInvoice() }), taxRatePct: '17.5%' };
+
+    expect(v.parse(createInvoiceFormSchema(locale), input).taxRatePct).toBe(17.5);
+  });
 });
 
 describe('line form schema', () => {

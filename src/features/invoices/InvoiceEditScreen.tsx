@@ -13,6 +13,7 @@ import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import { createTaxRateSchema } from '../../core/formSchemas';
 import type { Invoice } from '../../domain/records/invoice';
 import type { Job } from '../../domain/records/job';
 import { useServices } from '../../services/servicesContext';
@@ -21,7 +22,6 @@ import { ClientField } from '../clients';
 import {
   createInvoiceFormSchema,
   createInvoiceInput,
-  createTaxRateSchema,
   listQuoteLines,
   type InvoiceValues,
 } from './invoiceForm';

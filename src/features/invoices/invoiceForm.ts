@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { createFormatter } from '../../core/formatter';
-import { createNumberTextSchema, createRequiredSchema } from '../../core/formSchemas';
+import { createRequiredSchema, createTaxRateSchema } from '../../core/formSchemas';
 import type { LocaleSettings } from '../../core/locale';
 import { toLocalDate, type IsoDate } from '../../domain/dates';
 import { MAX_INVOICE_TOTAL } from '../../domain/limits';
@@ -20,11 +20,6 @@ export interface InvoiceInput {
 }
 
 export type InvoiceValues = Pick<Invoice, keyof typeof invoiceFields>;
-
-export function createTaxRateSchema(locale: LocaleSettings): v.GenericSchema<string, number> {
-  const message = 'Enter 0 to 100, with up to 3 decimals';
-  return createNumberTextSchema(invoiceFields.taxRatePct, locale, message);
-}
 
 export function createInvoiceFormSchema(
   locale: LocaleSettings,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createNumberTextSchema, createRequiredSchema } from '../../core/formSchemas';
+import { createRequiredSchema, createTaxRateSchema } from '../../core/formSchemas';
 import type { LocaleSettings } from '../../core/locale';
 import { teamFields } from '../../domain/records/team';
 
@@ -14,14 +14,6 @@ export function createTeamFormEntries(locale: LocaleSettings): TeamFormEntries {
   return {
     name: createRequiredSchema(teamFields.name, 'Enter a name for the team'),
     currency: createRequiredSchema(teamFields.currency, 'Choose the currency that you quote in'),
-    taxRatePct: v.pipe(
-      v.string(),
-      v.transform((text) => text.replace(/%\s*$/, '')),
-      createNumberTextSchema(
-        teamFields.taxRatePct,
-        locale,
-        'Enter a rate from 0 to 100, with up to 3 decimals',
-      ),
-    ),
+    taxRatePct: createTaxRateSchema(locale),
   };
 }
