@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { createHeadlessFakeServices } from '../../dev/fakes/createHeadlessFakeServices';
+import { BRITISH_LOCALE } from '../../dev/fakes/britishLocale';
 import { createFormatter } from '../../src/core/formatter';
 import { shortTextSchema } from '../../src/domain/fieldSchemas';
 import { buildClient, buildJob, buildRecordSet, TEAM_ID } from './recordBuilders';
 
-const formatter = createFormatter(createHeadlessFakeServices({}).locale);
+const formatter = createFormatter(BRITISH_LOCALE);
 
 /** Returns an owner's `ExportContext` over the default client and job plus `recordsByEntity`. */
 export function buildExportContext(recordsByEntity = {}, overrides = {}) {

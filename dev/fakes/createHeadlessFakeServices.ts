@@ -1,7 +1,7 @@
-import type { LocaleSettings } from '../../src/core/locale';
 import { createApiClient } from '../../src/services/api/apiClient';
 import { createHttpTransport, type HttpTransport } from '../../src/services/api/httpTransport';
 import type { AppServices } from '../../src/services/appServices';
+import { BRITISH_LOCALE } from './britishLocale';
 import { createFakeAppStateMonitor, type FakeAppStateMonitor } from './fakeAppStateMonitor';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './fakeDocumentPicker';
@@ -19,16 +19,6 @@ import {
 import { createFakePdfPrinter, type FakePdfPrinter } from './fakePdfPrinter';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakeTokenStorage } from './fakeTokenStorage';
-
-const BRITISH_LOCALE: LocaleSettings = {
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  currencyCode: 'GBP',
-  decimalSeparator: '.',
-  is24HourClock: true,
-  firstWeekdayIndex: 1,
-  isMetric: true,
-};
 
 export interface HeadlessFakeServices extends Omit<AppServices, 'nativeViews'> {
   keyValueStorage: FakeKeyValueStorage;

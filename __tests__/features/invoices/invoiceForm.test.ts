@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createHeadlessFakeServices } from '../../../dev/fakes/createHeadlessFakeServices';
+import { BRITISH_LOCALE } from '../../../dev/fakes/britishLocale';
 import { MAX_PRICE, MAX_QUANTITY } from '../../../src/domain/limits';
 import {
   createInvoiceFormSchema,
@@ -10,7 +10,7 @@ import { createLineFormSchema } from '../../../src/features/invoices/lineFormSch
 import { buildInvoice, buildJob, buildTeam } from '../../helpers/recordBuilders';
 import { runInTimeZone } from '../../helpers/runInTimeZone';
 
-const { locale } = createHeadlessFakeServices();
+const locale = BRITISH_LOCALE;
 const team = buildTeam();
 const CURRENT_TIME = new Date('2027-10-01T07:30:00+10:00');
 

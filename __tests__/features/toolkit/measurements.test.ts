@@ -1,9 +1,9 @@
-import { createHeadlessFakeServices } from '../../../dev/fakes/createHeadlessFakeServices';
+import { BRITISH_LOCALE } from '../../../dev/fakes/britishLocale';
 import { createFormatter } from '../../../src/core/formatter';
 import { describeLogEstimate } from '../../../src/features/toolkit/logEstimate';
 import { createMeasurementParser } from '../../../src/features/toolkit/measurements';
 
-const { locale } = createHeadlessFakeServices();
+const locale = BRITISH_LOCALE;
 const formatter = createFormatter(locale);
 const parser = createMeasurementParser(locale, formatter);
 
