@@ -12,8 +12,8 @@ import { noteSchema } from '../../domain/fieldSchemas';
 import type { Assessment } from '../../domain/records/assessment';
 import { useActiveMembers } from '../../sync/workspaceHooks';
 import { DETAIL_LABELS } from './detailLabels';
-import { selectMissingDetails } from './emergencyOffer';
-import { EmergencyOfferCard } from './EmergencyOfferCard';
+import { selectMissingDetails } from './emergencySuggestion';
+import { EmergencySuggestionCard } from './EmergencySuggestionCard';
 import type { DraftEditor } from './useDraftEditor';
 
 const WEATHER_OPTIONS = ['Dry', 'Rain', 'Calm', 'Breezy', 'Windy', 'Hot', 'Cold', 'Icy'].map(
@@ -66,7 +66,7 @@ function RescueClimberField({
 
 export function EmergencyFields({ editor }: { editor: DraftEditor }): ReactNode {
   const { draft, commitEdits } = editor;
-  // The offer keeps its height while an input has focus, so that typing does not move the input.
+  // The card keeps its height while an input has focus, so that typing does not move the input.
   const [draftAtFocus, setDraftAtFocus] = useState<Assessment | null>(null);
   const textFieldProps = {
     editor,
@@ -80,7 +80,7 @@ export function EmergencyFields({ editor }: { editor: DraftEditor }): ReactNode 
   return (
     <Section title="Emergency details">
       <View style={styles.fields}>
-        <EmergencyOfferCard
+        <EmergencySuggestionCard
           draft={draftAtFocus ?? draft}
           onAccept={(details) => commitEdits(selectMissingDetails(details, draft))}
         />

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  findEmergencyOffer,
+  findEmergencySuggestion,
   selectMissingDetails,
-} from '../../../src/features/assessments/emergencyOffer';
+} from '../../../src/features/assessments/emergencySuggestion';
 import {
   buildAssessment,
   buildJob,
@@ -20,7 +20,7 @@ const LATER_TIME = '2027-01-05T09:00:00.000Z';
 const removedMember = buildMember({ removedAt: CREATION_TIME });
 
 /** Each source is the signed assessment of another job, with that job's `siteAddress`. */
-function findOffer(sources, currentAddress = SITE_ADDRESS) {
+function findSuggestion(sources, currentAddress = SITE_ADDRESS) {
   const jobs = sources.map(({ siteAddress }) => buildJob({ id: randomUUID(), siteAddress }));
   const records = buildRecordSet({
     member: [removedMember],
@@ -29,10 +29,10 @@ function findOffer(sources, currentAddress = SITE_ADDRESS) {
       buildSignedAssessment({ jobId: jobs[index].id, emergencyPlan: 'Call 999', ...fields }),
     ),
   });
-  return findEmergencyOffer(records, JOB_ID);
+  return findEmergencySuggestion(records, JOB_ID);
 }
 
-describe('findEmergencyOffer', () => {
+describe('findEmergencySuggestion', () => {
   it('prefers the same site to a newer assessment elsewhere, and omits the weather', () => {
     const details = {
       emergencyPlan: 'Meet at the gate',
@@ -40,16 +40,16 @@ describe('findEmergencyOffer', () => {
       rescueClimberId: OWNER_ID,
     };
 
-    const offer = findOffer([
+    const suggestion = findSuggestion([
       { siteAddress: 'Corve Farm', signedAt: LATER_TIME },
       { siteAddress: '14 MILL LANE\nLudlow.', weather: 'Dry', ...details },
     ]);
 
-    expect(offer.details).toEqual(details);
+    expect(suggestion.details).toEqual(details);
   });
 
-  it('offers only the latest plan for a new site', () => {
-    const offer = findOffer([
+  it('suggests only the latest plan for a new site', () => {
+    const suggestion = findSuggestion([
       { siteAddress: 'Weir View' },
       {
         siteAddress: 'Corve Farm',
@@ -59,21 +59,23 @@ describe('findEmergencyOffer', () => {
       },
     ]);
 
-    expect(offer.details).toEqual({ emergencyPlan: 'Latest' });
+    expect(suggestion.details).toEqual({ emergencyPlan: 'Latest' });
   });
 
   it('does not treat two blank addresses as the same site', () => {
-    expect(findOffer([{ siteAddress: '' }], '').isSameSite).toBe(false);
+    expect(findSuggestion([{ siteAddress: '' }], '').isSameSite).toBe(false);
   });
 
   it('omits a rescue climber who has left the team', () => {
-    const offer = findOffer([{ siteAddress: SITE_ADDRESS, rescueClimberId: removedMember.id }]);
+    const suggestion = findSuggestion([
+      { siteAddress: SITE_ADDRESS, rescueClimberId: removedMember.id },
+    ]);
 
-    expect(offer.details.rescueClimberId).toBeNull();
+    expect(suggestion.details.rescueClimberId).toBeNull();
   });
 
   it.each([{ status: 'draft' }, { emergencyPlan: '' }])('ignores a source with %j', (fields) => {
-    expect(findOffer([{ siteAddress: SITE_ADDRESS, ...fields }])).toBeNull();
+    expect(findSuggestion([{ siteAddress: SITE_ADDRESS, ...fields }])).toBeNull();
   });
 });
 

@@ -3,13 +3,13 @@ import type { Assessment } from '../../domain/records/assessment';
 import type { Job } from '../../domain/records/job';
 import { listWhere, type RecordSet } from '../../domain/recordSet';
 
-/** The weather is never offered, because it describes one day. */
-type OfferedDetails = Partial<Pick<Assessment, 'emergencyPlan' | 'hospital' | 'rescueClimberId'>>;
+/** The weather is never suggested, because it describes one day. */
+type SuggestedDetails = Partial<Pick<Assessment, 'emergencyPlan' | 'hospital' | 'rescueClimberId'>>;
 
-export interface EmergencyOffer {
+export interface EmergencySuggestion {
   isSameSite: boolean;
   sourceJobId: string;
-  details: OfferedDetails;
+  details: SuggestedDetails;
 }
 
 function normalizeSiteAddress(job: Job | undefined): string {
@@ -26,10 +26,10 @@ function findLastSigned(assessments: readonly Assessment[]): Assessment | undefi
 }
 
 /** Returns the details last signed off at the job's address, or else the team's last plan. */
-export function findEmergencyOffer(
+export function findEmergencySuggestion(
   records: Pick<RecordSet, 'assessment' | 'job' | 'member'>,
   jobId: string,
-): EmergencyOffer | null {
+): EmergencySuggestion | null {
   const siteAddress = normalizeSiteAddress(records.job.get(jobId));
   const sources = listWhere(records.assessment, 'status', 'signed').filter(
     (source) => source.jobId !== jobId && (source.emergencyPlan !== '' || source.hospital !== ''),
@@ -55,11 +55,11 @@ export function findEmergencyOffer(
   return { isSameSite: false, sourceJobId: planSource.jobId, details };
 }
 
-/** Returns the offered values for the fields that are blank in `draft`. */
+/** Returns the suggested values for the fields that are blank in `draft`. */
 export function selectMissingDetails(
-  { emergencyPlan, hospital, rescueClimberId }: OfferedDetails,
+  { emergencyPlan, hospital, rescueClimberId }: SuggestedDetails,
   draft: Assessment,
-): OfferedDetails {
+): SuggestedDetails {
   return {
     ...(emergencyPlan && draft.emergencyPlan.trim() === '' && { emergencyPlan }),
     ...(hospital && draft.hospital.trim() === '' && { hospital }),

@@ -13,39 +13,46 @@ import type { Assessment } from '../../domain/records/assessment';
 import { useRecord, useTable } from '../../sync/workspaceHooks';
 import { DETAIL_LABELS } from './detailLabels';
 import type { DraftEdits } from './draftEditStore';
-import { findEmergencyOffer, selectMissingDetails, type EmergencyOffer } from './emergencyOffer';
+import {
+  findEmergencySuggestion,
+  selectMissingDetails,
+  type EmergencySuggestion,
+} from './emergencySuggestion';
 
-function useEmergencyOffer(jobId: string): EmergencyOffer | null {
+function useEmergencySuggestion(jobId: string): EmergencySuggestion | null {
   const assessment = useTable('assessment');
   const job = useTable('job');
   const member = useTable('member');
-  return findEmergencyOffer({ assessment, job, member }, jobId);
+  return findEmergencySuggestion({ assessment, job, member }, jobId);
 }
 
-interface EmergencyOfferCardProps {
+interface EmergencySuggestionCardProps {
   draft: Assessment;
   onAccept: (details: DraftEdits) => void;
 }
 
 /** Shows earlier emergency details in full, for the fields that `draft` leaves blank. */
-export function EmergencyOfferCard({ draft, onAccept }: EmergencyOfferCardProps): ReactNode {
-  const [isAnswered, setIsAnswered] = useState(false);
-  const offer = useEmergencyOffer(draft.jobId);
-  const details = selectMissingDetails(offer?.details ?? {}, draft);
+export function EmergencySuggestionCard({
+  draft,
+  onAccept,
+}: EmergencySuggestionCardProps): ReactNode {
+  const [isDismissed, setIsDismissed] = useState(false);
+  const suggestion = useEmergencySuggestion(draft.jobId);
+  const details = selectMissingDetails(suggestion?.details ?? {}, draft);
   const { emergencyPlan, hospital, rescueClimberId } = details;
-  const sourceJob = useRecord('job', offer?.sourceJobId);
+  const sourceJob = useRecord('job', suggestion?.sourceJobId);
   const climber = useRecord('member', rescueClimberId);
-  if (offer === null || isAnswered || Object.keys(details).length === 0) return null;
+  if (suggestion === null || isDismissed || Object.keys(details).length === 0) return null;
 
-  function acceptOffer(): void {
-    setIsAnswered(true);
+  function acceptSuggestion(): void {
+    setIsDismissed(true);
     onAccept(details);
   }
 
   return (
     <RowGroup>
       <ListRow
-        title={offer.isSameSite ? 'Last time at this site' : 'Your team’s last plan'}
+        title={suggestion.isSameSite ? 'Last time at this site' : 'Your team’s last plan'}
         subtitle={sourceJob?.title}
         leading={<IconTile glyph={Copy} />}
       />
@@ -56,12 +63,17 @@ export function EmergencyOfferCard({ draft, onAccept }: EmergencyOfferCardProps)
       {climber && <DetailRow label={DETAIL_LABELS.rescueClimberId} value={climber.displayName} />}
       <View style={styles.buttons}>
         <Columns minColumnWidth={150}>
-          <Button label="Use these details" variant="tonal" size="standard" onPress={acceptOffer} />
+          <Button
+            label="Use these details"
+            variant="tonal"
+            size="standard"
+            onPress={acceptSuggestion}
+          />
           <Button
             label="No thanks"
             variant="text"
             size="standard"
-            onPress={() => setIsAnswered(true)}
+            onPress={() => setIsDismissed(true)}
           />
         </Columns>
       </View>
