@@ -45,6 +45,16 @@ describe('saveInvoice', () => {
     expect(saveInvoice()).toMatchObject({ clientName: 'Mill House', clientAddress: null });
   });
 
+  it('copies the current client details when isClientRefreshRequested is true', () => {
+    saveInvoice();
+    state.applyMutation('saveClient', { id: CLIENT_ID, name: 'New Mill', address: '2 Weir Road' });
+
+    expect(saveInvoice({ isClientRefreshRequested: true })).toMatchObject({
+      clientName: 'New Mill',
+      clientAddress: '2 Weir Road',
+    });
+  });
+
   it('copies the details of a different client', () => {
     saveInvoice();
     const [client] = state.applyMutation('saveClient', { id: randomUUID(), name: 'The Grange' });

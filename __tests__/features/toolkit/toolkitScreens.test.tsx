@@ -255,6 +255,16 @@ describe('saved invoice', () => {
     expect(screen.queryByText('Add business details')).not.toBeOnTheScreen();
   });
 
+  it('takes the current address of its client on request', async () => {
+    const address = '2 Weir Road';
+    await owner.pushMutations({ type: 'saveClient', payload: { id: invoice.clientId, address } });
+    await renderAsOwner(invoiceUrl);
+
+    await pressButton('Use on this invoice');
+
+    await expectServerRecords(owner, 'invoice', [{ clientAddress: address, jobId: invoice.jobId }]);
+  });
+
   it('shares its PDF', async () => {
     const { services } = await renderAsOwner(invoiceUrl);
 

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { parseInput } from '../errors';
 import { createUpsert, type RecordChange } from '../records/entities';
-import { invoiceFields } from '../records/invoice';
+import { invoiceFields, type Invoice } from '../records/invoice';
+import type { Team } from '../records/team';
 import { isDeleted, type RecordSet } from '../recordSet';
 import { calculateInvoiceTotals } from '../rules/invoiceTotals';
 import type { MutationContext, Payloads } from './mutation';
@@ -17,12 +18,11 @@ function dropDeletedJob(records: RecordSet, jobId: string | null): string | null
 }
 
 /** Leaves `number` null on a new invoice; the server allocates it when it stores the change. */
-export function saveInvoice(
+export function completeInvoice(
   records: RecordSet,
+  team: Team,
   payload: Payloads['saveInvoice'],
-  { actor }: MutationContext,
-): RecordChange[] {
-  const team = requireRecord(records, 'team', actor.teamId);
+): Invoice {
   const storedInvoice = findEditableRecord(records, 'invoice', payload.id);
   const fields = parseInput(invoiceFieldsSchema, {
     taxRatePct: team.taxRatePct,
@@ -30,9 +30,10 @@ export function saveInvoice(
     ...payload,
   });
   const client = requireRecord(records, 'client', fields.clientId);
-  const isSameClient = storedInvoice?.clientId === client.id;
+  const isClientCopyKept =
+    storedInvoice?.clientId === client.id && !payload.isClientRefreshRequested;
 
-  const invoice = completeRecord('invoice', {
+  return completeRecord('invoice', {
     ...fields,
     ...calculateInvoiceTotals(fields.lines, fields.taxRatePct),
     id: payload.id,
@@ -40,10 +41,18 @@ export function saveInvoice(
     jobId: dropDeletedJob(records, fields.jobId),
     number: storedInvoice?.number ?? null,
     currency: storedInvoice?.currency ?? team.currency,
-    clientName: isSameClient ? storedInvoice.clientName : client.name,
-    clientAddress: isSameClient ? storedInvoice.clientAddress : client.address,
+    clientName: isClientCopyKept ? storedInvoice.clientName : client.name,
+    clientAddress: isClientCopyKept ? storedInvoice.clientAddress : client.address,
   });
-  return [createUpsert('invoice', invoice)];
+}
+
+export function saveInvoice(
+  records: RecordSet,
+  payload: Payloads['saveInvoice'],
+  { actor }: MutationContext,
+): RecordChange[] {
+  const team = requireRecord(records, 'team', actor.teamId);
+  return [createUpsert('invoice', completeInvoice(records, team, payload))];
 }
 
 export function deleteInvoice(

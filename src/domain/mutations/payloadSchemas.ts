@@ -132,6 +132,11 @@ export const payloadSchemaByType = {
   }),
   addGearService: v.object({ id: idSchema, ...gearServiceFields }),
 
-  saveInvoice: v.object({ id: idSchema, ...allowOmission(invoiceFields) }),
+  saveInvoice: v.object({
+    id: idSchema,
+    ...allowOmission(invoiceFields),
+    /** True replaces `clientName` and `clientAddress` with the client's current values. */
+    isClientRefreshRequested: v.optional(v.boolean()),
+  }),
   deleteInvoice: idPayloadSchema,
 };

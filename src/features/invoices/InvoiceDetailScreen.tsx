@@ -17,6 +17,7 @@ import { UnsentLabel } from '../../components/UnsentLabel';
 import { useFormatter } from '../../components/useFormatter';
 import type { Invoice } from '../../domain/records/invoice';
 import { useRecord, useSyncStatus } from '../../sync/workspaceHooks';
+import { ClientChangeNotice } from './ClientChangeNotice';
 import { InvoiceExportButtons } from './InvoiceExportButtons';
 import { InvoiceLineRows } from './InvoiceLineRows';
 import { formatInvoiceNumber } from './invoiceList';
@@ -41,7 +42,7 @@ function ClientAndJobRows({ invoice }: { invoice: Invoice }): ReactNode {
     <RowGroup>
       <ListRow
         title={invoice.clientName}
-        subtitle="Client"
+        subtitle={joinDetails('Client', invoice.clientAddress ?? 'No address')}
         leading={<IconTile glyph={User} />}
         onPress={() => router.navigate(`/clients/${invoice.clientId}`)}
       />
@@ -73,6 +74,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
     >
       <InvoiceSyncState invoice={invoice} />
       <ClientAndJobRows invoice={invoice} />
+      <ClientChangeNotice invoice={invoice} />
       <RowGroup>
         <DetailRow label="Issue date" value={formatDate(invoice.issueDate)} />
       </RowGroup>

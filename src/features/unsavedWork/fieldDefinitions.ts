@@ -45,6 +45,7 @@ export const FIELD_DEFINITIONS: Record<Exclude<FieldName, HiddenFieldName>, Fiel
   revision: ['Revision'],
   address: ['Address'],
   clientAddress: ['Address'],
+  isClientRefreshRequested: ['Use the client’s current details', 'boolean'],
   phone: ['Phone'],
   email: ['Email'],
   taxNumber: ['Tax number'],
