@@ -1,5 +1,6 @@
 import type { HazardCategory } from '../domain/records/assessment';
 import type { GearCategory, InspectionResult } from '../domain/records/gear';
+import type { Invoice } from '../domain/records/invoice';
 import type {
   AppointmentType,
   JobStatus,
@@ -95,3 +96,7 @@ export const INSPECTION_RESULT_LABELS: Record<InspectionResult, string> = {
   monitor: 'Monitor',
   fail: 'Fail',
 };
+
+export function formatInvoiceNumber({ number }: Pick<Invoice, 'number'>): string {
+  return number ?? 'Number pending';
+}

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { OverflowMenu } from '../../components/overlays/ActionSheet';
 import { useDeleteRecord } from '../../components/useDeleteRecord';
+import { formatInvoiceNumber } from '../../core/labels';
 import type { Invoice } from '../../domain/records/invoice';
-import { formatInvoiceNumber } from './invoiceList';
 
 interface InvoiceMenuProps {
   invoice: Invoice;

@@ -6,10 +6,10 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useFormatter } from '../../components/useFormatter';
+import { formatInvoiceNumber } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import type { Invoice } from '../../domain/records/invoice';
 import { useCurrentDate } from '../../stores/clockStore';
-import { formatInvoiceNumber } from './invoiceList';
 
 interface InvoiceRowProps {
   invoice: Invoice;

@@ -3,10 +3,6 @@ import { createSearchMatcher } from '../../core/text';
 import type { IsoDate } from '../../domain/dates';
 import type { Invoice } from '../../domain/records/invoice';
 
-export function formatInvoiceNumber({ number }: Pick<Invoice, 'number'>): string {
-  return number ?? 'Number pending';
-}
-
 /** Sorts newest first. On one date, an invoice that has no number yet is the newest. */
 export function sortInvoices(invoices: Iterable<Invoice>): Invoice[] {
   // The padding orders PF-10000 after PF-9999, and "~" sorts after every number.

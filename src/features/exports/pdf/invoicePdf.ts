@@ -1,4 +1,5 @@
 import type { Formatter } from '../../../core/formatter';
+import { formatInvoiceNumber } from '../../../core/labels';
 import { requireRecord } from '../../../domain/mutations/preconditions';
 import type { Invoice } from '../../../domain/records/invoice';
 import { calculateLineAmount } from '../../../domain/rules/invoiceTotals';
@@ -44,7 +45,7 @@ export function buildInvoicePdf(
 ): ExportFile {
   const invoice = requireRecord(records, 'invoice', invoiceId);
   const job = invoice.jobId === null ? undefined : records.job.get(invoice.jobId);
-  const numberText = invoice.number ?? 'Number pending';
+  const numberText = formatInvoiceNumber(invoice);
   return buildPdfFile(team, {
     title: 'Pro-forma invoice',
     subtitle: `${numberText} · This is not a tax invoice`,
