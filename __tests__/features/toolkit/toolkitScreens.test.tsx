@@ -265,6 +265,17 @@ describe('saved invoice', () => {
     await expectServerRecords(owner, 'invoice', [{ clientAddress: address, jobId: invoice.jobId }]);
   });
 
+  it('keeps an edit under "Not saved" when another phone deletes it meanwhile', async () => {
+    const app = await renderAsOwner(`/invoice-edit?id=${invoice.id}`);
+    await fillField('Notes', 'Order 4471');
+    await owner.pushMutations({ type: 'deleteInvoice', payload: { id: invoice.id } });
+    await app.resumeApp();
+
+    await pressButton('Save invoice');
+
+    await expectTexts(/Not saved/i);
+  });
+
   it('shares its PDF', async () => {
     const { services } = await renderAsOwner(invoiceUrl);
 

@@ -8,11 +8,12 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { createTaxRateSchema } from '../../core/formSchemas';
 import type { Invoice } from '../../domain/records/invoice';
 import type { Job } from '../../domain/records/job';
@@ -38,7 +39,7 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
   const { clock, locale } = useServices();
   const team = useTeam();
   const id = useRecordId(invoice?.id);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const form = useAppForm(
     createInvoiceFormSchema(locale),
     createInvoiceInput({ invoice, job: initialJob, team, locale }, clock.getCurrentTime()),
@@ -65,7 +66,7 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
 
   function saveInvoice(values: InvoiceValues): Promise<boolean> {
     const payload = { id, ...values, jobId: job?.id ?? null };
-    return enqueueMutations([{ type: 'saveInvoice', payload }]);
+    return saveInput([{ type: 'saveInvoice', payload }]);
   }
 
   return (
@@ -103,7 +104,7 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
 
 export function InvoiceEditScreen(): ReactNode {
   const { id, jobId } = useLocalSearchParams<{ id?: string; jobId?: string }>();
-  const invoice = useRecord('invoice', id);
+  const invoice = useFormRecord('invoice', id);
   const job = useRecord('job', jobId);
   const isDeleted = id !== undefined && invoice === undefined;
   return (
