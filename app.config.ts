@@ -77,7 +77,7 @@ export default function createAppConfig(): ExpoConfig {
         'expo-location',
         {
           locationWhenInUsePermission:
-            'Throwline uses your location to pin a job site, so your crew can find it.',
+            'Throwline uses your location to pin a job site for your crew, and to show your coordinates in an emergency.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           // Never requested, but expo-location links CoreMotion, and App Store Connect rejects a

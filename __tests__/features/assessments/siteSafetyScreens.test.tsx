@@ -297,6 +297,20 @@ describe('emergency card', () => {
     },
   );
 
+  it('shows the device’s coordinates for a job without a site pin', async () => {
+    await owner.pushMutations({
+      type: 'saveJob',
+      payload: { id: JOB_ID, siteLat: null, siteLng: null },
+    });
+    const { services } = await renderApp({ server, account: owner, url });
+    const coordinates = { latitude: 51.5, longitude: -2.25 };
+    services.locationProvider.setNextResult({ kind: 'located', coordinates });
+
+    await pressButton('Show my location');
+
+    expect(await screen.findByText('51.50000, -2.25000')).toBeOnTheScreen();
+  });
+
   it('shows the site and the signed details, not those of a newer draft', async () => {
     await signOnServer({ hospital: 'Hereford' });
     await owner.pushMutations(

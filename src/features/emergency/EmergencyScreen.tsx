@@ -1,16 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { EmergencyCallButton } from '../../components/EmergencyCallButton';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { formatCoordinates } from '../../core/text';
-import { SPACE } from '../../core/theme/metrics';
-import type { TextVariant } from '../../core/theme/textStyles';
 import {
   findLatestRevision,
   findLatestSignedRevision,
@@ -18,27 +14,8 @@ import {
 import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { DETAIL_LABELS } from '../assessments';
 import { GuidanceLinks } from '../safety';
-
-interface LargeDetailProps {
-  label: string;
-  value: string | undefined;
-  variant: TextVariant;
-}
-
-function LargeDetail({ label, value, variant }: LargeDetailProps): ReactNode {
-  return (
-    <View accessible style={styles.detail}>
-      <AppText variant="section">{label}</AppText>
-      {value ? (
-        <AppText variant={variant} selectable isTabular>
-          {value}
-        </AppText>
-      ) : (
-        <AppText tone="neutral">Not recorded</AppText>
-      )}
-    </View>
-  );
-}
+import { DeviceCoordinates } from './DeviceCoordinates';
+import { LargeDetail } from './LargeDetail';
 
 export function EmergencyScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -53,7 +30,9 @@ export function EmergencyScreen(): ReactNode {
     <Screen title="Emergency" footer={<EmergencyCallButton />}>
       <RowGroup>
         <LargeDetail label="Site address" value={siteAddress} variant="largeTitle" />
-        {siteLat !== null && siteLng !== null && (
+        {siteLat === null || siteLng === null ? (
+          <DeviceCoordinates />
+        ) : (
           <LargeDetail
             label="Latitude, longitude"
             value={formatCoordinates(siteLat, siteLng)}
@@ -84,7 +63,3 @@ export function EmergencyScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.xs },
-});
