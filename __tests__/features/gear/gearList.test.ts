@@ -57,8 +57,16 @@ describe('order', () => {
     expect(listNames(entries)).toEqual([...urgentNames, 'Rope 2', 'Rope 10', 'Retired']);
   });
 
-  it('flags only quarantined, overdue and due soon gear for attention', () => {
+  it('flags quarantined, overdue and due soon gear for attention', () => {
     expect(listNames(entries.filter(needsAttention))).toEqual(urgentNames);
+  });
+
+  it.each([
+    ['due in 14 days', { serviceIntervalDays: 94 }, true],
+    ['due in 15 days', { serviceIntervalDays: 95 }, false],
+    ['overdue on retired gear', { serviceIntervalDays: 30, retiredAt: CREATION_TIME }, false],
+  ])('flags a service that is %s for attention: %s', (_, fields, isFlagged) => {
+    expect(buildEntries([fields]).some(needsAttention)).toBe(isFlagged);
   });
 
   it('groups by category in a fixed order', () => {

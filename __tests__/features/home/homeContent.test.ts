@@ -138,4 +138,11 @@ describe('sortGearForMember', () => {
       overdue,
     ]);
   });
+
+  it('orders the member’s gear that only needs a service after gear that is due', () => {
+    const own = { status: 'ok', gearItem: buildGearItem({ issuedToId: member.id }) };
+    const dueSoon = { status: 'due_soon', gearItem: buildGearItem() };
+
+    expect(sortGearForMember([own, dueSoon], member)).toEqual([dueSoon, own]);
+  });
 });

@@ -62,8 +62,12 @@ export function isOutOfUse({ status }: GearEntry): boolean {
   return status === 'quarantined' || status === 'retired';
 }
 
+export function isServiceDue({ nextService }: GearEntry): boolean {
+  return nextService !== null && nextService.status !== 'ok';
+}
+
 export function needsAttention(entry: GearEntry): boolean {
-  return entry.status === 'quarantined' || isDue(entry);
+  return entry.status === 'quarantined' || isDue(entry) || isServiceDue(entry);
 }
 
 function getUrgencyKey(entry: GearEntry): string {

@@ -3,7 +3,7 @@ import { GEAR_CATEGORY_LABELS, GEAR_STATUS_LABELS } from '../../core/labels';
 import { createSearchMatcher } from '../../core/text';
 import { GEAR_CATEGORIES, type GearItem } from '../../domain/records/gear';
 import type { GearStatus } from '../../domain/rules/gearStatus';
-import { STATUSES_BY_URGENCY, type GearEntry } from './gearEntries';
+import { isServiceDue, STATUSES_BY_URGENCY, type GearEntry } from './gearEntries';
 import { normalizeSerial } from './serials';
 
 export type StatusFilter = GearStatus | 'all' | 'service_due';
@@ -13,8 +13,8 @@ const STATUS_FILTER_LABELS = { ...GEAR_STATUS_LABELS, all: 'All', service_due: '
 
 export function filterByStatus(entries: GearEntry[], filter: StatusFilter): GearEntry[] {
   if (filter === 'all') return entries;
-  if (filter !== 'service_due') return entries.filter(({ status }) => status === filter);
-  return entries.filter(({ nextService }) => nextService !== null && nextService.status !== 'ok');
+  if (filter === 'service_due') return entries.filter(isServiceDue);
+  return entries.filter(({ status }) => status === filter);
 }
 
 /** Returns the filters that match an item, and `selectedFilter`, each labelled with its count. */

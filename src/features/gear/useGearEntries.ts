@@ -11,7 +11,7 @@ export function useGearEntries(): GearEntry[] {
   return listGearEntries({ gearItem, gearInspection, gearService }, currentDate);
 }
 
-/** Returns the gear that is quarantined, overdue or due soon, most urgent first. */
+/** Returns the gear that is quarantined, overdue, due soon or due a service, most urgent first. */
 export function useGearNeedingAttention(): GearEntry[] {
   return useGearEntries().filter(needsAttention);
 }

@@ -19,6 +19,13 @@ import {
 import type { GearStatus } from '../../domain/rules/gearStatus';
 
 const TASK_UNDO_WINDOW_MINUTES = 1;
+const GEAR_PRIORITY_BY_STATUS: Record<GearStatus, number> = {
+  quarantined: 0,
+  overdue: 1,
+  due_soon: 1,
+  ok: 2,
+  retired: 3,
+};
 
 interface TodayAgenda {
   /** The current or next appointment today. */
@@ -105,13 +112,16 @@ export function listOverdueTasks(
   );
 }
 
-/** Quarantined gear precedes even the member's own, so that the row limit hides it last. */
+/**
+ * Orders by priority, so that the row limit hides quarantined gear last and gear that only needs a
+ * service first. Within a priority, the member's own gear comes first.
+ */
 export function sortGearForMember<Entry extends { gearItem: GearItem; status: GearStatus }>(
   entries: readonly Entry[],
   member: Member,
 ): Entry[] {
-  return moveToFront(
+  return sortBy(
     moveToFront(entries, ({ gearItem }) => gearItem.issuedToId === member.id),
-    ({ status }) => status === 'quarantined',
+    ({ status }) => GEAR_PRIORITY_BY_STATUS[status],
   );
 }
