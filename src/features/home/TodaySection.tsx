@@ -59,6 +59,15 @@ export function TodaySection(): ReactNode {
           <EmergencyButton jobId={featuredEntry.job.id} />
         )}
       </View>
+      {otherJobsInProgress.length > 0 && (
+        <Section title="Work in progress">
+          <CappedRows
+            items={otherJobsInProgress}
+            pluralNoun="jobs in progress"
+            renderItem={(job) => <JobInProgressRow key={job.id} job={job} />}
+          />
+        </Section>
+      )}
       {otherEntries.length > 0 && (
         <Section title={featuredEntry ? 'Also today' : 'Earlier today'}>
           <CappedRows
@@ -67,15 +76,6 @@ export function TodaySection(): ReactNode {
             renderItem={(entry) => (
               <AgendaRow key={entry.appointment.id} entry={entry} date={toLocalDate(currentTime)} />
             )}
-          />
-        </Section>
-      )}
-      {otherJobsInProgress.length > 0 && (
-        <Section title="Work in progress">
-          <CappedRows
-            items={otherJobsInProgress}
-            pluralNoun="jobs in progress"
-            renderItem={(job) => <JobInProgressRow key={job.id} job={job} />}
           />
         </Section>
       )}
