@@ -12,6 +12,7 @@ import { showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { SectionHeader } from '../../components/Section';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
@@ -82,10 +83,6 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         kind="name"
         isOptional
       />
-      <PhotoField control={control} name="photoId" />
-      <ScheduleFields control={control} />
-      <KitField control={control} />
-      <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
       <TextField
         control={control}
         name="workingLoadLimit"
@@ -94,7 +91,13 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         autoCapitalize="none"
         isOptional
       />
+      <PhotoField control={control} name="photoId" />
+      <SectionHeader title="Inspection and service" isCompact />
+      <ScheduleFields control={control} />
       <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
+      <SectionHeader title="Who uses it" isCompact />
+      <KitField control={control} />
+      <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
     </FormScreen>
   );
 }
@@ -105,8 +108,9 @@ export function GearEditScreen(): ReactNode {
   const [isRepeating, setIsRepeating] = useState(false);
   const gearItem = useRecord('gearItem', params.id);
   const template = useRecord('gearItem', templateId);
-  if (params.id !== undefined && gearItem === undefined)
+  if (params.id !== undefined && gearItem === undefined) {
     return <DeletedRecordScreen title="Gear" />;
+  }
 
   const repeatOption = templateId !== undefined && (
     <RowGroup>
