@@ -1,21 +1,10 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { buildCalendarFile } from '../../../src/features/exports/calendarFile';
-import { buildExportContext, storedText } from '../../helpers/exportContext';
+import { storedText } from '../../helpers/exportContext';
 import { buildAppointment, buildJob } from '../../helpers/recordBuilders';
-
-function exportCalendar({ job = {}, appointments = [buildAppointment()], ...overrides } = {}) {
-  const context = buildExportContext(
-    { job: [buildJob(job)], appointment: appointments },
-    overrides,
-  );
-  return buildCalendarFile(
-    context,
-    appointments.map(({ id }) => id),
-    'Schedule',
-  ).content;
-}
+import { runInTimeZone } from '../../helpers/runInTimeZone';
+import { exportCalendar } from './exportCalendar';
 
 function parseEvents(text) {
   return new ICAL.Component(ICAL.parse(text))
@@ -44,6 +33,21 @@ it.each([
     expectedLines,
   );
 });
+
+it.each(['America/Los_Angeles', 'Asia/Kathmandu', 'Pacific/Auckland'])(
+  'writes the same UTC times on a phone in %s',
+  (timeZone) => {
+    const modulePath = '__tests__/features/exports/exportCalendar.ts';
+    // Both instants are 01:30 in Los Angeles, on either side of the end of daylight saving time.
+    const appointments = [
+      buildAppointment({ start: '2027-11-07T08:30:00.000Z', end: '2027-11-07T09:30:00.000Z' }),
+    ];
+
+    const text = runInTimeZone(timeZone, modulePath, 'exportCalendar', { appointments });
+
+    expect(text).toContain('DTSTART:20271107T083000Z\r\nDTEND:20271107T093000Z');
+  },
+);
 
 it('keeps the UID and raises SEQUENCE in a later export', () => {
   const appointments = [buildAppointment()];
