@@ -72,6 +72,12 @@ describe('escaping', () => {
     expect(content).toContain('Oak / ash &lt;b&gt;');
     expect(content).not.toContain('<b>');
   });
+
+  it('escapes the title in the CSS of the page footer', () => {
+    const { content } = buildInspectionRecordPdf(context, [GEAR_ID], 'Kit"</style>🌳');
+
+    expect(content).toMatch(/@bottom-left { content: "[^"]*Kit\\22 \\3c \\2f style\\3e \\1f333 "/);
+  });
 });
 
 describe('job summary and quote', () => {

@@ -3,7 +3,7 @@ import type { Team } from '../../../domain/records/team';
 import type { ExportFile } from '../exportFile';
 import { renderDetails, renderFacts, type Fact } from './blocks';
 import { html, type Html, type HtmlContent } from './html';
-import { STYLE_SHEET } from './styleSheet';
+import { renderPageFooterStyle, STYLE_SHEET } from './styleSheet';
 
 interface PdfDocument {
   title: string;
@@ -39,7 +39,7 @@ export function buildPdfFile(team: Team, pdfDocument: PdfDocument): ExportFile {
       <head>
         <meta charset="utf-8" />
         <title>${fileTitle}</title>
-        ${STYLE_SHEET}
+        ${STYLE_SHEET} ${renderPageFooterStyle(fileTitle)}
       </head>
       <body>
         ${renderLetterhead(team)}

@@ -14,12 +14,6 @@ const SANS_FONTS = '-apple-system, Roboto, "Helvetica Neue", Arial, sans-serif';
 
 export const STYLE_SHEET: Html = {
   markup: `<style>
-@page {
-  @bottom-right {
-    content: "Page " counter(page) " of " counter(pages);
-    font: 7.5pt ${SANS_FONTS}; color: ${mutedText};
-  }
-}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 9.5pt/1.4 ${SANS_FONTS}; color: ${text}; overflow-wrap: anywhere; }
 h1, .team-name, .subtitle, .figure { font-family: ${SERIF_FONTS}; line-height: 1.2; }
@@ -76,3 +70,24 @@ tbody { border-bottom: 0.5pt solid ${border}; }
 ${TONE_RULES}
 </style>`,
 };
+
+/** Escapes all but letters and digits, so that `value` cannot end its CSS string or element. */
+function escapeCssString(value: string): string {
+  return value.replace(
+    /[^a-z\d]/giu,
+    (character) => `\\${character.codePointAt(0)?.toString(16)} `,
+  );
+}
+
+/** Prints `title` and the page number in each bottom margin. Requires support for margin boxes. */
+export function renderPageFooterStyle(title: string): Html {
+  const textStyle = `font: 7.5pt ${SANS_FONTS}; color: ${mutedText};`;
+  return {
+    markup: `<style>
+@page {
+  @bottom-left { content: "${escapeCssString(title)}"; ${textStyle} }
+  @bottom-right { content: "Page " counter(page) " of " counter(pages); width: 70pt; ${textStyle} }
+}
+</style>`,
+  };
+}
