@@ -178,6 +178,24 @@ describe('invoice form', () => {
     await expectTexts('£1.01', '£21.11');
   });
 
+  it('previews its input without saving it', async () => {
+    const { services } = await renderAsOwner(JOB_INVOICE_URL);
+    await fillField('Tax rate', '10');
+
+    await pressButton('Preview PDF');
+
+    await waitFor(() => expect(services.pdfPrinter.previewedFiles[0]?.text).toContain('£946.00'));
+    await expectServerRecords(owner, 'invoice', []);
+  });
+
+  it('saves a new invoice and waits for its number before sharing it', async () => {
+    const { services } = await renderAsOwner(JOB_INVOICE_URL);
+
+    await pressButton('Share');
+
+    await waitFor(() => expect(services.fileSharer.sharedFiles[0]?.fileName).toMatch(/PF-0001/));
+  });
+
   it('refuses to save after the only line is removed', async () => {
     await renderAsOwner(JOB_INVOICE_URL);
 
@@ -265,16 +283,25 @@ describe('saved invoice', () => {
     await expectServerRecords(owner, 'invoice', [{ clientAddress: address, jobId: invoice.jobId }]);
   });
 
-  it('keeps an edit under "Not saved" when another phone deletes it meanwhile', async () => {
-    const app = await renderAsOwner(`/invoice-edit?id=${invoice.id}`);
-    await fillField('Notes', 'Order 4471');
-    await owner.pushMutations({ type: 'deleteInvoice', payload: { id: invoice.id } });
-    await app.resumeApp();
+  it.each([
+    ['Save invoice', /kept under Not saved/],
+    ['Preview PDF', /was deleted on another phone/],
+  ])(
+    'reports its deletion by another phone when "%s" is pressed in the form',
+    async (label, expectedText) => {
+      const app = await renderAsOwner(`/invoice-edit?id=${invoice.id}`);
+      await owner.pushMutations(
+        { type: 'deleteInvoice', payload: { id: invoice.id } },
+        { type: 'saveClient', payload: { id: invoice.clientId, name: 'New Mill' } },
+      );
+      await app.resumeApp();
+      await expectTexts('New Mill');
 
-    await pressButton('Save invoice');
+      await pressButton(label);
 
-    await expectTexts(/Not saved/i);
-  });
+      await expectTexts(expectedText);
+    },
+  );
 
   it('shares its PDF', async () => {
     const { services } = await renderAsOwner(invoiceUrl);

@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { triggerSync } from '../../preview/automation/previewControls';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const getInvoicePath: Scenario['path'] = (team) => `/invoices/${team.invoiceIds.sycamoreCrownLift}`;
 const getNewInvoicePath: Scenario['path'] = (team) =>
   `/invoice-edit?jobId=${team.jobIds.fellPoplars}`;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 export const scenarios: Scenario[] = [
   { name: 'invoices-list', account: 'owner', path: '/invoices' },
@@ -31,7 +26,7 @@ export const scenarios: Scenario[] = [
     account: 'owner',
     path: getNewInvoicePath,
     isOffline: true,
-    prepare: (page) => pressButton(page, 'Save invoice'),
+    prepare: (page) => pressButtons(page, 'Save invoice'),
   },
   {
     name: 'invoices-detail-no-letterhead',
@@ -53,15 +48,42 @@ export const scenarios: Scenario[] = [
       await triggerSync(page);
     },
   },
+  {
+    name: 'invoices-detail-client-changed',
+    account: 'owner',
+    path: (team) => `/invoice-edit?jobId=${team.jobIds.crownReduction}`,
+    async prepare(page, team) {
+      await pressButtons(page, 'Save invoice');
+      await page.getByText('PF-0005').last().waitFor();
+      const payload = { id: team.clientIds.millHouse, address: '2 Weir Road, Ludlow' };
+      await team.pushAs('owner', [{ type: 'saveClient', payload }]);
+      await triggerSync(page);
+    },
+  },
+  {
+    name: 'invoices-edit-preview',
+    account: 'owner',
+    path: getNewInvoicePath,
+    async prepare(page) {
+      await Promise.all([page.waitForEvent('popup'), pressButtons(page, 'Preview PDF')]);
+    },
+  },
+  {
+    name: 'invoices-edit-share-offline',
+    account: 'owner',
+    path: getNewInvoicePath,
+    isOffline: true,
+    prepare: (page) => pressButtons(page, 'Share'),
+  },
   { name: 'invoices-edit', account: 'owner', path: getNewInvoicePath },
   {
     name: 'invoices-edit-line',
     account: 'owner',
     path: getNewInvoicePath,
     async prepare(page) {
-      await pressButton(page, '1 ×');
+      await pressButtons(page, '1 ×');
       await page.getByLabel('Quantity').fill('0');
-      await pressButton(page, 'Save line');
+      await pressButtons(page, 'Save line');
     },
   },
   {
@@ -70,7 +92,7 @@ export const scenarios: Scenario[] = [
     path: '/invoice-edit',
     async prepare(page) {
       await page.getByLabel('Tax rate').fill('120');
-      await pressButton(page, 'Save invoice');
+      await pressButtons(page, 'Save invoice');
     },
   },
   {

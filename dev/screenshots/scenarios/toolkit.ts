@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const DIAMETER_SCREEN = { account: 'member', path: '/diameter' } as const;
@@ -12,14 +13,10 @@ async function fillFields(page: Page, textByLabel: Record<string, string>): Prom
   }
 }
 
-function openSpeciesPicker(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Species:' }).click();
-}
-
 async function selectEnglishOak(page: Page): Promise<void> {
-  await openSpeciesPicker(page);
+  await pressButtons(page, 'Species:');
   await fillFields(page, { 'Search species': 'robur' });
-  await page.getByRole('button', { name: 'English oak' }).click();
+  await pressButtons(page, 'English oak');
 }
 
 export const scenarios: Scenario[] = [
@@ -63,7 +60,7 @@ export const scenarios: Scenario[] = [
     name: 'toolkit-species-picker',
     async prepare(page) {
       await selectEnglishOak(page);
-      await openSpeciesPicker(page);
+      await pressButtons(page, 'Species:');
     },
   },
 ];

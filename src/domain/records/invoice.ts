@@ -44,3 +44,4 @@ export const invoiceSchema = v.object({
 
 export type InvoiceLine = v.InferOutput<typeof invoiceLineSchema>;
 export type Invoice = v.InferOutput<typeof invoiceSchema>;
+export type InvoiceValues = Pick<Invoice, keyof typeof invoiceFields>;

@@ -5,7 +5,10 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirmation, type Confirmation } from '../../components/overlays/confirmation';
 import { Dialog } from '../../components/overlays/Dialog';
+import { showErrorToast } from '../../components/overlays/toast';
+import { describeErrorCode } from '../../core/errorMessages';
 import { useAppTheme } from '../../core/theme/appTheme';
+import { RuleError } from '../../domain/errors';
 import type { AppServices } from '../../services/appServices';
 import { useServices } from '../../services/servicesContext';
 import { buildFileName, MIME_TYPE_BY_FORMAT, type ExportFile } from './exportFile';
@@ -95,7 +98,8 @@ export function ExportProgressHost({ children }: { children: ReactNode }): React
       services.logError(error);
       if (signal.aborted) return;
       endExport();
-      if (await requestConfirmation(FAILURE_PROMPT)) await runExport(buildFile, destination);
+      if (error instanceof RuleError) showErrorToast(describeErrorCode(error.code));
+      else if (await requestConfirmation(FAILURE_PROMPT)) await runExport(buildFile, destination);
     }
   }
 

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import { useConfirmation } from '../../components/overlays/confirmation';
 import { showErrorToast } from '../../components/overlays/toast';
+import type { InvoiceValues } from '../../domain/records/invoice';
 import { useWorkspace } from '../../sync/workspaceHooks';
 import { buildCalendarFile } from './calendarFile';
 import { buildGearCsv } from './csv/gearCsvFile';
@@ -14,8 +15,9 @@ import { useRunExport } from './useRunExport';
 /** Each function shows its own progress and failure, and ignores a double tap. No ids means all. */
 interface Exports {
   shareAssessmentPdf: (assessmentId: string) => Promise<void>;
+  /** Syncs first when the invoice has no number. */
   shareInvoicePdf: (invoiceId: string) => Promise<void>;
-  previewInvoicePdf: (invoiceId: string) => Promise<void>;
+  previewInvoicePdf: (invoiceId: string, unsavedValues?: InvoiceValues) => Promise<void>;
   /** `title` names the selection, such as the item, the kit or "Gear register". */
   shareInspectionRecordPdf: (gearIds: readonly string[], title: string) => Promise<void>;
   /** `name` becomes the file name. */
@@ -28,10 +30,16 @@ interface Exports {
 export function useExports(): Exports {
   const runExport = useRunExport();
   const requestConfirmation = useConfirmation();
-  const { teamStore } = useWorkspace();
+  const { teamStore, syncEngine } = useWorkspace();
+
+  function isNumberPending(invoiceId: string): boolean {
+    return teamStore.getState().records.invoice.get(invoiceId)?.number === null;
+  }
 
   async function shareInvoicePdf(invoiceId: string): Promise<void> {
-    if (teamStore.getState().records.invoice.get(invoiceId)?.number === null) {
+    const isOffline = syncEngine.statusStore.getState().problem === 'offline';
+    if (isNumberPending(invoiceId) && !isOffline) await syncEngine.syncRecords();
+    if (isNumberPending(invoiceId)) {
       await requestConfirmation({
         title: 'Sharing needs a connection',
         message:
@@ -56,7 +64,8 @@ export function useExports(): Exports {
   return {
     shareInvoicePdf,
     shareCalendar,
-    previewInvoicePdf: (id) => runExport((context) => buildInvoicePdf(context, id), 'preview'),
+    previewInvoicePdf: (id, unsavedValues) =>
+      runExport((context) => buildInvoicePdf(context, id, unsavedValues), 'preview'),
     shareAssessmentPdf: (id) => runExport((context) => buildAssessmentPdf(context, id)),
     shareInspectionRecordPdf: (gearIds, title) =>
       runExport((context) => buildInspectionRecordPdf(context, gearIds, title)),

@@ -19,6 +19,7 @@ import { formatInvoiceNumber } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import type { Invoice } from '../../domain/records/invoice';
 import { useRecord, useSyncStatus } from '../../sync/workspaceHooks';
+import { useExports } from '../exports';
 import { ClientChangeNotice } from './ClientChangeNotice';
 import { InvoiceExportButtons } from './InvoiceExportButtons';
 import { InvoiceLineRows } from './InvoiceLineRows';
@@ -61,6 +62,7 @@ function ClientAndJobRows({ invoice }: { invoice: Invoice }): ReactNode {
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   const { formatDate } = useFormatter();
+  const { previewInvoicePdf, shareInvoicePdf } = useExports();
   const { id, lines, currency, taxRatePct, notes } = invoice;
 
   function editInvoice(): void {
@@ -71,7 +73,12 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
     <Screen
       title={formatInvoiceNumber(invoice)}
       headerActions={<InvoiceMenu invoice={invoice} onEdit={editInvoice} />}
-      footer={<InvoiceExportButtons invoiceId={id} />}
+      footer={
+        <InvoiceExportButtons
+          onPreview={() => previewInvoicePdf(id)}
+          onShare={() => shareInvoicePdf(id)}
+        />
+      }
     >
       <InvoiceSyncState invoice={invoice} />
       <ClientAndJobRows invoice={invoice} />

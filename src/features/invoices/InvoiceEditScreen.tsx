@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldErrors } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { Columns } from '../../components/Columns';
@@ -11,34 +11,46 @@ import { useAppForm } from '../../components/form/useAppForm';
 import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
 import { useSaveInput } from '../../components/form/useSaveInput';
+import { showErrorToast, showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
+import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { createTaxRateSchema } from '../../core/formSchemas';
-import type { Invoice } from '../../domain/records/invoice';
+import type { Invoice, InvoiceValues } from '../../domain/records/invoice';
 import type { Job } from '../../domain/records/job';
 import { useServices } from '../../services/servicesContext';
 import { useRecord, useTeam } from '../../sync/workspaceHooks';
 import { ClientField } from '../clients';
+import { useExports } from '../exports';
+import { InvoiceExportButtons } from './InvoiceExportButtons';
 import {
   createInvoiceFormSchema,
   createInvoiceInput,
   listQuoteLines,
-  type InvoiceValues,
+  type InvoiceInput,
 } from './invoiceForm';
 import { InvoiceJobField } from './InvoiceJobField';
 import { InvoiceLinesField } from './InvoiceLinesField';
 import { InvoiceTotalsCard } from './InvoiceTotalsCard';
 
 interface InvoiceEditFormProps {
-  invoice: Invoice | undefined;
+  initialInvoice: Invoice | undefined;
   initialJob: Job | undefined;
 }
 
-function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNode {
+function showFirstError(errors: FieldErrors<InvoiceInput>): void {
+  showErrorToast(Object.values(errors)[0]?.message ?? 'Finish the invoice first');
+}
+
+function InvoiceEditForm({ initialInvoice, initialJob }: InvoiceEditFormProps): ReactNode {
   const { clock, locale } = useServices();
   const team = useTeam();
-  const id = useRecordId(invoice?.id);
+  const id = useRecordId(initialInvoice?.id);
+  // Share saves without closing the form, so a new invoice can be stored while it is open.
+  const invoice = useRecord('invoice', id) ?? initialInvoice;
+  const { previewInvoicePdf, shareInvoicePdf } = useExports();
+  const enqueueMutations = useEnqueueMutations();
   const saveInput = useSaveInput();
   const form = useAppForm(
     createInvoiceFormSchema(locale),
@@ -64,9 +76,19 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
       form.setValue('lines', listQuoteLines(selectedJob), { shouldValidate: invalid });
   }
 
-  function saveInvoice(values: InvoiceValues): Promise<boolean> {
-    const payload = { id, ...values, jobId: job?.id ?? null };
-    return saveInput([{ type: 'saveInvoice', payload }]);
+  function buildPayload(values: InvoiceValues): InvoiceValues & { id: string } {
+    return { id, ...values, jobId: job?.id ?? null };
+  }
+
+  function previewInvoice(values: InvoiceValues): void {
+    void previewInvoicePdf(id, buildPayload(values));
+  }
+
+  async function saveAndShareInvoice(values: InvoiceValues): Promise<void> {
+    if (!(await enqueueMutations([{ type: 'saveInvoice', payload: buildPayload(values) }]))) return;
+    form.reset(form.getValues());
+    showToast('Invoice saved');
+    await shareInvoicePdf(id);
   }
 
   return (
@@ -74,8 +96,8 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
       title={invoice ? `Edit ${invoice.number ?? 'invoice'}` : 'New invoice'}
       form={form}
       saveLabel="Save invoice"
-      onSave={saveInvoice}
-      onSaved={invoice ? goBack : () => router.replace(`/invoices/${id}`)}
+      onSave={(values) => saveInput([{ type: 'saveInvoice', payload: buildPayload(values) }])}
+      onSaved={initialInvoice ? goBack : () => router.replace(`/invoices/${id}`)}
     >
       <InvoiceJobField jobId={jobId} onSelect={selectJob} />
       <ClientField control={control} name="clientId" />
@@ -98,6 +120,11 @@ function InvoiceEditForm({ invoice, initialJob }: InvoiceEditFormProps): ReactNo
         hint="Printed on the invoice."
         isOptional
       />
+      <InvoiceExportButtons
+        onPreview={form.handleSubmit(previewInvoice, showFirstError)}
+        onShare={form.handleSubmit(saveAndShareInvoice, showFirstError)}
+        isSecondary
+      />
     </FormScreen>
   );
 }
@@ -112,7 +139,7 @@ export function InvoiceEditScreen(): ReactNode {
       {isDeleted ? (
         <DeletedRecordScreen title="Invoice" />
       ) : (
-        <InvoiceEditForm invoice={invoice} initialJob={job} />
+        <InvoiceEditForm initialInvoice={invoice} initialJob={job} />
       )}
     </OwnerOnly>
   );

@@ -5,8 +5,8 @@ import { useController, type Control } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { MAX_INVOICE_LINE_COUNT } from '../../domain/limits';
-import type { InvoiceLine } from '../../domain/records/invoice';
-import type { InvoiceInput, InvoiceValues } from './invoiceForm';
+import type { InvoiceLine, InvoiceValues } from '../../domain/records/invoice';
+import type { InvoiceInput } from './invoiceForm';
 import { InvoiceLineRows } from './InvoiceLineRows';
 import { InvoiceLineSheet } from './InvoiceLineSheet';
 

@@ -5,7 +5,12 @@ import { createRequiredSchema, createTaxRateSchema } from '../../core/formSchema
 import type { LocaleSettings } from '../../core/locale';
 import { toLocalDate, type IsoDate } from '../../domain/dates';
 import { MAX_INVOICE_TOTAL } from '../../domain/limits';
-import { invoiceFields, type Invoice, type InvoiceLine } from '../../domain/records/invoice';
+import {
+  invoiceFields,
+  type Invoice,
+  type InvoiceLine,
+  type InvoiceValues,
+} from '../../domain/records/invoice';
 import type { Job } from '../../domain/records/job';
 import type { Team } from '../../domain/records/team';
 import { calculateInvoiceTotals } from '../../domain/rules/invoiceTotals';
@@ -18,8 +23,6 @@ export interface InvoiceInput {
   taxRatePct: string;
   notes?: string | null;
 }
-
-export type InvoiceValues = Pick<Invoice, keyof typeof invoiceFields>;
 
 export function createInvoiceFormSchema(
   locale: LocaleSettings,

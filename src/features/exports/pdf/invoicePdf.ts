@@ -1,7 +1,8 @@
 import type { Formatter } from '../../../core/formatter';
 import { formatInvoiceNumber } from '../../../core/labels';
+import { completeInvoice } from '../../../domain/mutations/invoiceHandlers';
 import { requireRecord } from '../../../domain/mutations/preconditions';
-import type { Invoice } from '../../../domain/records/invoice';
+import type { Invoice, InvoiceValues } from '../../../domain/records/invoice';
 import { calculateLineAmount } from '../../../domain/rules/invoiceTotals';
 import type { ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
@@ -39,11 +40,15 @@ function renderLines(
   ]);
 }
 
+/** With `unsavedValues`, renders the invoice that saving them would produce. */
 export function buildInvoicePdf(
   { records, team, formatter }: ExportContext,
   invoiceId: string,
+  unsavedValues?: InvoiceValues,
 ): ExportFile {
-  const invoice = requireRecord(records, 'invoice', invoiceId);
+  const invoice = unsavedValues
+    ? completeInvoice(records, team, { id: invoiceId, ...unsavedValues })
+    : requireRecord(records, 'invoice', invoiceId);
   const job = invoice.jobId === null ? undefined : records.job.get(invoice.jobId);
   const numberText = formatInvoiceNumber(invoice);
   return buildPdfFile(team, {
