@@ -14,20 +14,28 @@ const completeDraft = buildAssessment({
 });
 
 it('names no omission for a complete draft', () => {
-  expect(summarizeSignOff(completeDraft, [buildHazard()], 0)).toBe(
-    '1 hazard, highest risk 6 Medium.\n\nSigning locks it. Any later change needs a new revision.',
-  );
+  expect(summarizeSignOff(completeDraft, [buildHazard()], 0)).toEqual({
+    message:
+      '1 hazard, highest risk 6 Medium.\n\nSigning locks it. Any later change needs a new revision.',
+    tone: 'ok',
+  });
 });
 
 it.each([
   ['Left blank: nearest hospital, rescue climber.', { hospital: ' ', rescueClimberId: null }],
   ['Not checked: overhead power lines.', { hazardFreeCategories: HAZARD_CATEGORIES.slice(1) }],
 ])('includes "%s" in the summary', (expectedText, fields) => {
-  expect(summarizeSignOff({ ...completeDraft, ...fields }, [], 0)).toContain(expectedText);
+  expect(summarizeSignOff({ ...completeDraft, ...fields }, [], 0).message).toContain(expectedText);
+});
+
+it('has the warning tone when a field is blank', () => {
+  expect(summarizeSignOff({ ...completeDraft, hospital: '' }, [], 0).tone).toBe('warning');
 });
 
 it('counts the reports that the draft omits', () => {
-  expect(summarizeSignOff(completeDraft, [], 2)).toContain('Not added: 2 reported hazards.');
+  expect(summarizeSignOff(completeDraft, [], 2).message).toContain(
+    'Not added: 2 reported hazards.',
+  );
 });
 
 it('counts the other hazards that block sign-off', () => {

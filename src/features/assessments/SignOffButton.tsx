@@ -44,10 +44,9 @@ export function SignOffButton({
     if (!(await flushEdits())) return;
     const isConfirmed = await requestConfirmation({
       title: `Sign off as ${displayName}?`,
-      message: summarizeSignOff(draft, hazards, openReports.length),
+      ...summarizeSignOff(draft, hazards, openReports.length),
       confirmLabel: 'Sign and lock',
       cancelLabel: 'Keep editing',
-      tone: 'ok',
       glyph: PenLine,
     });
     if (!isConfirmed) return;

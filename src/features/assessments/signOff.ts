@@ -21,12 +21,12 @@ export function describeMissingControls(hazard: Hazard, otherCount: number): str
   return `${reason} ${formatCount(otherCount, 'other hazard needs', 'other hazards need')} them too.`;
 }
 
-/** Returns the text that the signer confirms. It names everything that is left out. */
+/** Returns the `message` that the signer confirms. `tone` is `warning` if it lists an omission. */
 export function summarizeSignOff(
   draft: Assessment,
   hazards: readonly Hazard[],
   openReportCount: number,
-): string {
+): { message: string; tone: 'ok' | 'warning' } {
   const highestScore = findHighestScore(hazards);
   const uncheckedLabels = listHazardGroups(draft, hazards)
     .filter((group) => !group.isChecked)
@@ -34,16 +34,19 @@ export function summarizeSignOff(
   const blankFields = DETAIL_FIELDS.filter((field) => !draft[field]?.trim());
   const blankLabels = blankFields.map((field) => DETAIL_LABELS[field]);
 
+  const omissions = [
+    formatLabelList('Not checked', uncheckedLabels),
+    formatLabelList('Left blank', blankLabels),
+    openReportCount > 0 && `Not added: ${formatCount(openReportCount, 'reported hazard')}.`,
+  ].filter(Boolean);
   const paragraphs = [
     highestScore === null
       ? 'No hazards recorded.'
       : `${formatCount(hazards.length, 'hazard')}, highest risk ${formatRiskScore(highestScore)}.`,
-    formatLabelList('Not checked', uncheckedLabels),
-    formatLabelList('Left blank', blankLabels),
-    openReportCount > 0 && `Not added: ${formatCount(openReportCount, 'reported hazard')}.`,
+    ...omissions,
     'Signing locks it. Any later change needs a new revision.',
   ];
-  return paragraphs.filter(Boolean).join('\n\n');
+  return { message: paragraphs.join('\n\n'), tone: omissions.length > 0 ? 'warning' : 'ok' };
 }
 
 export function createSignMutation(
