@@ -80,7 +80,7 @@ function HazardEditForm({
       }
     >
       <DescriptionFields form={form} initialHazard={initialHazard} />
-      <ScoreFields form={form} />
+      <ScoreFields form={form} isReport={isReport} />
       <ControlFields form={form} />
       {initialStatus === 'draft' && <ResidualScoreFields form={form} />}
     </FormScreen>

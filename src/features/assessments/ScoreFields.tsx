@@ -34,7 +34,13 @@ function ScoreBanner({ score, message }: { score: number | null; message: string
   );
 }
 
-function LiveScore({ form }: { form: HazardForm }): ReactNode {
+interface ScoreFieldsProps {
+  form: HazardForm;
+  /** A report has no sign-off, so it does not require controls. */
+  isReport: boolean;
+}
+
+function LiveScore({ form, isReport }: ScoreFieldsProps): ReactNode {
   const [likelihood, severity, selectedControls, customControls] = useWatch({
     control: form.control,
     name: ['likelihood', 'severity', 'selectedControls', 'customControls'],
@@ -44,20 +50,21 @@ function LiveScore({ form }: { form: HazardForm }): ReactNode {
   }
   const controls = joinControls({ selectedControls, customControls });
   const hazard = { likelihood, severity, controls };
+  const isBlocking = !isReport && isMissingControls(hazard);
   return (
     <ScoreBanner
       score={calculateRiskScore(hazard)}
-      message={isMissingControls(hazard) ? 'Needs controls before sign-off.' : 'Before controls'}
+      message={isBlocking ? 'Needs controls before sign-off.' : 'Before controls'}
     />
   );
 }
 
-export function ScoreFields({ form }: { form: HazardForm }): ReactNode {
+export function ScoreFields({ form, isReport }: ScoreFieldsProps): ReactNode {
   return (
     <>
       <RatingField form={form} name="likelihood" />
       <RatingField form={form} name="severity" />
-      <LiveScore form={form} />
+      <LiveScore form={form} isReport={isReport} />
     </>
   );
 }
