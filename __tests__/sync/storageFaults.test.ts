@@ -12,10 +12,10 @@ import { createTestServer } from '../helpers/testServer';
 
 const SAVE_TASK = { type: 'saveTask', payload: buildTask() };
 const START_ASSESSMENT = { type: 'startAssessment', payload: { jobId: JOB_ID } };
-const buildSignature = (hazards) => ({
+const SIGN_ASSESSMENT = {
   type: 'signAssessment',
-  payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards },
-});
+  payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] },
+};
 
 let server;
 let owner;
@@ -96,24 +96,16 @@ describe('a kill between listing a rejected mutation and dequeuing it', () => {
     expect(device.listUnsavedEntries()).toEqual([]);
   });
 
-  it('reports each edit of a signed hazard once, without the values of a later edit', async () => {
-    const hazard = buildHazard({ likelihood: 2, severity: 3 });
-    await owner.pushMutations(START_ASSESSMENT, { type: 'saveHazard', payload: hazard });
-    await syncOnce();
-    await device.enqueueMutations(
-      { type: 'saveHazard', payload: { id: hazard.id, likelihood: 5 } },
-      { type: 'saveHazard', payload: { id: hazard.id, severity: 1 } },
-    );
-    await owner.pushMutations(buildSignature([hazard]));
+  it('sends one report for a hazard that arrived after the signature', async () => {
+    await device.enqueueMutations(START_ASSESSMENT, { type: 'saveHazard', payload: buildHazard() });
+    await owner.pushMutations(START_ASSESSMENT, SIGN_ASSESSMENT);
     await syncWithWriteLimit(2);
     await device.restartApp();
+    const pushMutations = jest.spyOn(device.services.apiClient, 'pushMutations');
 
     await syncOnce();
 
-    expect(device.listRecords('hazardReport')).toMatchObject([
-      { likelihood: 5, severity: 3 },
-      { severity: 1 },
-    ]);
+    expect(pushMutations.mock.lastCall[1].mutations).toMatchObject([{ type: 'reportHazard' }]);
   });
 });
 
@@ -147,7 +139,7 @@ describe.each([
 
   it('does not stop a queued hazard from becoming a report', async () => {
     await device.enqueueMutations(START_ASSESSMENT, { type: 'saveHazard', payload: buildHazard() });
-    await owner.pushMutations(START_ASSESSMENT, buildSignature([]));
+    await owner.pushMutations(START_ASSESSMENT, SIGN_ASSESSMENT);
     corruptBucket();
     await device.restartApp();
 

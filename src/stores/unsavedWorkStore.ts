@@ -22,6 +22,8 @@ export interface UnsavedEntry {
   content: UnsavedContent;
   /** The names of the records that `content` refers to, which may be deleted later. */
   nameById: Record<string, string>;
+  /** Whether `content` was also queued as a `reportHazard` mutation. */
+  isHazardReported?: boolean;
 }
 
 export interface UnsavedWorkState {
