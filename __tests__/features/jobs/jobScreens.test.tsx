@@ -191,13 +191,15 @@ describe('job detail', () => {
     await expectServerRecords(owner, 'job', [{ status: 'cancelled' }]);
   });
 
-  it('does not require an assessment on a cancelled job', async () => {
+  it('has no action that plans work on a cancelled job', async () => {
     await seedJob({}, { type: 'setJobStatus', payload: { id: JOB_ID, status: 'cancelled' } });
 
     await renderAsOwner(JOB_URL);
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-    expect(screen.queryByText('Needed before work starts')).not.toBeOnTheScreen();
+    expect(
+      screen.queryAllByRole('button', { name: /Start risk assessment|Add appointment|Add task/ }),
+    ).toHaveLength(0);
   });
 
   it('shares the signed assessment from the delete dialog and keeps the job', async () => {

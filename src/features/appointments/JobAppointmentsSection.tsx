@@ -12,7 +12,7 @@ import { joinDetails } from '../../core/text';
 import { toLocalDate } from '../../domain/dates';
 import type { Appointment } from '../../domain/records/job';
 import { useCurrentTime } from '../../stores/clockStore';
-import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
+import { useIsOwner, useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { AppointmentRow } from './AppointmentRow';
 import { getDateRange, sortAppointments } from './appointmentTimes';
 
@@ -47,6 +47,9 @@ export function JobAppointmentsSection({ jobId }: { jobId: string }): ReactNode 
   const isOwner = useIsOwner();
   const currentTime = useCurrentTime();
   const appointments = useRecordsWhere('appointment', 'jobId', jobId);
+  const isCancelled = useRecord('job', jobId)?.status === 'cancelled';
+  if (isCancelled && appointments.length === 0) return null;
+
   const addAction = {
     label: '+ Add',
     accessibilityLabel: 'Add appointment',
@@ -54,7 +57,7 @@ export function JobAppointmentsSection({ jobId }: { jobId: string }): ReactNode 
   };
 
   return (
-    <Section title="Appointments" action={isOwner && addAction}>
+    <Section title="Appointments" action={isOwner && !isCancelled && addAction}>
       <RowGroup>
         {sortAppointments(appointments, currentTime).map((appointment) => (
           <JobAppointmentRow key={appointment.id} appointment={appointment} />

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../core/text';
 import { useCurrentDate } from '../../stores/clockStore';
-import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
+import { useIsOwner, useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { sortTasks } from './taskList';
 import { TaskRow } from './TaskRow';
 
@@ -20,6 +20,9 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
   const isOwner = useIsOwner();
   const currentDate = useCurrentDate();
   const tasks = useRecordsWhere('task', 'jobId', jobId);
+  const isCancelled = useRecord('job', jobId)?.status === 'cancelled';
+  if (isCancelled && tasks.length === 0) return null;
+
   const doneCount = tasks.filter((task) => task.done).length;
   const title = joinDetails('Tasks', tasks.length > 0 && `${doneCount} of ${tasks.length} done`);
   const addAction = {
@@ -29,7 +32,7 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
   };
 
   return (
-    <Section title={title} action={isOwner && addAction}>
+    <Section title={title} action={isOwner && !isCancelled && addAction}>
       <RowGroup>
         {sortTasks(tasks, currentDate).map((task) => (
           <TaskRow
