@@ -11,21 +11,15 @@ import { UnsentLabel } from '../../components/UnsentLabel';
 import { useFormatter } from '../../components/useFormatter';
 import { joinDetails } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
-import { toLocalDate } from '../../domain/dates';
-import { isOpenStatus } from '../../domain/rules/jobStatus';
 import { useCurrentDate } from '../../stores/clockStore';
+import { describeJobTiming } from './describeJobTiming';
 import type { JobEntry } from './jobList';
 import { QuotedAmount } from './QuotedAmount';
 
 export function JobCard({ job, clientName, nextAppointment }: JobEntry): ReactNode {
-  const { formatDayAndTime, formatDayInSentence } = useFormatter();
+  const formatter = useFormatter();
   const currentDate = useCurrentDate();
-
-  function describeTiming(): string {
-    if (nextAppointment) return formatDayAndTime(nextAppointment.start, currentDate);
-    if (isOpenStatus(job.status)) return 'Nothing booked';
-    return `Updated ${formatDayInSentence(toLocalDate(job.updatedAt), currentDate)}`;
-  }
+  const timingText = describeJobTiming({ job, nextAppointment }, formatter, currentDate);
 
   return (
     <Card onPress={() => router.navigate(`/jobs/${job.id}`)}>
@@ -41,7 +35,7 @@ export function JobCard({ job, clientName, nextAppointment }: JobEntry): ReactNo
         </AppText>
       </View>
       <View style={styles.line}>
-        <IconText glyph={Calendar} text={describeTiming()} />
+        <IconText glyph={Calendar} text={timingText} />
         <QuotedAmount amount={job.quotedAmount} />
       </View>
       <UnsentLabel recordId={job.id} />
