@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { triggerSync } from '../../preview/automation/previewControls';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const getBlockedPath: Scenario['path'] = (team) =>
@@ -9,12 +10,8 @@ const getSignedPath: Scenario['path'] = (team) =>
   `/assessments/${team.assessmentIds.signedWithReport}`;
 const getUnassessedJobPath: Scenario['path'] = (team) => `/jobs/${team.jobIds.hedgeReduction}`;
 
-async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).first().click();
-}
-
 async function rateChainsawHazard(page: Page): Promise<void> {
-  await clickButtons(page, /^Equipment/, /^Chainsaw$/);
+  await pressButtons(page, /^Equipment/, /^Chainsaw$/);
   await page.getByRole('radio', { name: 'Likelihood 4' }).click();
   await page.getByRole('radio', { name: 'Severity 4' }).click();
 }
@@ -33,14 +30,14 @@ export const scenarios: Scenario[] = [
     name: 'assessments-empty',
     account: 'owner',
     path: getUnassessedJobPath,
-    prepare: (page) => clickButtons(page, 'Start risk assessment'),
+    prepare: (page) => pressButtons(page, 'Start risk assessment'),
   },
   {
-    name: 'assessments-offer',
+    name: 'assessments-suggestion',
     account: 'owner',
     path: getUnassessedJobPath,
     async prepare(page) {
-      await clickButtons(page, 'Start risk assessment');
+      await pressButtons(page, 'Start risk assessment');
       await page.getByRole('button', { name: 'Use these details' }).scrollIntoViewIfNeeded();
     },
   },
@@ -48,7 +45,18 @@ export const scenarios: Scenario[] = [
     name: 'assessments-group',
     account: 'owner',
     path: getBlockedPath,
-    prepare: (page) => clickButtons(page, 'Overhead power lines'),
+    prepare: (page) => pressButtons(page, 'Overhead power lines'),
+  },
+  {
+    name: 'assessments-group-after-guidance',
+    account: 'member',
+    path: getBlockedPath,
+    async prepare(page) {
+      await pressButtons(page, /^Equipment/);
+      await page.getByRole('dialog').getByRole('button').last().click();
+      await pressButtons(page, /^Back$/);
+      await page.getByRole('dialog').waitFor();
+    },
   },
   {
     name: 'assessments-hazard',
@@ -73,17 +81,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'assessments-sign-off-refused',
+    name: 'assessments-sign-off-rejected',
     account: 'owner',
     path: getBlockedPath,
-    prepare: (page) => clickButtons(page, 'Sign off'),
+    prepare: (page) => pressButtons(page, 'Sign off'),
   },
   {
     name: 'assessments-sign-off-summary',
     account: 'crewLeader',
     path: getUnassessedJobPath,
     prepare: (page) =>
-      clickButtons(page, 'Start risk assessment', 'None here: Weather', /^Sign off$/),
+      pressButtons(page, 'Start risk assessment', 'None here: Weather', /^Sign off$/),
   },
   { name: 'assessments-signed', account: 'owner', path: getSignedPath },
   {
@@ -95,13 +103,13 @@ export const scenarios: Scenario[] = [
     name: 'assessments-revised',
     account: 'owner',
     path: getSignedPath,
-    prepare: (page) => clickButtons(page, 'Revise', 'Start revision'),
+    prepare: (page) => pressButtons(page, 'Revise', 'Start revision'),
   },
   {
     name: 'assessments-report-invalid',
     account: 'member',
     path: getSignedPath,
-    prepare: (page) => clickButtons(page, 'Report a hazard', 'Report hazard'),
+    prepare: (page) => pressButtons(page, 'Report a hazard', 'Report hazard'),
   },
   { name: 'assessments-deleted', account: 'owner', path: '/assessments/deleted' },
 ];

@@ -1,3 +1,4 @@
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const getClientPath: Scenario['path'] = (team) => `/clients/${team.clientIds.millHouse}`;
@@ -17,7 +18,7 @@ export const scenarios: Scenario[] = [
     name: 'clients-detail-menu',
     account: 'owner',
     path: getClientPath,
-    prepare: (page) => page.getByRole('button', { name: 'More actions' }).click(),
+    prepare: (page) => pressButtons(page, 'More actions'),
   },
   {
     name: 'clients-edit-invalid',
@@ -25,7 +26,7 @@ export const scenarios: Scenario[] = [
     path: '/client-edit',
     async prepare(page) {
       await page.getByLabel('Email').fill('mill.house');
-      await page.getByRole('button', { name: 'Save client' }).click();
+      await pressButtons(page, 'Save client');
     },
   },
   {
@@ -34,7 +35,7 @@ export const scenarios: Scenario[] = [
     path: '/client-edit',
     async prepare(page) {
       await page.getByLabel('Client name').fill('Corve Farm');
-      await page.getByRole('button', { name: 'Close' }).click();
+      await pressButtons(page, 'Close');
     },
   },
 ];

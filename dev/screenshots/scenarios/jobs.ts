@@ -1,16 +1,11 @@
 import { getRelativeDate } from '../../fixtures/relativeDates';
 import type { JobIds } from '../../fixtures/sampleRecords/jobs';
 import { triggerSync } from '../../preview/automation/previewControls';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 function createJobPath(jobName: keyof JobIds, prefix = '/jobs/'): Scenario['path'] {
   return (team) => `${prefix}${team.jobIds[jobName]}`;
-}
-
-function pressButtons(...names: (string | RegExp)[]): Scenario['prepare'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-  };
 }
 
 const listScenarios: Scenario[] = [
@@ -18,7 +13,12 @@ const listScenarios: Scenario[] = [
   { name: 'jobs-list-member', account: 'member', path: '/jobs', isOffline: true },
   { name: 'jobs-list-empty', account: 'emptyTeam', path: '/jobs' },
   { name: 'jobs-list-long', account: 'longContent', path: '/jobs' },
-  { name: 'jobs-list-export', account: 'owner', path: '/jobs', prepare: pressButtons('Export') },
+  {
+    name: 'jobs-list-export',
+    account: 'owner',
+    path: '/jobs',
+    prepare: (page) => pressButtons(page, 'Export'),
+  },
   {
     name: 'jobs-list-no-results',
     account: 'owner',
@@ -59,25 +59,25 @@ const detailScenarios: Scenario[] = [
     name: 'jobs-start-work-prompt',
     account: 'owner',
     path: createJobPath('crownReduction'),
-    prepare: pressButtons('Start work'),
+    prepare: (page) => pressButtons(page, /^Start work$/),
   },
   {
     name: 'jobs-status-sheet',
     account: 'owner',
     path: createJobPath('fellPoplars'),
-    prepare: pressButtons('Change status'),
+    prepare: (page) => pressButtons(page, 'Change status'),
   },
   {
     name: 'jobs-site-pin',
     account: 'owner',
     path: createJobPath('crownReduction'),
-    prepare: pressButtons('Site pin'),
+    prepare: (page) => pressButtons(page, 'Site pin'),
   },
   {
     name: 'jobs-delete',
     account: 'owner',
     path: createJobPath('limePollard'),
-    prepare: pressButtons('More actions', 'Delete job'),
+    prepare: (page) => pressButtons(page, 'More actions', 'Delete job'),
   },
 ];
 
@@ -87,14 +87,34 @@ const formScenarios: Scenario[] = [
     name: 'jobs-edit-invalid',
     account: 'owner',
     path: '/job-edit',
-    prepare: pressButtons('Save job'),
+    prepare: (page) => pressButtons(page, 'Save job'),
+  },
+  {
+    name: 'jobs-edit-new-client',
+    account: 'emptyTeam',
+    path: '/job-edit',
+    prepare: (page) => pressButtons(page, /^Client:/),
+  },
+  {
+    name: 'jobs-task-job-deleted',
+    account: 'owner',
+    path: createJobPath('fellPoplars'),
+    async prepare(page, team) {
+      await pressButtons(page, 'Add task');
+      await page.getByLabel('Task title').fill('Collect the key');
+      await team.pushAs('owner', [{ type: 'deleteJob', payload: { id: team.jobIds.fellPoplars } }]);
+      await triggerSync(page);
+      await page.getByText('Change status').waitFor({ state: 'detached' });
+      await pressButtons(page, 'Save task');
+      await page.getByText('This job is gone').waitFor();
+    },
   },
   ...(['denied', 'unavailable'] as const).map((locationFailure): Scenario => ({
     name: `jobs-edit-location-${locationFailure}`,
     account: 'owner',
     path: '/job-edit',
     previewOptions: { locationFailure },
-    prepare: pressButtons('Use my location', 'Continue'),
+    prepare: (page) => pressButtons(page, 'Use my location', 'Continue'),
   })),
   {
     name: 'jobs-quote',
@@ -111,13 +131,13 @@ const formScenarios: Scenario[] = [
     name: 'jobs-appointment-job-picker',
     account: 'owner',
     path: `/appointment-edit?date=${getRelativeDate(4)}`,
-    prepare: pressButtons(/^Job:/),
+    prepare: (page) => pressButtons(page, /^Job:/),
   },
   {
     name: 'jobs-appointment-consent',
     account: 'owner',
     path: createJobPath('protectedBeech', '/appointment-edit?jobId='),
-    prepare: pressButtons('Save appointment'),
+    prepare: (page) => pressButtons(page, 'Save appointment'),
   },
   {
     name: 'jobs-task-edit',
