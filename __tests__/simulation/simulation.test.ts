@@ -9,20 +9,27 @@ import { startSimulatedServer } from './simulatedServer';
 import { listReappliedMutations } from './syncProperties';
 
 // `npm run simulate` starts with these histories, and shrinks one that fails.
-const HISTORIES = fc.sample(historyArbitrary, { seed: 1, numRuns: 60 });
+const HISTORIES = fc.sample(historyArbitrary, { seed: 1, numRuns: 400 });
+const SAMPLE_SIZE = 60;
+
+jest.setTimeout(300_000);
 
 let server;
-let outcomes;
+const outcomes = [];
 
-async function runHistories(histories) {
-  const results = [];
-  for (const history of histories) results.push(await runHistory(server, history));
-  return results;
+async function runNextHistory() {
+  outcomes.push(await runHistory(server, HISTORIES[outcomes.length]));
+}
+
+/** Runs beyond the sample when needed, because any change to the app shifts where races occur. */
+async function hasMatchingOutcome(isMatch) {
+  while (!outcomes.some(isMatch) && outcomes.length < HISTORIES.length) await runNextHistory();
+  return outcomes.some(isMatch);
 }
 
 beforeAll(async () => {
   server = await startSimulatedServer();
-  outcomes = await runHistories(HISTORIES);
+  while (outcomes.length < SAMPLE_SIZE) await runNextHistory();
 });
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => server.close());
@@ -34,23 +41,25 @@ describe('in every history', () => {
 });
 
 describe('in some history', () => {
-  it.each(Object.entries(PREDICATE_BY_RACE))('%s', (_race, hasRace) => {
-    expect(outcomes.some(hasRace)).toBe(true);
+  it.each(Object.entries(PREDICATE_BY_RACE))('%s', async (_race, hasRace) => {
+    expect(await hasMatchingOutcome(hasRace)).toBe(true);
   });
 
-  it('the server applies each type of mutation', () => {
-    const mutations = outcomes.flatMap(({ appliedMutations }) => appliedMutations);
+  it.each(Object.keys(payloadSchemaByType))('the server applies %s', async (expectedType) => {
+    const hasType = ({ appliedMutations }) =>
+      appliedMutations.some(({ type }) => type === expectedType);
 
-    expect(new Set(mutations.map(({ type }) => type))).toEqual(
-      new Set(Object.keys(payloadSchemaByType)),
-    );
+    expect(await hasMatchingOutcome(hasType)).toBe(true);
   });
 });
 
 it('finds a mutation applied twice when the server does not deduplicate retries', async () => {
   jest.spyOn(server.database.records, 'listAppliedMutationIds').mockResolvedValue([]);
 
-  const faultyOutcomes = await runHistories(HISTORIES.slice(0, 3));
+  const violations = [];
+  for (const history of HISTORIES.slice(0, 5)) {
+    violations.push(...listReappliedMutations(await runHistory(server, history)));
+  }
 
-  expect(faultyOutcomes.flatMap(listReappliedMutations)).not.toEqual([]);
+  expect(violations).not.toEqual([]);
 });
