@@ -51,7 +51,8 @@ export function HazardGroupRow({
         <View style={styles.fill}>
           <ListRow
             title={title}
-            subtitle="Not checked"
+            subtitle="+ Add hazard"
+            subtitleTone="ok"
             leading={<IconTile glyph={glyph} tone="neutral" />}
             trailing={null}
             onPress={onPress}
