@@ -1,3 +1,4 @@
+import { describeErrorCode } from '../../core/errorMessages';
 import { RuleError, type ErrorCode } from '../../domain/errors';
 import type { Mutation } from '../../domain/mutations/mutation';
 import { useServices } from '../../services/servicesContext';
@@ -29,7 +30,7 @@ export function useSaveInput(
       return createMutationEntry(teamStore.getState(), rejectedMutation, error.code);
     });
     await addUnsavedEntries(entries);
-    showErrorToast('Another phone got there first. What you entered is kept under Not saved.');
+    showErrorToast(`${describeErrorCode(error.code)} What you entered is kept under Not saved.`);
   }
 
   return function saveInput(mutations, onEnqueued) {
