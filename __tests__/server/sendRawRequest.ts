@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { text } from 'node:stream/consumers';
+
+const RESPONSE_TIMEOUT_MS = 5_000;
+
+/** Sends `path`, `body` and `headers` unmodified, which axios does not. The response body is text. */
+export async function sendRawRequest(server, token, { method, path, body = '', headers = {} }) {
+  const request = http.request(server.url, {
+    method,
+    path,
+    signal: AbortSignal.timeout(RESPONSE_TIMEOUT_MS),
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/json',
+      'Transfer-Encoding': 'chunked',
+      ...headers,
+    },
+  });
+  const [response] = await once(request.end(body), 'response');
+  return { status: response.statusCode, headers: response.headers, body: await text(response) };
+}
