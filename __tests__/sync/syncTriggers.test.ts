@@ -53,6 +53,41 @@ it('syncs on return to the foreground', async () => {
   expect(httpTransport).toHaveBeenCalledTimes(1);
 });
 
+describe('lastSyncedAt', () => {
+  async function restartOffline() {
+    httpTransport.mockResolvedValue(null);
+    await device.restartApp();
+  }
+
+  it('survives a kill after the first sync', async () => {
+    const expectedTime = device.getSyncStatus().lastSyncedAt;
+
+    await restartOffline();
+
+    expect(device.getSyncStatus().lastSyncedAt).toBe(expectedTime);
+  });
+
+  it('is that of the last poll before the app entered the background', async () => {
+    const expectedTime = '2030-01-01T09:00:00.000Z';
+    device.services.clock.setCurrentTime(expectedTime);
+    await jest.advanceTimersByTimeAsync(15_000);
+    device.services.appStateMonitor.setForeground(false);
+
+    await restartOffline();
+
+    expect(device.getSyncStatus().lastSyncedAt).toBe(expectedTime);
+  });
+
+  it('is not written by an idle poll', async () => {
+    await jest.advanceTimersByTimeAsync(15_000);
+    const writeSpy = jest.spyOn(device.services.keyValueStorage, 'writeEntries');
+
+    await jest.advanceTimersByTimeAsync(45_000);
+
+    expect(writeSpy).not.toHaveBeenCalled();
+  });
+});
+
 it('syncs on reconnect', async () => {
   device.setConnected(false);
 

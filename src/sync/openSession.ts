@@ -1,6 +1,7 @@
 import { removeKeysWithPrefix } from '../db/jsonStorage';
 import { createRecordStorage } from '../db/recordStorage';
 import { getTeamKeyPrefix, listStoredTeamIds, type TeamScope } from '../db/storageKeys';
+import { openSyncTimeStorage } from '../db/syncTimeStorage';
 import type { Session } from '../domain/api/accountSchemas';
 import { openPhotoStore, type PhotoStore } from '../stores/photoStore';
 import { openTeamStore, type TeamStore } from '../stores/teamStore';
@@ -83,6 +84,10 @@ export async function openSession(
   const scope = { userId, teamId };
   const teamStore = await openTeamStore(services, scope);
   await removeAbandonedPhotos(stores, teamStore);
-  const syncEngine = startSyncEngine({ ...stores, services, session, teamStore }, onAccessLost);
+  const syncEngine = startSyncEngine(
+    { ...stores, services, session, teamStore },
+    await openSyncTimeStorage(services, scope),
+    onAccessLost,
+  );
   return { ...stores, session, workspace: { ...stores, scope, teamStore, syncEngine } };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSingleFlight } from '../core/singleFlight';
+import type { SyncTimeStorage } from '../db/syncTimeStorage';
 import type { IsoInstant } from '../domain/dates';
 import { calculateRetryDelayMs } from './backoff';
 import { downloadPhoto, syncPhotos } from './photoSync';
@@ -12,7 +13,7 @@ const POLL_INTERVAL_MS = 15_000;
 export interface SyncStatus {
   /** Why the phone is not in step with the server, or null when it is. */
   problem: 'offline' | 'storage_failed' | null;
-  /** Null until a sync has succeeded since the app started. */
+  /** Null until a sync has succeeded on this phone. */
   lastSyncedAt: IsoInstant | null;
   /** The size so far of a download that takes several pages. */
   downloadedRecordCount: number;
@@ -30,6 +31,7 @@ export interface SyncEngine {
 /** Syncs now, after each edit, on reconnect, on foreground and on a timer, until `stopSync`. */
 export function startSyncEngine(
   dependencies: Omit<SyncContext, 'signal'>,
+  { initialSyncTime, saveSyncTime }: SyncTimeStorage,
   onAccessLost: (reason: AccessLoss) => void,
 ): SyncEngine {
   const { services, teamStore } = dependencies;
@@ -37,7 +39,7 @@ export function startSyncEngine(
   const context = { ...dependencies, signal: abortController.signal };
   const statusStore = createStore<SyncStatus>(() => ({
     problem: null,
-    lastSyncedAt: null,
+    lastSyncedAt: initialSyncTime,
     downloadedRecordCount: 0,
   }));
   const runRecordSync = createRecordSync(context, (downloadedRecordCount) =>
@@ -82,8 +84,11 @@ export function startSyncEngine(
     try {
       await runRecordSync();
       failureCount = 0;
+      const isFirstSync = statusStore.getState().lastSyncedAt === initialSyncTime;
       const lastSyncedAt = services.clock.getCurrentTime().toISOString();
       statusStore.setState({ problem: null, lastSyncedAt, downloadedRecordCount: 0 });
+      // Later times are stored on entering the background, so that an idle poll writes nothing.
+      if (isFirstSync && !context.signal.aborted) await saveSyncTime(lastSyncedAt);
       void requestPhotoSync();
     } catch (error) {
       handleRecordError(error);
@@ -101,8 +106,12 @@ export function startSyncEngine(
     }),
     services.appStateMonitor.subscribeToForeground((isNowForeground) => {
       isForeground = isNowForeground;
-      if (isForeground) void requestRecordSync();
-      else clearTimeout(timer);
+      if (isForeground) {
+        void requestRecordSync();
+      } else {
+        clearTimeout(timer);
+        void saveSyncTime(statusStore.getState().lastSyncedAt);
+      }
     }),
   ];
   void requestRecordSync();
