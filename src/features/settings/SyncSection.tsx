@@ -6,18 +6,20 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { showErrorToast, showToast } from '../../components/overlays/toast';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../components/useFormatter';
 import { useManualSync } from '../../components/useManualSync';
 import { formatCount } from '../../core/text';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useUnsavedWork } from '../../sync/sessionHooks';
-import { useSyncStatus, useUnsentChangeCount } from '../../sync/workspaceHooks';
+import { useSyncStatus, useUnsentChangeCount, useWorkspace } from '../../sync/workspaceHooks';
 import { SettingsRow } from './SettingsRow';
 
-function formatChangeCount(changeCount: number): string {
-  return changeCount === 0 ? 'Nothing' : formatCount(changeCount, 'change');
-}
+const MESSAGE_BY_PROBLEM = {
+  offline: 'Couldn’t sync. Check your signal and try again.',
+  storage_failed: 'Couldn’t sync. Free up some storage space and try again.',
+};
 
 export function SyncSection(): ReactNode {
   const { formatDayAndTime } = useFormatter();
@@ -26,24 +28,30 @@ export function SyncSection(): ReactNode {
   const unsentCount = useUnsentChangeCount();
   const unsavedCount = useUnsavedWork((state) => state.entries.length);
   const { isSyncing, syncRecords } = useManualSync();
+  const { statusStore } = useWorkspace().syncEngine;
+
+  async function syncAndShowResult(): Promise<void> {
+    await syncRecords();
+    const { problem } = statusStore.getState();
+    if (problem === null) showToast('Synced');
+    else showErrorToast(MESSAGE_BY_PROBLEM[problem]);
+  }
 
   return (
     <Section title="Sync">
       <RowGroup>
         <DetailRow
           label="Last synced"
-          value={
-            lastSyncedAt ? formatDayAndTime(lastSyncedAt, currentDate) : 'Not since the app opened'
-          }
+          value={lastSyncedAt ? formatDayAndTime(lastSyncedAt, currentDate) : 'Not yet'}
         />
         <DetailRow
           label="Waiting to send"
-          value={formatChangeCount(unsentCount)}
+          value={unsentCount > 0 ? formatCount(unsentCount, 'change') : 'Nothing'}
           valueTone={unsentCount > 0 ? 'warning' : undefined}
         />
         <SettingsRow
           title="Not saved"
-          subtitle={formatChangeCount(unsavedCount)}
+          subtitle={unsavedCount > 0 ? formatCount(unsavedCount, 'change') : 'Nothing to sort out'}
           glyph={TriangleAlert}
           tone={unsavedCount > 0 ? 'danger' : undefined}
           onPress={() => router.navigate('/not-saved')}
@@ -55,7 +63,7 @@ export function SyncSection(): ReactNode {
         size="standard"
         glyph={RefreshCw}
         isBusy={isSyncing}
-        onPress={syncRecords}
+        onPress={syncAndShowResult}
       />
     </Section>
   );
