@@ -135,6 +135,22 @@ describe('rejected mutation', () => {
     expect([...hazardReport.values()]).toMatchObject([
       { description: 'Wasp nest', reportedBy: member.memberId },
     ]);
+    expect(device.listUnsavedEntries()).toMatchObject([{ isHazardReported: true }]);
+  });
+
+  it('is not listed as a reported hazard when this phone has deleted the job', async () => {
+    await owner.pushMutations({ type: 'startAssessment', payload: { jobId: JOB_ID } });
+    const device = await startOfflineDevice(owner);
+    await device.enqueueMutations(
+      { type: 'saveHazard', payload: buildHazard() },
+      { type: 'deleteJob', payload: { id: JOB_ID } },
+    );
+    const signature = { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] };
+    await owner.pushMutations({ type: 'signAssessment', payload: signature });
+
+    await reconnectDevice(device);
+
+    expect(device.listUnsavedEntries()).toMatchObject([{ isHazardReported: false }]);
   });
 });
 

@@ -30,9 +30,13 @@ const jobRecords = buildRecordSet({
   assessment: [buildAssessment()],
 });
 
-function describeMutation(mutation, reasonCode = 'record_deleted', records = jobRecords) {
+function buildEntry(mutation, reasonCode, records = jobRecords) {
   const queuedMutation = { id: 'mutation-id', mutation, queuedAt: CREATION_TIME };
-  return describeEntry(createMutationEntry({ records }, queuedMutation, reasonCode), formatter);
+  return createMutationEntry({ records }, queuedMutation, reasonCode);
+}
+
+function describeMutation(mutation, reasonCode = 'record_deleted', records = jobRecords) {
+  return describeEntry(buildEntry(mutation, reasonCode, records), formatter);
 }
 
 /** Returns the text of each mutation and changed record in a generated history. */
@@ -79,14 +83,16 @@ it('lists what was entered for a hazard', () => {
   );
 });
 
-it.each([
-  ['saveHazard', true],
-  ['deleteHazard', false],
-])('says whether %s was reported on the job after a sign-off: %s', (type, isReported) => {
-  const { reason } = describeMutation({ type, payload: buildHazard() }, 'assessment_signed');
+it.each([true, false])(
+  'mentions a hazard report only if one was queued: %s',
+  (isHazardReported) => {
+    const entry = buildEntry({ type: 'saveHazard', payload: buildHazard() }, 'assessment_signed');
 
-  expect(reason.includes('reported on the job instead')).toBe(isReported);
-});
+    const { reason } = describeEntry({ ...entry, isHazardReported }, formatter);
+
+    expect(reason.includes('reported on the job instead')).toBe(isHazardReported);
+  },
+);
 
 it('names the record of a deletion', () => {
   const { subtitle } = describeMutation({ type: 'deleteJob', payload: { id: JOB_ID } });

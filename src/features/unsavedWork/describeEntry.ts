@@ -24,9 +24,8 @@ const REASON_BY_CODE: Record<string, string> = {
   assessment_required: 'The job had no signed risk assessment when this was sent.',
 };
 
-function describeReason({ reasonCode, content }: UnsavedEntry): string {
-  const isHazard = content.kind === 'mutation' && content.mutation.type === 'saveHazard';
-  if (isHazard && reasonCode === 'assessment_signed') {
+function describeReason({ reasonCode, isHazardReported }: UnsavedEntry): string {
+  if (isHazardReported) {
     return 'The risk assessment had already been signed off, so this hazard was reported on the job instead.';
   }
   return REASON_BY_CODE[reasonCode] ?? describeErrorCode(reasonCode);
