@@ -1,6 +1,8 @@
 import { HAZARD_CATEGORIES } from '../../../src/domain/records/assessment';
 import { ARTICLES } from '../../../src/features/safety/articleCatalog';
 import {
+  findArticle,
+  getArticleContent,
   groupArticles,
   listArticlesForTopic,
   searchArticles,
@@ -50,6 +52,24 @@ describe.each(ARTICLES)('article $id', ({ title, body, sources }) => {
 
   it('is found by its title', () => {
     expect(searchTitles(title)).toContain(title);
+  });
+});
+
+describe('power line distance', () => {
+  const getBody = (regionCode) => getArticleContent(findArticle('power-lines'), regionCode).body;
+
+  it.each([
+    ['GB', ['10 m']],
+    ['US', ['10 ft']],
+    ['AU', ['3 m']],
+    ['IE', null],
+    [null, null],
+  ])('in region %s is %j and no other', (regionCode, expectedDistances) => {
+    expect(getBody(regionCode).match(/\d+ (m|ft)\b/g)).toEqual(expectedDistances);
+  });
+
+  it('is left to the network operator in a region without a sourced figure', () => {
+    expect(getBody('IE')).toContain('Ask the network operator');
   });
 });
 

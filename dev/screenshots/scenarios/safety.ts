@@ -18,10 +18,18 @@ export const scenarios: Scenario[] = [
     path: '/safety/shock-loading',
     isOffline: true,
   },
+  { name: 'safety-power-lines', account: 'member', path: '/safety/power-lines' },
+  {
+    name: 'safety-power-lines-other-region',
+    account: 'member',
+    path: '/safety/power-lines',
+    previewOptions: { locale: { regionCode: 'IE' } },
+  },
   {
     name: 'safety-article-sources',
     account: 'owner',
     path: '/safety/power-lines',
-    prepare: (page) => page.getByRole('button', { name: /Queensland/ }).scrollIntoViewIfNeeded(),
+    prepare: (page) =>
+      page.getByRole('button', { name: 'Overhead power lines' }).scrollIntoViewIfNeeded(),
   },
 ];

@@ -12,8 +12,9 @@ import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { useLinks } from '../../components/useLinks';
 import { SPACE } from '../../core/theme/metrics';
+import { useServices } from '../../services/servicesContext';
 import { ArticleBody } from './ArticleBody';
-import { findArticle, getGroupTitle } from './articleQueries';
+import { findArticle, getArticleContent, getGroupTitle } from './articleQueries';
 import type { ArticleSource } from './safetyArticle';
 
 function SourceRow({ source }: { source: ArticleSource }): ReactNode {
@@ -30,8 +31,10 @@ function SourceRow({ source }: { source: ArticleSource }): ReactNode {
 
 export function ArticleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { regionCode } = useServices().locale;
   const article = findArticle(id);
   if (article === undefined) return <Redirect href="/safety" />;
+  const { body, sources } = getArticleContent(article, regionCode);
 
   return (
     <Screen title="Guidance" footer={article.isEmergency && <EmergencyCallButton />}>
@@ -41,10 +44,10 @@ export function ArticleScreen(): ReactNode {
           {article.title}
         </AppText>
       </View>
-      <ArticleBody markdown={article.body} isEmergency={article.isEmergency} />
+      <ArticleBody markdown={body} isEmergency={article.isEmergency} />
       <Section title="Sources">
         <RowGroup>
-          {article.sources.map((source) => (
+          {sources.map((source) => (
             <SourceRow key={source.url} source={source} />
           ))}
         </RowGroup>

@@ -4,6 +4,7 @@ import {
   ARTICLE_CATEGORIES,
   ARTICLE_CATEGORY_LABELS,
   type ArticleCategory,
+  type ArticleContent,
   type GuidanceTopic,
 } from './safetyArticle';
 
@@ -21,6 +22,13 @@ interface ArticleGroup {
 
 export function findArticle(id: string): BundledArticle | undefined {
   return ARTICLES.find((article) => article.id === id);
+}
+
+export function getArticleContent(
+  article: BundledArticle,
+  regionCode: string | null,
+): ArticleContent {
+  return article.contentByRegionCode?.[regionCode ?? ''] ?? article;
 }
 
 export function listArticlesForTopic(topic: GuidanceTopic): BundledArticle[] {

@@ -30,7 +30,13 @@ export interface ArticleSource {
   url: string;
 }
 
-export interface SafetyArticle<Id extends string = string> {
+export interface ArticleContent {
+  /** Markdown that starts with a block quote of key points. Lists must not be nested. */
+  body: string;
+  sources: readonly ArticleSource[];
+}
+
+export interface SafetyArticle<Id extends string = string> extends ArticleContent {
   /** The last segment of the article's route. */
   id: Id;
   title: string;
@@ -41,7 +47,6 @@ export interface SafetyArticle<Id extends string = string> {
   topics: readonly GuidanceTopic[];
   /** Search terms that `title` and `summary` do not contain. */
   keywords: string;
-  /** Markdown that starts with a block quote of key points. Lists must not be nested. */
-  body: string;
-  sources: readonly ArticleSource[];
+  /** Replaces `body` and `sources` in these regions, keyed by ISO 3166-1 alpha-2 code. */
+  contentByRegionCode?: Record<string, ArticleContent>;
 }
