@@ -24,7 +24,7 @@ export const adultCpr: SafetyArticle<'adult-cpr'> = {
 
 ## If they are breathing normally
 
-Don’t give CPR. Call an ambulance, keep the airway open and keep watching their breathing. Tell the call handler about any fall, and follow their advice on moving the casualty.
+Don’t give CPR. Call an ambulance, put them in the recovery position and keep watching their breathing. After a fall, keep the airway open where they lie, and follow the call handler’s advice on moving them.
 `,
   sources: [
     {

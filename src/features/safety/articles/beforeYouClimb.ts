@@ -21,7 +21,7 @@ export const beforeYouClimb: SafetyArticle<'before-you-climb'> = {
 
 Think first about working from the ground or from a platform (MEWP).
 
-In Great Britain, you may use rope and harness only if your assessment shows it is safe, safer equipment isn’t reasonably practicable, and enough of the crew are trained, rescue included.
+In Great Britain, you may use rope and harness only if your assessment shows it is safe, safer equipment isn’t reasonably practicable, and you and enough of the crew are trained, rescue included.
 
 ## Read the tree
 

@@ -27,8 +27,10 @@ export const chainsawBasics: SafetyArticle<'chainsaw-basics'> = {
 
 ## Staying in control
 
+- Put the chain brake on to start the saw, and before you walk or take a hand off it.
 - Stand firmly, with your head and body out of line with the bar.
 - Don’t overreach or cut above shoulder height.
+- Read the tension before you cut. Bent timber pinches on one side and springs on the other.
 - Look behind the cut for anything the tip could meet.
 - Take extra care going back into a cut, and with thin, springy branches.
 

@@ -14,7 +14,7 @@ export const cuttingInTheTree: SafetyArticle<'cutting-in-the-tree'> = {
 
 ## For every cut
 
-1. **Get stable.** Add a lanyard or redirect so you can’t swing. A sling makes a foothold where there is none.
+1. **Tie in twice and get stable.** Have a second attachment, such as a lanyard, so that one cut rope can’t drop you. A redirect stops a swing, and a sling makes a foothold.
 2. **Get the height right:** the saw at hip level for horizontal limbs, and just below the breastbone for upright stems.
 3. **Find every rope.** Keep them clear of the bar and of the falling piece.
 4. **Warn the ground crew** and wait for their answer.
@@ -24,7 +24,7 @@ export const cuttingInTheTree: SafetyArticle<'cutting-in-the-tree'> = {
 
 ## One-handed use
 
-This is the main cause of accidents with these saws. One hand can’t control kickback, and the free arm ends up near the chain.
+One hand can’t control a saw that skates, bounces or kicks back, and the free arm ends up near the chain.
 
 Makers allow it only when no two-handed position is possible, you need the other hand for support, and the saw is at full stretch and out of line with your body. For thin wood at the tips, use a handsaw.
 
@@ -35,6 +35,11 @@ Makers allow it only when no two-handed position is possible, you need the other
 3. Lift the branch to open the cut and ease the saw out.
 `,
   sources: [
+    {
+      title: 'Safe working methods with top-handled chainsaws',
+      publisher: 'HSE',
+      url: 'https://www.hse.gov.uk/research/crr_htm/crr01402.htm',
+    },
     {
       title: 'Top-handled chainsaw guidance, quoting HSE',
       publisher: 'Briants of Risborough',

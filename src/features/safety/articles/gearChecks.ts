@@ -40,13 +40,18 @@ The lifting regulations, LOLER, require a thorough examination by a competent, i
 
 Rigging slings and connectors can count as accessories, so use 6 months unless your examiner sets 12.
 
-Mark each item so it can be traced. Keep each report for 2 years or until the next one, whichever is later.
+Inspect kit between examinations too, and record those inspections in writing. Mark each item so it can be traced. Keep each report for 2 years or until the next one, whichever is later.
 `,
   sources: [
     {
       title: 'When should I retire my equipment?',
       publisher: 'Petzl',
       url: 'https://www.petzl.com/NO/en/Sport/FAQ/when-should-i-retire-my-equipment',
+    },
+    {
+      title: 'Harness manual: lifetime',
+      publisher: 'Petzl, copy',
+      url: 'https://manualslib.mx/manual/232745/Petzl-Navaho-Bod.html?page=6',
     },
     {
       title: 'Harness inspection procedure',
@@ -67,6 +72,16 @@ Mark each item so it can be traced. Keep each report for 2 years or until the ne
       title: 'LOLER inspections',
       publisher: 'The Whole Tree Company',
       url: 'https://thewholetreecompany.co.uk/loler-inspections-oxfordshire/',
+    },
+    {
+      title: 'LOLER examinations and examiners',
+      publisher: 'Red Stag Training',
+      url: 'http://www.redstagtraining.co.uk/loler/',
+    },
+    {
+      title: 'LOLER 1998, regulation 10',
+      publisher: 'legislation.gov.uk',
+      url: 'https://www.legislation.gov.uk/uksi/1998/2307/regulation/10/made?view=plain',
     },
     {
       title: 'LOLER 1998, regulation 11',

@@ -30,7 +30,7 @@ export const severeBleeding: SafetyArticle<'severe-bleeding'> = {
 
 ## Before you need it
 
-Keep a first-aid kit at the tree, so that it stays when the truck leaves to tip.
+Keep the first-aid kit at the tree, not in a truck that may leave to tip. A climber carries their own dressing, within reach of either hand.
 `,
   sources: [
     {

@@ -21,11 +21,12 @@ These are the standards used in Great Britain. Look for them on the label. Other
 - **Eyes:** a mesh visor to EN 1731 or glasses to EN 166.
 - **Ears:** defenders to EN 352.
 - **Legs:** Type C chainsaw trousers, which protect all round. Type A covers the front, and needs justifying in your risk assessment.
+- **Hands:** gloves that suit the task, chosen in your risk assessment.
 - **Feet:** chainsaw boots with good grip.
 
 ## On the ground
 
-Wear an industrial helmet to EN 397. With a saw, add eye, ear, leg and foot protection. Near traffic, add high-visibility clothing. Near a chipper, wear nothing loose.
+Wear an industrial helmet to EN 397. With a saw, add eye, ear, leg and foot protection. Near traffic, add high-visibility clothing. Near a chipper, protect your eyes and ears and wear nothing loose.
 
 ## Reading a trouser label
 
