@@ -5,10 +5,12 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
+import { ConfirmationProvider } from '../components/overlays/confirmation';
+import { OverlayHost } from '../components/overlays/OverlayHost';
 import { Screen } from '../components/screen/Screen';
 import { useFormatter } from '../components/useFormatter';
 import { useAppTheme } from '../core/theme/appTheme';
-import { useSessionState } from '../sync/sessionHooks';
+import { useSignOut } from '../features/account';
 import { useSyncStatus, useTeamState, useWorkspace } from '../sync/workspaceHooks';
 
 const TEXTS_BY_PROBLEM = {
@@ -22,12 +24,11 @@ const TEXTS_BY_PROBLEM = {
   },
 };
 
-/** Stands in for the team's screens until their records are on the phone. */
-export function FirstDownloadScreen(): ReactNode {
+function DownloadStatus(): ReactNode {
   const { palette } = useAppTheme();
   const { formatNumber } = useFormatter();
   const { syncEngine } = useWorkspace();
-  const signOut = useSessionState((state) => state.signOut);
+  const confirmSignOut = useSignOut();
   const isRecovering = useTeamState((state) => state.isRecovering);
   const problem = useSyncStatus((status) => status.problem);
   const recordCount = useSyncStatus((status) => status.downloadedRecordCount);
@@ -35,7 +36,7 @@ export function FirstDownloadScreen(): ReactNode {
   const footer = problem && (
     <>
       <Button label="Try again" onPress={syncEngine.syncRecords} />
-      <Button label="Sign out" variant="text" size="standard" onPress={signOut} />
+      <Button label="Sign out" variant="text" size="standard" onPress={confirmSignOut} />
     </>
   );
 
@@ -61,5 +62,16 @@ export function FirstDownloadScreen(): ReactNode {
         />
       )}
     </Screen>
+  );
+}
+
+/** Replaces the team's `RouteStack`, and so its dialog host, until the records are on the phone. */
+export function FirstDownloadScreen(): ReactNode {
+  return (
+    <OverlayHost>
+      <ConfirmationProvider>
+        <DownloadStatus />
+      </ConfirmationProvider>
+    </OverlayHost>
   );
 }
