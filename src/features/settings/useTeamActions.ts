@@ -21,7 +21,7 @@ interface TeamActionOptions {
   applyResult?: () => Promise<void>;
 }
 
-/** The props of the `Button` that runs the action. */
+/** The props of the `Button` or `SettingsRow` that runs the action. */
 interface TeamAction {
   isBusy: boolean;
   onPress: () => Promise<void>;
@@ -107,6 +107,16 @@ export function useTeamDeparture(): TeamAction {
   const warning = useUnsentWorkWarning();
   const { id } = useCurrentMember();
   const setTeamId = useSessionState((state) => state.setTeamId);
+  const { photoStore, syncEngine } = useWorkspace();
+
+  async function uploadPhotosAndLeave(
+    api: ApiClient,
+    session: Credentials,
+  ): Promise<ApiResult<unknown>> {
+    if (photoStore.getState().pendingUploadIds.size > 0) await syncEngine.syncPhotos();
+    return api.removeMember(session, id);
+  }
+
   return useTeamAction({
     confirmation: {
       title: 'Leave this team?',
@@ -115,7 +125,7 @@ export function useTeamDeparture(): TeamAction {
       tone: 'danger',
       glyph: DoorOpen,
     },
-    callApi: (api, session) => api.removeMember(session, id),
+    callApi: uploadPhotosAndLeave,
     successMessage: 'You’ve left the team',
     applyResult: () => setTeamId(null),
   });
