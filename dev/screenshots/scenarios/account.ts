@@ -4,11 +4,8 @@ import { createApiClient } from '../../../src/services/api/apiClient';
 import { createHttpTransport } from '../../../src/services/api/httpTransport';
 import type { SampleTeam } from '../../fixtures/seedSampleTeam';
 import { setOffline, triggerSync } from '../../preview/automation/previewControls';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).click();
-}
 
 async function changeDisplayName(page: Page): Promise<void> {
   await pressButtons(page, 'Your name');
@@ -22,6 +19,14 @@ async function removeMemberWithUnsentWork(page: Page, team: SampleTeam): Promise
   await apiClient.removeMember(team.owner, team.member.memberId);
   await setOffline(page, false);
   await page.getByText('You’re no longer in your team').waitFor();
+}
+
+async function removeAllMembers(page: Page, team: SampleTeam): Promise<void> {
+  const apiClient = createApiClient(createHttpTransport(team.apiUrl));
+  await apiClient.removeMember(team.owner, team.member.memberId);
+  await apiClient.removeMember(team.owner, team.crewLeader.memberId);
+  await triggerSync(page);
+  await page.getByText('Your team goes too').waitFor();
 }
 
 async function editDeletedClient(page: Page, team: SampleTeam): Promise<void> {
@@ -75,6 +80,7 @@ export const scenarios: Scenario[] = [
     prepare: (page) => pressButtons(page, 'Create an account', 'Create account'),
   },
   { name: 'auth-forgot-password', account: 'signedOut', path: '/forgot-password' },
+  { name: 'auth-link-sent', account: 'signedOut', path: '/sign-in-link?email=sam@example.com' },
   {
     name: 'auth-link-wrong-code',
     ...SIGN_IN,
@@ -151,11 +157,15 @@ export const scenarios: Scenario[] = [
     name: 'account-delete-solo',
     account: 'owner',
     path: '/delete-account',
-    async prepare(page) {
-      await pressButtons(page, 'Tom Reed', 'Remove from team', 'Remove member');
-      await pressButtons(page, 'Priya Nair', 'Remove from team', 'Remove member');
-      await page.getByText('Your team goes too').waitFor();
-      await page.getByText('Member removed').waitFor({ state: 'hidden' });
+    prepare: removeAllMembers,
+  },
+  {
+    name: 'account-delete-solo-assessments',
+    account: 'owner',
+    path: '/delete-account',
+    async prepare(page, team) {
+      await removeAllMembers(page, team);
+      await pressButtons(page, 'Signed risk assessments');
     },
   },
 

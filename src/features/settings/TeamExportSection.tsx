@@ -4,18 +4,24 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { useTable } from '../../sync/workspaceHooks';
+import { useFormatter } from '../../components/useFormatter';
+import { sortBy } from '../../core/collections';
+import { joinDetails } from '../../core/text';
+import { useRecordsWhere, useTable } from '../../sync/workspaceHooks';
 import { useExports } from '../exports';
+import { DocumentExportRow } from './DocumentExportRow';
 import { SettingsRow } from './SettingsRow';
 
 const CSV_FORMAT = 'Spreadsheet (CSV)';
 
-/** Offers each whole-team export that has records. */
+/** Offers each export that has records. */
 export function TeamExportSection(): ReactNode {
   const teamExports = useExports();
+  const { formatDate, formatDateAndTime } = useFormatter();
   const jobs = useTable('job');
   const tasks = useTable('task');
   const invoices = useTable('invoice');
+  const signedAssessments = useRecordsWhere('assessment', 'status', 'signed');
   const appointmentIds = [...useTable('appointment').keys()];
   const gearIds = [...useTable('gearItem').keys()];
   if (jobs.size + gearIds.length + invoices.size === 0) return null;
@@ -60,10 +66,34 @@ export function TeamExportSection(): ReactNode {
           ({ recordCount, ...option }) =>
             recordCount > 0 && <SettingsRow key={option.title} glyph={Share} {...option} />,
         )}
+        {signedAssessments.length > 0 && (
+          <DocumentExportRow
+            title="Signed risk assessments"
+            records={sortBy(signedAssessments, ({ signedAt }) => signedAt ?? '', 'descending')}
+            describeRecord={({ jobId, revision, signedAt }) => ({
+              title: jobs.get(jobId)?.title ?? 'Risk assessment',
+              subtitle: joinDetails(
+                `Revision ${revision}`,
+                signedAt && formatDateAndTime(signedAt),
+              ),
+            })}
+            onShare={teamExports.shareAssessmentPdf}
+          />
+        )}
+        {invoices.size > 0 && (
+          <DocumentExportRow
+            title="Invoices"
+            records={sortBy(invoices.values(), ({ issueDate }) => issueDate, 'descending')}
+            describeRecord={({ clientName, number, issueDate }) => ({
+              title: clientName,
+              subtitle: joinDetails(number, formatDate(issueDate)),
+            })}
+            onShare={teamExports.shareInvoicePdf}
+          />
+        )}
       </RowGroup>
       <AppText variant="secondary">
-        Risk assessments and invoices aren’t in these files. Share the ones you need as PDFs from
-        their own screens.
+        Photos and draft risk assessments aren’t in these files.
       </AppText>
     </Section>
   );
