@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceChips, type ChipOption } from '../../components/Chips';
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { showErrorToast } from '../../components/overlays/toast';
 import { Section } from '../../components/Section';
-import { STORAGE_FAILURE_MESSAGE } from '../../core/errorMessages';
+import { useWriteResult } from '../../components/useWriteResult';
 import { SPACE } from '../../core/theme/metrics';
-import { useServices } from '../../services/servicesContext';
 import { usePreferenceState, type Preferences } from '../../stores/preferenceStore';
 
 const UNIT_OPTIONS: ChipOption<Preferences['units']>[] = [
@@ -23,14 +21,11 @@ const APPEARANCE_OPTIONS: ChipOption<Preferences['appearance']>[] = [
 ];
 
 export function PreferencesSection(): ReactNode {
-  const { logError } = useServices();
+  const awaitWrite = useWriteResult();
   const { preferences, updatePreferences } = usePreferenceState((state) => state);
 
   function savePreferences(changes: Partial<Preferences>): void {
-    updatePreferences(changes).catch((error: unknown) => {
-      logError(error);
-      showErrorToast(STORAGE_FAILURE_MESSAGE);
-    });
+    void awaitWrite(updatePreferences(changes));
   }
 
   return (

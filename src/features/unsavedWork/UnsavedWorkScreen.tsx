@@ -6,12 +6,10 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { useConfirmation } from '../../components/overlays/confirmation';
-import { showErrorToast } from '../../components/overlays/toast';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
+import { useWriteResult } from '../../components/useWriteResult';
 import { sortBy } from '../../core/collections';
-import { STORAGE_FAILURE_MESSAGE } from '../../core/errorMessages';
-import { useServices } from '../../services/servicesContext';
 import { useUnsavedWork } from '../../sync/sessionHooks';
 import { UnsavedEntryCard } from './UnsavedEntryCard';
 
@@ -30,7 +28,7 @@ function ListIntro({ isServerRestored }: { isServerRestored: boolean }): ReactNo
 }
 
 export function UnsavedWorkScreen(): ReactNode {
-  const { logError } = useServices();
+  const awaitWrite = useWriteResult();
   const { entries, dismissEntries } = useUnsavedWork((state) => state);
   const requestConfirmation = useConfirmation();
   const isServerRestored = entries.some(({ reasonCode }) => reasonCode === 'server_restored');
@@ -43,11 +41,7 @@ export function UnsavedWorkScreen(): ReactNode {
       tone: 'danger',
       glyph: Trash,
     });
-    if (!isConfirmed) return;
-    await dismissEntries(ids).catch((error: unknown) => {
-      logError(error);
-      showErrorToast(STORAGE_FAILURE_MESSAGE);
-    });
+    if (isConfirmed) await awaitWrite(dismissEntries(ids));
   }
 
   const footer = entries.length > 1 && (
