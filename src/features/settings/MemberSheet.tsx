@@ -2,13 +2,13 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { UnsentLabel } from '../../components/UnsentLabel';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import type { Member } from '../../domain/records/team';
+import { SettingsRow } from './SettingsRow';
 import { useMemberRemoval, useOwnershipTransfer } from './useTeamActions';
 
 interface MemberSheetProps {
@@ -37,8 +37,10 @@ export function MemberSheet({ member, onDismiss }: MemberSheetProps): ReactNode 
         />
       </RowGroup>
       <UnsentLabel recordId={member.id} />
-      <Button label="Hand over the team" variant="outlined" glyph={Crown} {...ownershipTransfer} />
-      <Button label="Remove from team" variant="outlined" glyph={UserMinus} {...memberRemoval} />
+      <RowGroup>
+        <SettingsRow title="Hand over the team" glyph={Crown} {...ownershipTransfer} />
+        <SettingsRow title="Remove from team" glyph={UserMinus} tone="danger" {...memberRemoval} />
+      </RowGroup>
     </Sheet>
   );
 }
