@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormIntro } from '../../components/form/FormIntro';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { createFailureHandler, FormErrorNotice } from '../../components/form/requestForm';
 import { useAppForm } from '../../components/form/useAppForm';
+import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/toast';
 import { goBack } from '../../components/screen/goBack';
 import { PendingRequestScreen } from '../../components/screen/PendingRequestScreen';
@@ -94,7 +94,9 @@ export function PasswordEditScreen(): ReactNode {
         />
       )}
       <PasswordField control={form.control} name="password" label="New password" isNew />
-      <AppText variant="secondary">Saving it signs you out on any other phones.</AppText>
+      {reason !== 'cleared' && (
+        <Notice message="A new password signs you out on any other phones." />
+      )}
       {reason && (
         <Button
           label="Not now, I’ll use email links"

@@ -26,6 +26,8 @@ import { EmailField } from './EmailField';
 
 // In dp. Below this height, the full-size drawing pushes the sign-up button out of view.
 const MIN_FULL_LAYOUT_HEIGHT = 780;
+// In dp. Below this height, the small drawing pushes "Forgot password?" out of view.
+const MIN_DRAWING_LAYOUT_HEIGHT = 660;
 
 const signInFormSchema = v.object({
   email: emailSchema,
@@ -34,11 +36,12 @@ const signInFormSchema = v.object({
 
 function SignInHeader({ isSessionExpired }: { isSessionExpired: boolean }): ReactNode {
   const { palette } = useAppTheme();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isSessionExpired;
+  const { height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT || isSessionExpired;
   return (
     <>
       <View style={styles.brand}>
-        <TreeDrawing width={isCompact ? 110 : undefined} />
+        {height >= MIN_DRAWING_LAYOUT_HEIGHT && <TreeDrawing width={isCompact ? 110 : undefined} />}
         <AppText variant="display" role="heading" maxFontSizeMultiplier={1.2}>
           Throwline
         </AppText>
