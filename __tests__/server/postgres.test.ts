@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyMigrations } from '../../server/src/postgres/createPostgresDatabase';
+import { Client } from 'pg';
+
+import {
+  applyMigrations,
+  createPostgresDatabase,
+} from '../../server/src/postgres/createPostgresDatabase';
 import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
 import { buildClient } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
@@ -70,6 +75,22 @@ describe('the server on PostgreSQL', () => {
 
     expect(JSON.stringify(firstPage).length).toBeLessThan(1_100_000);
     expect((await owner.pullRecords()).client.size).toBe(150);
+  });
+
+  it('does not reuse a connection whose transaction timed out', async () => {
+    const database = createPostgresDatabase(`${server.database.url}?query_timeout=1000`, jest.fn());
+    const lockHolder = new Client(server.database.url);
+    await lockHolder.connect();
+    await lockHolder.query('begin; lock table teams');
+    try {
+      const transaction = database.runTransaction(({ teams }) => teams.lockTeam(owner.teamId));
+
+      await expect(transaction).rejects.toHaveProperty('cause.message', 'Query read timeout');
+      await expect(database.checkConnection()).resolves.toBeUndefined();
+    } finally {
+      await lockHolder.end();
+      await database.close();
+    }
   });
 
   it('reports an outage on /health and recovers without a restart', async () => {

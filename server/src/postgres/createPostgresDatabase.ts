@@ -87,6 +87,8 @@ export function createPostgresDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Enforced by the client, so it also ends a query on a connection that has stopped responding.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
     // Releases a team's lock when the replica that holds it stops responding.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
