@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
 import { createRequiredSchema, createTaxRateSchema } from '../../core/formSchemas';
 import type { LocaleSettings } from '../../core/locale';
