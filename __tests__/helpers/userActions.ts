@@ -8,6 +8,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
@@ -18,6 +22,14 @@ export async function pickDate(label, date, time = undefined) {
   await fillField('Date', date);
   if (time !== undefined) await fillField('Time', time);
   await pressButton('Done');
+}
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+export async function expectHomeScreen() {
+  expect(await screen.findByLabelText('Home')).toBeOnTheScreen();
 }
 
 /** Waits until the server's records of `entity`, as `account` sees them, match `expectedRecords`. */

@@ -1,0 +1,254 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { openPhotoStore } from '../../../src/stores/photoStore';
+import { openUnsavedWorkStore } from '../../../src/stores/unsavedWorkStore';
+import { signUpTeamWithJob } from '../../helpers/jobTeam';
+import {
+  ASSESSMENT_ID,
+  buildClient,
+  buildInvoice,
+  buildJob,
+  buildSitePhoto,
+  CREATION_TIME,
+  JOB_ID,
+} from '../../helpers/recordBuilders';
+import { renderApp } from '../../helpers/renderApp';
+import { signUpMember, signUpOwner, signUpUser } from '../../helpers/testAccounts';
+import { createTestServer } from '../../helpers/testServer';
+import { renderWithUnsentChange, UNSENT_DISPLAY_NAME } from '../../helpers/unsentChange';
+import {
+  expectServerRecords,
+  expectText,
+  fillField,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../helpers/userActions';
+
+const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0]);
+
+let server;
+let owner;
+
+beforeAll(async () => {
+  server = await createTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  owner = await signUpOwner(server);
+});
+
+async function renderPasswordForm(currentPassword) {
+  await renderApp({ server, account: owner, url: '/password-edit' });
+  await fillField('Current password', currentPassword);
+  await fillField('New password', 'a new password');
+}
+
+describe('team settings', () => {
+  it('makes a member a crew leader', async () => {
+    await signUpMember(server, owner);
+    await renderApp({ server, account: owner, url: '/settings' });
+
+    await pressButton(/Tom Reed/);
+    await pressControl('checkbox', /Crew leader/);
+
+    await expectServerRecords(owner, 'member', [{ role: 'owner' }, { canSignAssessments: true }]);
+  });
+
+  it('shares the replaced invite code after removing a member', async () => {
+    await signUpMember(server, owner);
+    const { services } = await renderApp({ server, account: owner, url: '/settings' });
+
+    await pressButtons(/Tom Reed/, 'Remove from team', 'Remove member', 'Share code');
+
+    const { inviteCode } = (await owner.pullRecords()).team.get(owner.teamId);
+    expect(inviteCode).not.toBe(owner.inviteCode);
+    expect(services.fileSharer.sharedTexts[0].replaceAll(' ', '')).toContain(inviteCode);
+  });
+
+  it('saves each team form without overwriting the others', async () => {
+    await renderApp({ server, account: owner, url: '/settings' });
+
+    await pressButtons(/^Emergency number/, 'Save number', /^Business details/);
+    await fillField('Tax number', 'GB 123');
+    await pressButtons('Save details', /^Name, currency and tax/);
+    await fillField('Tax rate', '5');
+    await pressButton('Save team');
+
+    await expectServerRecords(owner, 'team', [
+      { emergencyNumber: '999', taxNumber: 'GB 123', taxRatePct: 5 },
+    ]);
+  });
+
+  it('says that Sync now failed while offline', async () => {
+    await renderWithUnsentChange(server, owner);
+
+    await pressButton('Sync now');
+
+    await expectText(/^Couldn’t sync. Check your signal/);
+  });
+});
+
+describe('account', () => {
+  it('warns before signing out with unsent work', async () => {
+    await renderWithUnsentChange(server, owner);
+
+    await pressButton(/^Sign out/);
+
+    await expectText('Sign out with 1 unsent change?');
+  });
+
+  it('warns about unsent work and sends it before leaving the team', async () => {
+    const app = await renderWithUnsentChange(server, await signUpMember(server, owner));
+    await pressButton('Leave the team');
+    await expectText(/This phone has 1 unsent change/);
+
+    await app.setConnected(true);
+    await pressButton('Leave team');
+
+    await expectText('Set up your team');
+    await expectServerRecords(owner, 'member', [
+      { role: 'owner' },
+      { displayName: UNSENT_DISPLAY_NAME, userId: null },
+    ]);
+  });
+
+  it('uploads a pending photo before leaving the team', async () => {
+    const { owner: jobOwner, member } = await signUpTeamWithJob(server);
+    const services = createFakeServices({ apiUrl: server.url });
+    const photoStore = await openPhotoStore(services, member.userId);
+    const photoId = await photoStore.getState().addPhoto(JPEG_BYTES);
+    await member.pushMutations({ type: 'saveSitePhoto', payload: buildSitePhoto({ photoId }) });
+    const uploadSpy = jest.spyOn(services.apiClient, 'uploadPhoto');
+    uploadSpy.mockResolvedValueOnce({ kind: 'unreachable' });
+    await renderApp({ server, account: member, services, url: '/settings' });
+    await waitFor(() => expect(uploadSpy).toHaveBeenCalledTimes(1));
+
+    await pressButtons('Leave the team', 'Leave team');
+
+    await expectText('Set up your team');
+    expect((await services.apiClient.downloadPhoto(jobOwner, photoId)).data).toHaveLength(
+      JPEG_BYTES.length,
+    );
+  });
+
+  it('deletes an owner’s account and local data after the team is handed over', async () => {
+    await signUpMember(server, owner);
+    const { services } = await renderApp({ server, account: owner, url: '/delete-account' });
+
+    await pressButtons(
+      /Tom Reed/,
+      'Hand over the team',
+      'Hand over',
+      'Delete my account',
+      'Delete for good',
+    );
+
+    await expectText('Your account has been deleted');
+    expect((await owner.request('POST', '/auth/login', owner)).status).toBe(401);
+    expect((await services.keyValueStorage.listKeys()).join()).not.toContain(owner.userId);
+  });
+
+  it('offers a solo owner an export before deletion', async () => {
+    await owner.pushMutations(
+      { type: 'saveClient', payload: buildClient() },
+      { type: 'saveJob', payload: buildJob() },
+    );
+    const { services } = await renderApp({ server, account: owner, url: '/delete-account' });
+
+    await pressButton(/^Jobs/);
+
+    await waitFor(() =>
+      expect(services.fileSharer.sharedFiles[0].text).toContain('Crown reduction'),
+    );
+  });
+
+  it.each([
+    ['Signed risk assessments', 'Crown reduction', /^Risk assessment rev 1/],
+    ['Invoices', 'Mill House', /^Pro-forma invoice PF-0001/],
+  ])(
+    'offers a solo owner PDFs under %s before deletion',
+    async (rowTitle, recordTitle, expectedFileName) => {
+      await owner.pushMutations(
+        { type: 'saveClient', payload: buildClient() },
+        { type: 'saveJob', payload: buildJob() },
+        { type: 'saveInvoice', payload: buildInvoice() },
+        { type: 'startAssessment', payload: { jobId: JOB_ID } },
+        {
+          type: 'signAssessment',
+          payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] },
+        },
+      );
+      const { services } = await renderApp({ server, account: owner, url: '/delete-account' });
+
+      await pressButtons(new RegExp(`^${rowTitle}`), new RegExp(`^${recordTitle}`));
+
+      await waitFor(() =>
+        expect(services.fileSharer.sharedFiles[0].fileName).toMatch(expectedFileName),
+      );
+    },
+  );
+
+  it('names a wrong current password', async () => {
+    await renderPasswordForm('not the password');
+
+    await pressButton('Save password');
+
+    await expectText('That isn’t your current password.');
+  });
+
+  it('returns to Sign in when a password change gets a 401', async () => {
+    await renderPasswordForm(owner.password);
+    await owner.request('POST', '/auth/logout');
+
+    await pressButton('Save password');
+
+    await expectText('You’ve been signed out');
+  });
+});
+
+describe('Not saved', () => {
+  /** Opens the list without a team, holding a client and a site photo that a restore lost. */
+  async function renderLostRecords() {
+    const user = await signUpUser(server);
+    const services = createFakeServices({ apiUrl: server.url });
+    const photoStore = await openPhotoStore(services, user.userId);
+    const photoId = await photoStore.getState().addPhoto(JPEG_BYTES);
+    const recordByEntity = { client: buildClient(), sitePhoto: buildSitePhoto({ photoId }) };
+    const entries = Object.entries(recordByEntity).map(([entity, record]) => ({
+      id: record.id,
+      occurredAt: CREATION_TIME,
+      reasonCode: 'server_restored',
+      content: { kind: 'record', change: { entity, id: record.id, record } },
+      nameById: {},
+    }));
+    const store = await openUnsavedWorkStore(services.keyValueStorage, user.userId);
+    await store.getState().addEntries(entries);
+    return renderApp({ server, account: user, services, url: '/not-saved' });
+  }
+
+  it('explains a server restore and shows what it lost', async () => {
+    await renderLostRecords();
+
+    await expectText('The server was restored from a backup');
+    await expectText('Mill House');
+  });
+
+  it('shares the photo of an entry', async () => {
+    const { services } = await renderLostRecords();
+    const shareSpy = jest.spyOn(services.fileSharer, 'shareFile').mockResolvedValue();
+
+    await pressButton('Share photo');
+
+    expect(shareSpy).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.jpg$/), 'image/jpeg');
+  });
+
+  it('dismisses every entry after confirmation', async () => {
+    await renderLostRecords();
+
+    await pressButtons('Dismiss all', 'Dismiss for good');
+
+    await expectText('Nothing to sort out');
+  });
+});
