@@ -1,57 +1,60 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { GEAR_GLYPHS } from '../../components/icons/gearGlyphs';
 import { IconTile } from '../../components/icons/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, rowStyles } from '../../components/ListRow';
 import { GearStatusBadge } from '../../components/statusBadges';
+import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../components/useFormatter';
 import { joinDetails } from '../../core/text';
+import { SPACE } from '../../core/theme/metrics';
 import { GEAR_STATUS_TONES } from '../../core/theme/statusTones';
 import { useCurrentDate } from '../../stores/clockStore';
 import { describeGearStatus, getGearWarning } from './gearDescriptions';
 import type { GearEntry } from './gearEntries';
 
-interface GearSummaryRowProps {
-  entry: GearEntry;
-  onPress?: () => void;
-}
-
-/** An item's name, serial and status, with the reason for that status. */
-export function GearSummaryRow({ entry, onPress }: GearSummaryRowProps): ReactNode {
+/** An item's name, serial and status. Its warning has the full width, so that a reason fits. */
+export function GearSummaryRow({ entry }: { entry: GearEntry }): ReactNode {
   const { gearItem, status } = entry;
   const warning = getGearWarning(entry);
   const statusText = describeGearStatus(entry, useCurrentDate(), useFormatter());
   const isQuarantined = status === 'quarantined';
   const tileTone = isQuarantined ? 'danger' : GEAR_STATUS_TONES[status];
 
-  const subtitle = (
+  return (
     <>
-      {joinDetails(statusText, gearItem.serial)}
+      <ListRow
+        title={gearItem.name}
+        subtitle={joinDetails(statusText, gearItem.serial)}
+        subtitleTone={isQuarantined ? 'danger' : undefined}
+        leading={<IconTile glyph={GEAR_GLYPHS[gearItem.category]} tone={tileTone} />}
+        trailing={<GearStatusBadge status={status} />}
+      />
       {warning && (
-        <AppText variant="secondary" tone={warning.tone}>
-          {`\n${warning.text}`}
+        <AppText variant="emphasis" tone={warning.tone} numberOfLines={3} style={styles.warning}>
+          {warning.text}
         </AppText>
       )}
     </>
-  );
-
-  return (
-    <ListRow
-      title={gearItem.name}
-      subtitle={subtitle}
-      subtitleTone={isQuarantined ? 'danger' : undefined}
-      leading={<IconTile glyph={GEAR_GLYPHS[gearItem.category]} tone={tileTone} />}
-      trailing={<GearStatusBadge status={status} />}
-      onPress={onPress}
-    />
   );
 }
 
 /** A row that opens the item. */
 export function GearRow({ entry }: { entry: GearEntry }): ReactNode {
   return (
-    <GearSummaryRow entry={entry} onPress={() => router.navigate(`/gear/${entry.gearItem.id}`)} />
+    <Touchable onPress={() => router.navigate(`/gear/${entry.gearItem.id}`)}>
+      <GearSummaryRow entry={entry} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: {
+    marginTop: -SPACE.xs,
+    marginBottom: rowStyles.row.paddingVertical,
+    marginHorizontal: rowStyles.row.paddingHorizontal,
+  },
+});
