@@ -37,8 +37,14 @@ function seedGear(...fieldsOfItems) {
   return owner.pushMutations(...payloads.map((payload) => ({ type: 'saveGearItem', payload })));
 }
 
-async function seedFailure(notes) {
-  const payload = buildInspection({ result: 'fail', notes, date: CURRENT_DATE, inspectorId: null });
+async function seedFailure(notes, gearId = GEAR_ID) {
+  const payload = buildInspection({
+    gearId,
+    result: 'fail',
+    notes,
+    date: CURRENT_DATE,
+    inspectorId: null,
+  });
   await owner.pushMutations({ type: 'addGearInspection', payload });
 }
 
@@ -117,6 +123,36 @@ describe('gear register', () => {
     await pressButton('Save service');
 
     await expectServerRecords(owner, 'gearService', [{ servicedBy: 'Tom Reed', notes: 'Washed' }]);
+  });
+
+  it.each([
+    ['the register as a PDF', '/gear', ['Export or import', /^Inspection record/], /\.pdf$/],
+    ['the register as a CSV file', '/gear', ['Export or import', /^Gear register/], /\.csv$/],
+    ['one item as a PDF', GEAR_URL, ['Inspection record (PDF)'], /\.pdf$/],
+  ])('shares %s', async (_, url, buttonNames, expectedFileName) => {
+    const { services } = await renderApp({ server, account: owner, url });
+
+    await pressButtons(...buttonNames);
+
+    await waitFor(() => expect(services.fileSharer.sharedFiles).toHaveLength(1));
+    expect(services.fileSharer.sharedFiles[0]).toMatchObject({
+      fileName: expect.stringMatching(expectedFileName),
+      text: expect.stringContaining('Climbing line 45 m'),
+    });
+  });
+
+  it('replaces its filters when opened from the quarantine warning on Home', async () => {
+    const lanyardId = randomUUID();
+    await seedGear({ id: lanyardId, name: 'Lanyard' }, { id: randomUUID(), name: 'Spare line' });
+    await seedFailure('Core exposed');
+    await seedFailure('Stitching cut', lanyardId);
+    await renderApp({ server, account: owner, url: '/gear' });
+    await pressButtons('Kit: All gear', /^Mine/);
+    await fireEventAsync.press(screen.getByLabelText('Home'));
+
+    await pressButton('Do not use: 2 quarantined items');
+
+    expect(await screen.findByText('Ropes · 2')).toBeOnTheScreen();
   });
 
   it('shares the inspection record of one kit', async () => {
@@ -226,7 +262,7 @@ describe('batch inspection', () => {
     async function expectListStatuses() {
       expect(await screen.findByText('OK 79')).toBeOnTheScreen();
       expect(screen.getByText('Quarantined 1')).toBeOnTheScreen();
-      expect(screen.getByText(/Do not use\s+Core exposed/)).toBeOnTheScreen();
+      expect(screen.getByText('Core exposed')).toBeOnTheScreen();
     }
 
     await tapElement(screen.findByLabelText('Inspect gear'));

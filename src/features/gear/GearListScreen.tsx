@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -57,7 +57,7 @@ function NoFilterResults({ onReset }: { onReset: () => void }): ReactNode {
     <EmptyState
       drawing={<IconTile glyph={ListFilter} tone="neutral" size={64} />}
       title="No gear here"
-      message="Nothing matches the kit and status that you’ve chosen."
+      message="Try another search, kit or status."
     >
       <Button label="Show all gear" variant="outlined" size="standard" onPress={onReset} />
     </EmptyState>
@@ -76,6 +76,13 @@ function UnfinishedBatchNotice(): ReactNode {
   );
 }
 
+/** The filters are route parameters, so that a link to the list replaces the previous ones. */
+type FilterParams = { status?: StatusFilter; scopeKey?: string };
+
+function setFilters(params: FilterParams): void {
+  router.setParams(params);
+}
+
 export function GearListScreen(): ReactNode {
   const isOwner = useIsOwner();
   const entries = useGearEntries();
@@ -83,8 +90,7 @@ export function GearListScreen(): ReactNode {
   const { draft } = useBatchDraft();
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
-  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-  const [scopeKey, setScopeKey] = useState(REGISTER_SCOPE_KEY);
+  const { status: statusFilter = 'all', scopeKey } = useLocalSearchParams<FilterParams>();
 
   const hasGear = entries.length > 0;
   const scope = scopes.find(({ key }) => key === scopeKey) ?? scopes[0];
@@ -96,8 +102,8 @@ export function GearListScreen(): ReactNode {
   }
 
   function resetFilters(): void {
-    setStatusFilter('all');
-    setScopeKey(REGISTER_SCOPE_KEY);
+    setQuery('');
+    setFilters({ status: 'all', scopeKey: REGISTER_SCOPE_KEY });
   }
 
   function renderEmptyState(): ReactNode {
@@ -110,7 +116,7 @@ export function GearListScreen(): ReactNode {
     );
   }
 
-  const preUseProps = { label: 'Pre-use check', glyph: ShieldCheck, onPress: startPreUseCheck };
+  const preUseProps = { label: 'Pre-use check', onPress: startPreUseCheck };
   const toolbar = (
     <>
       <SearchField label="Search name or serial" query={query} onChange={setQuery} />
@@ -118,7 +124,7 @@ export function GearListScreen(): ReactNode {
         accessibilityLabel="Status"
         options={listStatusFilterOptions(matches, statusFilter)}
         value={statusFilter}
-        onChange={setStatusFilter}
+        onChange={(status) => setFilters({ status })}
         isScrollable
       />
     </>
@@ -129,7 +135,7 @@ export function GearListScreen(): ReactNode {
         <ScopePicker
           scopes={scopes}
           selectedScope={scope}
-          onSelect={({ key }) => setScopeKey(key)}
+          onSelect={({ key }) => setFilters({ scopeKey: key })}
         />
         {isOwner && (
           <Button {...preUseProps} variant="outlined" size="standard" style={styles.columnButton} />
@@ -141,7 +147,7 @@ export function GearListScreen(): ReactNode {
   const footer = isOwner ? (
     <Button label="Add gear" glyph={Plus} onPress={() => router.navigate('/gear-edit')} />
   ) : (
-    hasGear && <Button {...preUseProps} />
+    hasGear && <Button {...preUseProps} glyph={ShieldCheck} />
   );
 
   return (

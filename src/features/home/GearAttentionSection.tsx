@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../components/Section';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import { GearRow, useGearNeedingAttention } from '../gear';
+import { GearRow, type GearEntry } from '../gear';
 import { CappedRows } from './CappedRows';
 import { sortGearForMember } from './homeContent';
 
@@ -13,9 +13,8 @@ const SEE_ALL_ACTION = {
   onPress: () => router.navigate('/gear'),
 };
 
-export function GearAttentionSection(): ReactNode {
+export function GearAttentionSection({ entries }: { entries: readonly GearEntry[] }): ReactNode {
   const member = useCurrentMember();
-  const entries = useGearNeedingAttention();
   if (entries.length === 0) return null;
 
   return (

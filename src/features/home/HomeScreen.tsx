@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { GEAR_GLYPHS } from '../../components/icons/gearGlyphs';
+import { TreeDrawing } from '../../components/icons/TreeDrawing';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { useFormatter } from '../../components/useFormatter';
@@ -20,11 +21,16 @@ import { SPACE } from '../../core/theme/metrics';
 import type { Role } from '../../domain/records/team';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember, useTeam, useTeamState } from '../../sync/workspaceHooks';
+import { useGearNeedingAttention } from '../gear';
 import { AlertsOffNotice, useReminders } from '../reminders';
 import { GearAttentionSection } from './GearAttentionSection';
 import { OverdueTasksSection } from './OverdueTasksSection';
+import { QuarantineBanner } from './QuarantineBanner';
 import { TodaySection } from './TodaySection';
 import { UpcomingRemindersSection } from './UpcomingRemindersSection';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+const COMPACT_DRAWING_WIDTH = 120;
 
 const EMPTY_TEAM_TEXTS: Record<Role, { title: string; message: string }> = {
   owner: {
@@ -33,7 +39,7 @@ const EMPTY_TEAM_TEXTS: Record<Role, { title: string; message: string }> = {
   },
   member: {
     title: 'You’re on the team',
-    message: 'Your visits, tasks and gear checks will show up here once the owner adds them.',
+    message: 'Visits, tasks and gear checks show up here once the owner adds them.',
   },
 };
 
@@ -51,6 +57,19 @@ function HeaderActions(): ReactNode {
         onPress={() => router.navigate('/settings')}
       />
     </>
+  );
+}
+
+/** The drawing is smaller in a short window, so that the text fits above two buttons. */
+function EmptyTeamState({ memberRole }: { memberRole: Role }): ReactNode {
+  const { height } = useWindowDimensions();
+  return (
+    <EmptyState
+      {...EMPTY_TEAM_TEXTS[memberRole]}
+      drawing={
+        <TreeDrawing width={height < COMPACT_WINDOW_HEIGHT ? COMPACT_DRAWING_WIDTH : undefined} />
+      }
+    />
   );
 }
 
@@ -87,6 +106,7 @@ export function HomeScreen(): ReactNode {
   const team = useTeam();
   const { role } = useCurrentMember();
   const isTeamEmpty = useTeamState(({ records }) => records.job.size + records.gearItem.size === 0);
+  const gearEntries = useGearNeedingAttention();
   const hasReminders = useReminders().length > 0;
   const refreshControl = useSyncRefreshControl();
 
@@ -105,13 +125,14 @@ export function HomeScreen(): ReactNode {
         <Badge label={ROLE_LABELS[role]} tone="ok" />
       </View>
       {isTeamEmpty ? (
-        <EmptyState {...EMPTY_TEAM_TEXTS[role]} />
+        <EmptyTeamState memberRole={role} />
       ) : (
         <>
+          <QuarantineBanner entries={gearEntries} />
           <TodaySection />
           {hasReminders && <AlertsOffNotice />}
           <OverdueTasksSection />
-          <GearAttentionSection />
+          <GearAttentionSection entries={gearEntries} />
           <UpcomingRemindersSection />
         </>
       )}
