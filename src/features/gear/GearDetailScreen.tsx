@@ -13,7 +13,6 @@ import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { sortBy } from '../../core/collections';
-import { joinDetails } from '../../core/text';
 import { useRecordsWhere } from '../../sync/workspaceHooks';
 import { GearDetails } from './GearDetails';
 import { isOutOfUse, sortNewestFirst } from './gearEntries';
@@ -69,7 +68,8 @@ export function GearDetailScreen(): ReactNode {
         <Notice
           tone="warning"
           glyph={Eye}
-          message={joinDetails('Keep an eye on it', lastInspection.notes)}
+          title="Keep an eye on it"
+          message={lastInspection.notes || 'Its last inspection result was Monitor.'}
         />
       )}
       <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={openServiceSheet} />

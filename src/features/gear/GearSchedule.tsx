@@ -42,7 +42,7 @@ function DueCard({
   hasBadge,
   lastDate,
   dueDate,
-  dueLabel = 'Next',
+  dueLabel = status === 'overdue' ? 'Due' : 'Next',
   intervalDays,
   children,
 }: DueCardProps): ReactNode {

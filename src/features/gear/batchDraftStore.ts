@@ -8,7 +8,7 @@ import type { GearInspection } from '../../domain/records/gear';
 import type { AppServices } from '../../services/appServices';
 import type { InspectionDetails } from './inspectionFormSchemas';
 
-/** The inspection of several items in one sitting. */
+/** An unfinished inspection of several items with one date and inspector. */
 export interface InspectionDraft extends InspectionDetails {
   kind: 'periodic' | 'pre_use';
   /** The inspection ids are fixed from the start, so no item can be recorded twice. */
