@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { GearIds } from '../../fixtures/sampleRecords/gearItems';
 import { triggerSync } from '../../preview/automation/previewControls';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 function getGearPath(name: keyof GearIds, prefix = '/gear/'): Scenario['path'] {
   return (team) => prefix + team.gearIds[name];
-}
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).click();
 }
 
 function chooseOption(page: Page, name: string): Promise<void> {
@@ -48,6 +45,11 @@ export const scenarios: Scenario[] = [
     ...listScenario,
     name: 'gear-list-export',
     prepare: (page) => pressButtons(page, 'Export or import'),
+  },
+  {
+    ...listScenario,
+    name: 'gear-list-service-due',
+    prepare: (page) => chooseOption(page, 'Service due'),
   },
   { name: 'gear-detail', account: 'owner', path: getGearPath('dueSoon') },
   { name: 'gear-detail-long', account: 'longContent', path: getGearPath('dueSoon') },
@@ -98,7 +100,12 @@ export const scenarios: Scenario[] = [
     account: 'owner',
     path: getGearPath('dueSoon', '/gear-edit?id='),
     previewOptions: { isPhotoPermissionDenied: true },
-    prepare: (page) => pressButtons(page, 'Add photo', 'Take'),
+    async prepare(page) {
+      await pressButtons(page, 'Add photo', 'Take');
+      await page
+        .getByText('Camera access is off')
+        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    },
   },
   {
     name: 'gear-edit-service',
