@@ -19,6 +19,7 @@ export function buildExportContext(recordsByEntity = {}, overrides = {}) {
     records,
     team: records.team.get(TEAM_ID),
     canSeePrices: true,
+    emergencyNumber: '999',
     currentTime: '2027-01-12T09:00:00.000Z',
     formatter,
     ...overrides,

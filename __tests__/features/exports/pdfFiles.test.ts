@@ -102,6 +102,16 @@ describe('job summary and quote', () => {
     );
   });
 
+  it.each([
+    ['2027-01-11', 'Consent Granted · Expired Valid'],
+    ['2027-01-12', 'Consent Granted Valid'],
+  ])('prints a consent valid until %s as "%s" on 2027-01-12', (validUntil, expectedText) => {
+    const treeProtection = { type: 'preservation_order', consentState: 'granted', validUntil };
+    const context = buildExportContext({ job: [buildJob({ treeProtection })] });
+
+    expect(extractText(buildJobSummaryPdf(context, JOB_ID))).toContain(expectedText);
+  });
+
   it('prints the price only for the owner', () => {
     expect(extractText(buildJobSummaryPdf(ownerContext, JOB_ID))).toContain('£860.00');
     expect(extractText(buildJobSummaryPdf(memberContext, JOB_ID))).not.toContain('860');
@@ -175,6 +185,11 @@ describe('risk assessment', () => {
   }
 
   it.each([
+    [
+      'the default emergency number',
+      { team: [buildTeam({ emergencyNumber: null })] },
+      'Emergency number 999',
+    ],
     ['the signer', {}, 'Signed off by Sam Birch 1 Jan 2027, 09:00'],
     [
       'a draft warning',

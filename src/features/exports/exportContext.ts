@@ -11,6 +11,8 @@ export interface ExportContext {
   team: Team;
   /** False for a member. */
   canSeePrices: boolean;
+  /** `team.emergencyNumber`, or the regional default when that is null. */
+  emergencyNumber: string;
   currentTime: IsoInstant;
   formatter: Formatter;
 }

@@ -1,3 +1,4 @@
+import { useEmergencyNumber } from '../../components/useEmergencyNumber';
 import { useFormatter } from '../../components/useFormatter';
 import { useRequiredContext } from '../../core/useRequiredContext';
 import { useServices } from '../../services/servicesContext';
@@ -16,11 +17,13 @@ export function useRunExport(): (
   const { teamStore } = useWorkspace();
   const team = useTeam();
   const canSeePrices = useIsOwner();
+  const emergencyNumber = useEmergencyNumber();
   const formatter = useFormatter();
 
   function readContext(): ExportContext {
     const currentTime = clock.getCurrentTime().toISOString();
-    return { records: teamStore.getState().records, team, canSeePrices, currentTime, formatter };
+    const { records } = teamStore.getState();
+    return { records, team, canSeePrices, emergencyNumber, currentTime, formatter };
   }
 
   return (buildFile, destination = 'share') =>

@@ -44,7 +44,7 @@ function renderRevisionNotice({ records }: ExportContext, assessment: Assessment
 }
 
 function renderEmergencyDetails(
-  { records, team }: ExportContext,
+  { records, emergencyNumber }: ExportContext,
   assessment: Assessment,
 ): HtmlContent {
   const rescueClimberName =
@@ -53,7 +53,7 @@ function renderEmergencyDetails(
     renderFacts([
       ['Nearest hospital', assessment.hospital || NOT_RECORDED],
       ['Rescue climber', rescueClimberName ?? NOT_RECORDED],
-      ['Emergency number', team.emergencyNumber],
+      ['Emergency number', emergencyNumber],
     ]),
     renderFacts([['Emergency plan', assessment.emergencyPlan || NOT_RECORDED]]),
   ];

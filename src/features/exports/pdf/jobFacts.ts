@@ -1,5 +1,6 @@
 import { CONSENT_STATE_LABELS, PROTECTION_TYPE_LABELS } from '../../../core/labels';
-import { formatCoordinates } from '../../../core/text';
+import { formatCoordinates, joinDetails } from '../../../core/text';
+import { toLocalDate } from '../../../domain/dates';
 import { requireRecord } from '../../../domain/mutations/preconditions';
 import type { Job } from '../../../domain/records/job';
 import type { ExportContext } from '../exportContext';
@@ -17,16 +18,20 @@ export function renderSite({ siteAddress, siteLat, siteLng }: Job): HtmlContent 
   return [siteAddress, renderDetails(formatCoordinates(siteLat, siteLng))];
 }
 
-export function renderTreeProtection({ formatter }: ExportContext, job: Job): Html | null {
+export function renderTreeProtection(
+  { formatter, currentTime }: ExportContext,
+  job: Job,
+): Html | null {
   if (job.treeProtection === null) return null;
   const { type, consentState, reference, validFrom, validUntil } = job.treeProtection;
   const validityLines = [
     validFrom && `From ${formatter.formatDate(validFrom)}`,
     validUntil && `Until ${formatter.formatDate(validUntil)}`,
   ];
+  const hasExpired = validUntil !== null && validUntil < toLocalDate(currentTime);
   const facts = renderFacts([
     ['Protection', PROTECTION_TYPE_LABELS[type]],
-    ['Consent', CONSENT_STATE_LABELS[consentState]],
+    ['Consent', joinDetails(CONSENT_STATE_LABELS[consentState], hasExpired && 'Expired')],
     ['Reference', reference],
     ['Valid', validityLines.filter(Boolean).join('\n')],
   ]);
