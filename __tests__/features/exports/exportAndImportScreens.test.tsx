@@ -44,6 +44,7 @@ describe('exports', () => {
     const app = await renderApp({ server, account: owner, url: `/invoice-edit?jobId=${JOB_ID}` });
     await app.setConnected(false);
     await pressButton('Save invoice');
+    await screen.findByText('Number pending');
     return app.services;
   }
 

@@ -127,7 +127,7 @@ describe('job summary and quote', () => {
     );
   });
 
-  it('refuses a quote for a member', () => {
+  it('throws when a member builds a quote', () => {
     expect(() => buildQuotePdf(memberContext, JOB_ID)).toThrow('quotedAmount');
   });
 });

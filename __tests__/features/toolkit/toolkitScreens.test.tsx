@@ -11,8 +11,10 @@ import { renderApp } from '../../helpers/renderApp';
 import { createTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
+  expectText,
   fillField,
   pressButton,
+  pressButtons,
   pressControl,
 } from '../../helpers/userActions';
 
@@ -38,12 +40,8 @@ async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
 }
 
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
-}
-
 async function expectTexts(...texts) {
-  for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
+  for (const text of texts) await expectText(text);
 }
 
 describe('toolkit', () => {
@@ -196,7 +194,7 @@ describe('invoice form', () => {
     await waitFor(() => expect(services.fileSharer.sharedFiles[0]?.fileName).toMatch(/PF-0001/));
   });
 
-  it('refuses to save after the only line is removed', async () => {
+  it('rejects a save after the only line is removed', async () => {
     await renderAsOwner(JOB_INVOICE_URL);
 
     await pressButtons(/1 × £860.00/, 'Remove line', 'Remove', 'Save invoice');

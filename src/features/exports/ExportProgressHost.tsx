@@ -67,7 +67,7 @@ export function ExportProgressHost({ children }: { children: ReactNode }): React
     setIsPreparing(false);
   }
 
-  async function deliverFile(
+  async function buildAndOpenFile(
     buildFile: () => ExportFile,
     destination: ExportDestination,
     signal: AbortSignal,
@@ -92,7 +92,7 @@ export function ExportProgressHost({ children }: { children: ReactNode }): React
     activeExport.current = new AbortController();
     const { signal } = activeExport.current;
     try {
-      await deliverFile(buildFile, destination, signal);
+      await buildAndOpenFile(buildFile, destination, signal);
       if (!signal.aborted) endExport();
     } catch (error) {
       services.logError(error);

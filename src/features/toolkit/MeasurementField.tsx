@@ -20,7 +20,7 @@ export function MeasurementField({
   inputs,
 }: MeasurementFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  // The "1" of "1000" is not a mistake yet, so it shows the range as a hint.
+  // A focused value below the range can be incomplete ("1" of "1000"), so it gets only a hint.
   const isIncomplete = isFocused && measurement.isBelowRange;
   const errorMessage = isIncomplete ? undefined : measurement.errorMessage;
 

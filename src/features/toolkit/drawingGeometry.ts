@@ -28,7 +28,7 @@ export function calculateLogShape({
   };
 }
 
-/** Grows with the square root, so that a sapling and a veteran both fit and still differ. */
+/** Grows with the square root, so that small and large stems both fit and still differ. */
 export function calculateStemRadius(circumferenceCm: number): number {
   return Math.min(STEM_RADIUS.max, STEM_RADIUS.min + 1.3 * Math.sqrt(circumferenceCm));
 }

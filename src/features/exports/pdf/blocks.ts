@@ -24,7 +24,7 @@ export function renderNotice(title: string, message: string, tone: Tone): Html {
   return html`<p class="notice tone-${tone}"><strong>${title}</strong> ${message}</p>`;
 }
 
-/** Sets the facts side by side, without those that have no value. */
+/** Renders `facts` in a row, without those that have no value. */
 export function renderFacts(facts: readonly Fact[]): Html {
   const items = facts
     .filter(([, value]) => Boolean(value))
@@ -52,8 +52,8 @@ export function renderTextSection(title: string, text: string | null): Html | nu
   return renderSection(title, text && html`<p>${text}</p>`);
 }
 
-export function keepOnOnePage(content: HtmlContent): Html {
-  return html`<div class="unbroken">${content}</div>`;
+export function avoidPageBreak(content: HtmlContent): Html {
+  return html`<div class="no-page-break">${content}</div>`;
 }
 
 /** Renders a line to fill in by hand under each label. */

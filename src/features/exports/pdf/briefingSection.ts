@@ -6,7 +6,7 @@ import {
 import { listWhere } from '../../../domain/recordSet';
 import type { ExportContext } from '../exportContext';
 import {
-  keepOnOnePage,
+  avoidPageBreak,
   renderDetails,
   renderNameWithDetails,
   renderSection,
@@ -47,7 +47,7 @@ export function renderBriefingSection(
     return renderTextSection(SECTION_TITLE, 'Nobody has acknowledged this revision yet.');
   }
   const signatures = acknowledgements.map((entry) => renderAcknowledgement(context, entry));
-  return keepOnOnePage(
+  return avoidPageBreak(
     renderSection(SECTION_TITLE, [html`<p>Briefed on ${subject}</p>`, signatures]),
   );
 }

@@ -6,7 +6,7 @@ import { formatExportDate, type ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
 import { listGearEntries, type GearEntry } from '../gearEntries';
 import {
-  keepOnOnePage,
+  avoidPageBreak,
   renderBlankFields,
   renderDetails,
   renderFacts,
@@ -43,7 +43,7 @@ function renderHistoryTable({ formatDate }: Formatter, entry: GearEntry): Html |
   ]);
 }
 
-function layOutItem(formatter: Formatter, entry: GearEntry): RecordLayout {
+function buildItemLayout(formatter: Formatter, entry: GearEntry): RecordLayout {
   const { formatDate } = formatter;
   const identity = renderFacts([
     ['Category', GEAR_CATEGORY_LABELS[entry.category].singular],
@@ -107,7 +107,7 @@ function renderRegisterTable(formatter: Formatter, entries: GearEntry[]): Html |
   );
 }
 
-function layOutRegister(formatter: Formatter, entries: GearEntry[]): RecordLayout {
+function buildRegisterLayout(formatter: Formatter, entries: GearEntry[]): RecordLayout {
   const statusCounts = Object.entries(GEAR_STATUS_LABELS).map(([status, label]): Fact => {
     return [label, renderFigure(entries.filter((entry) => entry.status === status).length)];
   });
@@ -134,8 +134,8 @@ export function buildInspectionRecordPdf(
   const entries = listGearEntries(context, gearIds);
   const onlyEntry = entries.length === 1 ? entries[0] : undefined;
   const { summary, body } = onlyEntry
-    ? layOutItem(formatter, onlyEntry)
-    : layOutRegister(formatter, entries);
+    ? buildItemLayout(formatter, onlyEntry)
+    : buildRegisterLayout(formatter, entries);
   const examinerFields = [
     renderBlankFields('Name and qualifications', 'Place of inspection'),
     renderBlankFields('Signature', 'Date'),
@@ -145,7 +145,7 @@ export function buildInspectionRecordPdf(
     subtitle: `${subject} · ${formatExportDate(context)}`,
     fileTitle: `Inspection record - ${subject}`,
     summary,
-    body: [body, keepOnOnePage(renderSection('For the examiner to complete', examinerFields))],
+    body: [body, avoidPageBreak(renderSection('For the examiner to complete', examinerFields))],
     footnote: `This record lists the inspections that ${team.name} has logged. It is not a certificate.`,
   });
 }

@@ -7,7 +7,7 @@ import { calculateLineAmount } from '../../../domain/rules/invoiceTotals';
 import type { ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
 import {
-  keepOnOnePage,
+  avoidPageBreak,
   renderFigure,
   renderNameWithDetails,
   renderSection,
@@ -70,7 +70,7 @@ export function buildInvoicePdf(
         renderTotals(formatter, invoice),
       ]),
       renderTextSection('Notes', invoice.notes),
-      keepOnOnePage(renderTextSection('How to pay', team.paymentDetails)),
+      avoidPageBreak(renderTextSection('How to pay', team.paymentDetails)),
     ],
     footnote: `Issued by ${team.name}. A pro-forma invoice is not a tax invoice.`,
   });

@@ -30,7 +30,7 @@ function renderLetterhead({ name, address, phone, email, taxNumber }: Team): Htm
   `;
 }
 
-/** Sets a document on the team's letterhead. The printer adds the page margins. */
+/** Renders a document under the team's letterhead. The printer adds the page margins. */
 export function buildPdfFile(team: Team, pdfDocument: PdfDocument): ExportFile {
   const { title, subtitle, summary, body, footnote } = pdfDocument;
   const fileTitle = joinDetails(pdfDocument.fileTitle ?? `${title} - ${subtitle}`);

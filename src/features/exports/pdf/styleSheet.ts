@@ -28,7 +28,7 @@ section > p { margin-top: 7pt; }
 ul { padding-left: 10pt; }
 strong { font-weight: 600; }
 footer { margin-top: 18pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; break-before: avoid; }
-footer, dl, tbody, tr, .notice, .signature, .unbroken { break-inside: avoid; }
+footer, dl, tbody, tr, .notice, .signature, .no-page-break { break-inside: avoid; }
 
 .letterhead { display: flex; justify-content: space-between; align-items: flex-end; gap: 24pt; padding-bottom: 10pt; border-bottom: 2pt solid ${primary}; }
 .letterhead-accent { margin-top: 1.5pt; border-top: 0.5pt solid ${accent}; }
