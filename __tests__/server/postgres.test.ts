@@ -63,6 +63,16 @@ describe('the server on PostgreSQL', () => {
     expect((await owner.pullRecords()).job.size).toBe(1);
   });
 
+  it('deletes the applied mutation ids with their team', async () => {
+    const { appliedMutationIds } = (await owner.pushMutations(...buildJobMutations())).body;
+
+    await owner.request('DELETE', '/account');
+
+    expect(
+      await server.database.records.listAppliedMutationIds(owner.teamId, appliedMutationIds),
+    ).toEqual([]);
+  });
+
   it('splits long records into pages of about 1 MiB', async () => {
     const notes = 'x'.repeat(10_000);
     await owner.pushMutations(

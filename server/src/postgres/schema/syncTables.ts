@@ -39,7 +39,8 @@ export const tombstones = pgTable(
 
 export const appliedMutations = pgTable(
   'applied_mutations',
-  { teamId, id: uuid().notNull() },
+  // No foreign key, which a push would check once per mutation. `deleteTeam` deletes these rows.
+  { teamId: uuid().notNull(), id: uuid().notNull() },
   (table) => [primaryKey({ columns: [table.teamId, table.id] })],
 );
 
