@@ -273,7 +273,7 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
 
     it('imports an item with its serial and failed inspection, once', async () => {
       const gearItem = buildGearItem({ id: randomUUID(), serial: '0048213377120045519' });
-      const failure = buildInspection({ result: 'fail' });
+      const failure = buildInspection({ kind: 'imported', result: 'fail' });
       const payload = { ...gearItem, isRetired: false, inspections: [failure] };
 
       await pushMutation('importGearItem', payload);
