@@ -8,6 +8,10 @@ import { saveSession } from '../../src/db/sessionStorage';
 
 configure({ asyncUtilTimeout: 5_000 });
 
+// Loaded at import, because compiling the app with an empty Babel cache can exceed `testTimeout`.
+const routeContext = getMockContext('./app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
+
 /**
  * Renders the real routes at `url` with fake services, and waits for the first real screen.
  * `account` starts the app signed in. Pass earlier `services` to restart the same phone.
@@ -23,7 +27,7 @@ export async function renderApp({
   if (account !== null) await saveSession(services, account);
   const { unmountAsync } = render(
     <AppProviders services={services}>
-      <ExpoRoot context={getMockContext('./app')} location={url} />
+      <ExpoRoot context={routeContext} location={url} />
     </AppProviders>,
   );
   await waitFor(() => {
