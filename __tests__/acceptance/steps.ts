@@ -1,0 +1,22 @@
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+
+import { expectText, pressButton } from '../helpers/userActions';
+
+export async function openTab(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
+export async function openJob() {
+  await openTab('Jobs');
+  await pressButton(/^Crown reduction/);
+  await screen.findByRole('heading', { name: 'Crown reduction' });
+}
+
+export async function expectTexts(...texts) {
+  for (const text of texts) await expectText(text);
+}
+
+export async function expectRowText(rowName, expectedText) {
+  const row = await screen.findByRole('button', { name: rowName });
+  expect(await within(row).findByText(expectedText)).toBeOnTheScreen();
+}
