@@ -1,6 +1,6 @@
-import { createTemporaryDatabase } from '../../__tests__/helpers/postgresDatabase';
 import { startSmtpListener } from '../../__tests__/helpers/smtpListener';
 import { exportPreview, servePreview } from '../../dev/preview/automation/previewServer';
+import { createTemporaryDatabase } from '../../dev/server/temporaryDatabase';
 import { startBuiltServer } from './builtServer';
 
 const teardownSteps: (() => Promise<unknown>)[] = [];
