@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { PickerSheet, type PickerOption } from '../../components/overlays/PickerSheet';
 import { Sheet } from '../../components/overlays/Sheet';
 import { GroupedList } from '../../components/screen/GroupedList';
-import { getColumnName, type CsvLayout } from './parser/csvLayout';
+import { getColumnName, type CsvTable } from './parser/csvTable';
 import {
   assignColumn,
   GEAR_FIELD_LABELS,
@@ -17,7 +17,7 @@ import {
 import { quoteCell } from './parser/importErrors';
 
 interface ColumnsSheetProps {
-  layout: CsvLayout;
+  table: CsvTable;
   columnFields: ColumnFields;
   onChange: (columnFields: ColumnFields) => void;
   onDismiss: () => void;
@@ -29,7 +29,7 @@ const FIELD_OPTIONS: PickerOption<GearField | null>[] = [
 ];
 
 export function ColumnsSheet({
-  layout,
+  table,
   columnFields,
   onChange,
   onDismiss,
@@ -38,7 +38,7 @@ export function ColumnsSheet({
 
   function renderColumn(columnIndex: number): ReactNode {
     const field = columnFields[columnIndex];
-    const example = layout.sampleRows.map(({ cells }) => cells[columnIndex]).find(Boolean);
+    const example = table.rows.find(({ cells }) => cells[columnIndex])?.cells[columnIndex];
     const subtitle = (
       <>
         <AppText variant="emphasis" tone={field ? 'ok' : 'warning'}>
@@ -49,7 +49,7 @@ export function ColumnsSheet({
     );
     return (
       <ListRow
-        title={getColumnName(layout, columnIndex)}
+        title={getColumnName(table.headers, columnIndex)}
         subtitle={subtitle}
         onPress={() => setEditedIndex(columnIndex)}
       />
@@ -59,7 +59,7 @@ export function ColumnsSheet({
   if (editedIndex !== null) {
     return (
       <PickerSheet
-        title={`What is in ${quoteCell(getColumnName(layout, editedIndex))}?`}
+        title={`What is in ${quoteCell(getColumnName(table.headers, editedIndex))}?`}
         searchLabel="Search"
         options={FIELD_OPTIONS}
         value={columnFields[editedIndex] ?? null}

@@ -18,13 +18,13 @@ interface FileSummaryProps {
 }
 
 export function FileSummary({
-  file: { fileName, layout },
+  file: { fileName, table },
   columnFields,
   onChangeColumns,
   onChooseFile,
 }: FileSummaryProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const headers = layout.headerRow.cells;
+  const { headers } = table;
   const matchedHeaders = headers.filter((_, index) => columnFields[index]);
   const unmatchedHeaders = headers.filter((header, index) => header && !columnFields[index]);
   const isComplete = unmatchedHeaders.length === 0;
@@ -49,7 +49,7 @@ export function FileSummary({
       </RowGroup>
       {isSheetOpen && (
         <ColumnsSheet
-          layout={layout}
+          table={table}
           columnFields={columnFields}
           onChange={onChangeColumns}
           onDismiss={() => setIsSheetOpen(false)}

@@ -47,13 +47,17 @@ function GearImportFlow(): ReactNode {
   const { documentPicker, logError } = useServices();
   const [readResult, setReadResult] = useState<GearFile | { message: string } | null>(null);
   const [isReading, setIsReading] = useState(false);
+  const [fileCount, setFileCount] = useState(0);
 
   async function chooseFile(): Promise<void> {
     if (isReading) return;
     setIsReading(true);
     try {
       const pickedDocument = await documentPicker.pickDocument();
-      if (pickedDocument !== null) setReadResult(await readGearFile(pickedDocument));
+      if (pickedDocument !== null) {
+        setReadResult(await readGearFile(pickedDocument));
+        setFileCount(fileCount + 1);
+      }
     } catch (error) {
       logError(error);
       setReadResult(READ_FAILURE);
@@ -61,9 +65,9 @@ function GearImportFlow(): ReactNode {
     setIsReading(false);
   }
 
-  if (readResult !== null && 'text' in readResult) {
+  if (readResult !== null && 'table' in readResult) {
     // The key discards the column matches and answers of an earlier file.
-    return <ImportPreview key={readResult.text} file={readResult} onChooseFile={chooseFile} />;
+    return <ImportPreview key={fileCount} file={readResult} onChooseFile={chooseFile} />;
   }
   return (
     <Screen

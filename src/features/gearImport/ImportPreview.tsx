@@ -16,7 +16,7 @@ import { CategoryQuestion, DateOrderQuestion } from './ImportQuestions';
 import { matchColumns } from './parser/gearFields';
 import type { GearRow } from './parser/gearRow';
 import type { ImportError } from './parser/importErrors';
-import { parseGearCsv, type GearCsvOptions, type GearCsvResult } from './parser/parseGearCsv';
+import { parseGearTable, type GearCsvOptions, type GearCsvResult } from './parser/parseGearCsv';
 import { PreviewRow } from './PreviewRow';
 import type { GearFile } from './readGearFile';
 import { useSaveRows } from './useSaveRows';
@@ -33,9 +33,9 @@ interface PreviewTab {
 }
 
 /** A hook of its own, so that React Compiler parses again only when these arguments change. */
-function useParsedFile(text: string, options: GearCsvOptions): GearCsvResult {
+function useParsedFile({ table }: GearFile, options: GearCsvOptions): GearCsvResult {
   const currentDate = useCurrentDate();
-  return parseGearCsv(text, { ...options, currentDate });
+  return parseGearTable(table, { ...options, currentDate });
 }
 
 function PreviewFooter({
@@ -85,7 +85,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
   const [selectedTabId, setSelectedTabId] = useState<PreviewTab['id']>();
   const [isAddingDuplicates, setIsAddingDuplicates] = useState(false);
 
-  const { rows, errors } = useParsedFile(file.text, options);
+  const { rows, errors } = useParsedFile(file, options);
   const { newRows, duplicateRows } = partitionRows(rows, gearItems.values());
   const rowsToAdd = isAddingDuplicates ? rows : newRows;
 
@@ -101,7 +101,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
     <>
       <FileSummary
         file={file}
-        columnFields={options.columnFields ?? matchColumns(file.layout.headerRow.cells)}
+        columnFields={options.columnFields ?? matchColumns(file.table.headers)}
         onChangeColumns={(columnFields) => setOptions({ ...options, columnFields })}
         onChooseFile={onChooseFile}
       />

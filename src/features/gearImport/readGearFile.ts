@@ -1,12 +1,10 @@
 import type { PickedDocument } from '../../services/deviceServices';
-import { findCsvLayout, type CsvLayout } from './parser/csvLayout';
+import { readCsvTable, type CsvTable } from './parser/csvTable';
 import { createFileError, MAX_FILE_BYTES, type ImportError } from './parser/importErrors';
-import { parseGearCsv } from './parser/parseGearCsv';
 
 export interface GearFile {
   fileName: string;
-  text: string;
-  layout: CsvLayout;
+  table: CsvTable;
 }
 
 /** Returns null for invalid UTF-8. Expo installs `TextDecoder` on Hermes. */
@@ -18,7 +16,6 @@ function decodeUtf8(bytes: Uint8Array): string | null {
   }
 }
 
-/** Returns an error for a file that no choice in the preview could make importable. */
 export async function readGearFile({
   fileName,
   sizeBytes,
@@ -29,10 +26,6 @@ export async function readGearFile({
   const text = decodeUtf8(await readBytes());
   if (text === null) return createFileError('not_utf8_text');
 
-  // With no column matched, the parser checks the file as a whole and reads no cell.
-  const [error] = parseGearCsv(text, { columnFields: [] }).errors;
-  if (error !== undefined && error.code !== 'missing_name_column') return error;
-
-  const layout = findCsvLayout(text);
-  return layout === undefined ? createFileError('no_rows') : { fileName, text, layout };
+  const table = readCsvTable(text);
+  return 'code' in table ? table : { fileName, table };
 }

@@ -1,11 +1,11 @@
 import type { IsoDate } from '../../../domain/dates';
 import type { GearCategory } from '../../../domain/records/gear';
-import { findCsvLayout, HEADER_SEARCH_ROW_COUNT, type CsvLayout } from './csvLayout';
-import { readCsvRows, type CsvRow } from './csvRows';
+import type { CsvRow } from './csvRows';
+import { readCsvTable, type CsvTable } from './csvTable';
 import { inferDateOrder, type DateOrder } from './dateCells';
 import { matchColumns, type ColumnFields, type GearField } from './gearFields';
 import { readGearRow, type GearRow } from './gearRow';
-import { createFileError, MAX_FILE_BYTES, MAX_ROW_COUNT, type ImportError } from './importErrors';
+import { createFileError, type ImportError } from './importErrors';
 import { createRowReader } from './rowReader';
 
 export interface GearCsvOptions {
@@ -52,8 +52,10 @@ function describeMalformedRow(
   return 'This row has more cells than there are headings. Put quotation marks around text that has a comma.';
 }
 
-function parseRows(csvRows: CsvRow[], layout: CsvLayout, options: GearCsvOptions): GearCsvResult {
-  const headers = layout.headerRow.cells;
+export function parseGearTable(
+  { headers, rows: csvRows }: CsvTable,
+  options: GearCsvOptions,
+): GearCsvResult {
   const { columnFields = matchColumns(headers), fallbackCategory, currentDate } = options;
   if (!columnFields.includes('name'))
     return { rows: [], errors: [createFileError('missing_name_column')] };
@@ -61,15 +63,12 @@ function parseRows(csvRows: CsvRow[], layout: CsvLayout, options: GearCsvOptions
   const dateOrder = options.dateOrder ?? inferDateOrder(listDateCells(csvRows, columnFields));
   const result: GearCsvResult = { rows: [], errors: [] };
   for (const csvRow of csvRows) {
-    const isRepeatedHeader = headers.every((header, index) => header === csvRow.cells[index]);
-    if (isRepeatedHeader) continue;
-
     const message = describeMalformedRow(csvRow, headers.length);
     if (message !== null) {
       result.errors.push({ code: 'malformed_row', row: csvRow.rowNumber, column: null, message });
       continue;
     }
-    const reader = createRowReader(csvRow, { layout, columnFields, dateOrder, currentDate });
+    const reader = createRowReader(csvRow, { headers, columnFields, dateOrder, currentDate });
     const row = readGearRow(reader, fallbackCategory);
     if (reader.errors.length === 0) result.rows.push(row);
     else result.errors.push(...reader.errors);
@@ -79,18 +78,6 @@ function parseRows(csvRows: CsvRow[], layout: CsvLayout, options: GearCsvOptions
 
 /** Reads a gear register as people keep it in a spreadsheet. */
 export function parseGearCsv(text: string, options: GearCsvOptions = {}): GearCsvResult {
-  if (text.length > MAX_FILE_BYTES)
-    return { rows: [], errors: [createFileError('file_too_large')] };
-  if (text.includes('\0')) return { rows: [], errors: [createFileError('not_utf8_text')] };
-
-  const layout = findCsvLayout(text);
-  if (layout === undefined) return { rows: [], errors: [createFileError('no_rows')] };
-
-  const { body, delimiter, headerRow } = layout;
-  const allRows = readCsvRows(body, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
-  const csvRows = allRows.filter(({ rowNumber }) => rowNumber > headerRow.rowNumber);
-  if (csvRows.length === 0) return { rows: [], errors: [createFileError('no_rows')] };
-  if (csvRows.length > MAX_ROW_COUNT)
-    return { rows: [], errors: [createFileError('too_many_rows')] };
-  return parseRows(csvRows, layout, options);
+  const table = readCsvTable(text);
+  return 'code' in table ? { rows: [], errors: [table] } : parseGearTable(table, options);
 }

@@ -1,13 +1,13 @@
 import type { IsoDate } from '../../../domain/dates';
-import { getColumnName, type CsvLayout } from './csvLayout';
 import type { CsvRow } from './csvRows';
+import { getColumnName } from './csvTable';
 import { parseDateCell, type DateOrder } from './dateCells';
 import type { ColumnFields, GearField } from './gearFields';
 import { CellError, quoteCell, type ImportError } from './importErrors';
 import { parseIntervalCell } from './intervalCells';
 
 interface RowContext {
-  layout: CsvLayout;
+  headers: readonly string[];
   columnFields: ColumnFields;
   dateOrder: DateOrder | undefined;
   currentDate: IsoDate | undefined;
@@ -35,12 +35,12 @@ const NO_VALUE_PATTERN = /^([-–—?]+|#?n\/?a|none|null|never|unknown|not know
 
 export function createRowReader(
   { rowNumber, cells }: CsvRow,
-  { layout, columnFields, dateOrder, currentDate }: RowContext,
+  { headers, columnFields, dateOrder, currentDate }: RowContext,
 ): RowReader {
   const errors: ImportError[] = [];
 
   function getHeader(field: GearField): string {
-    return getColumnName(layout, columnFields.indexOf(field));
+    return getColumnName(headers, columnFields.indexOf(field));
   }
 
   function getCell(field: GearField): string {
