@@ -43,3 +43,13 @@ it.each([
     expect(attendance.unbriefedCrew).toHaveLength(expectedCount);
   },
 );
+
+it('omits the crew of work that ended at the previous midnight', () => {
+  const records = buildRecordSet({
+    appointment: [buildAppointment({ end: '2027-01-13T00:00:00.000Z', crewMemberIds: [OWNER_ID] })],
+  });
+
+  const attendance = getAttendance(records, buildSignedAssessment(), '2027-01-13');
+
+  expect(attendance.unbriefedCrew).toEqual([]);
+});

@@ -1,8 +1,9 @@
 import { sortBy } from '../../core/collections';
-import { toLocalDate, type IsoDate } from '../../domain/dates';
+import type { IsoDate } from '../../domain/dates';
 import type { Assessment, BriefingAcknowledgement } from '../../domain/records/assessment';
 import type { Member } from '../../domain/records/team';
 import { listWhere, type RecordSet } from '../../domain/recordSet';
+import { getTimeRange } from '../../domain/rules/agenda';
 import { listActiveMembers } from '../../domain/rules/members';
 
 export interface Attendance {
@@ -25,8 +26,9 @@ export function getAttendance(
   const unbriefedMembers = listActiveMembers(records.member).filter(
     (member) => !acknowledgements.some(({ memberId }) => memberId === member.id),
   );
+  const dayStart = getTimeRange(currentDate).start;
   const crewMemberIds = listWhere(records.appointment, 'jobId', jobId)
-    .filter(({ type, end }) => type === 'work' && toLocalDate(end) >= currentDate)
+    .filter(({ type, end }) => type === 'work' && end > dayStart)
     .flatMap((appointment) => appointment.crewMemberIds);
   const unbriefedCrew = unbriefedMembers.filter((member) => crewMemberIds.includes(member.id));
   return { acknowledgements, unbriefedMembers, unbriefedCrew };
