@@ -4,23 +4,19 @@ import Signature from 'lucide-react-native/icons/signature';
 import { useTransition, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import type { Member } from '../../domain/records/team';
 import { useCurrentMember } from '../../sync/workspaceHooks';
 import { useAcknowledgeBriefing } from './useAcknowledgeBriefing';
 
 interface BriefingActionsProps {
   assessmentId: string;
-  unbriefedMembers: readonly Member[];
+  /** Whether the current member has acknowledged this revision. */
+  isBriefed: boolean;
 }
 
-export function BriefingActions({
-  assessmentId,
-  unbriefedMembers,
-}: BriefingActionsProps): ReactNode {
+export function BriefingActions({ assessmentId, isBriefed }: BriefingActionsProps): ReactNode {
   const { id: memberId, displayName: name } = useCurrentMember();
   const acknowledgeBriefing = useAcknowledgeBriefing(assessmentId);
   const [isSaving, startSaving] = useTransition();
-  const isBriefed = !unbriefedMembers.some((member) => member.id === memberId);
 
   async function saveAcknowledgement(): Promise<void> {
     await acknowledgeBriefing({ memberId, name, signaturePath: null });

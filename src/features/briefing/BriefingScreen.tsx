@@ -1,4 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { joinDetails } from '../../core/text';
 import type { Assessment } from '../../domain/records/assessment';
 import type { Job } from '../../domain/records/job';
 import { findLatestSignedRevision } from '../../domain/rules/assessmentRevisions';
-import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
+import { useCurrentMember, useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { HazardReportNotices, ReportHazardButton, SignedContent } from '../assessments';
 import { AttendanceSection } from './AttendanceSection';
 import { BriefingActions } from './BriefingActions';
@@ -21,12 +22,14 @@ import { useAttendance } from './useAttendance';
 function Briefing({ assessment, job }: { assessment: Assessment; job: Job }): ReactNode {
   const hazards = useRecordsWhere('hazard', 'assessmentId', assessment.id);
   const revisions = useRecordsWhere('assessment', 'jobId', job.id);
-  const { acknowledgements, unbriefedMembers, unbriefedCrew } = useAttendance(assessment);
+  const { acknowledgements, unbriefedCrew } = useAttendance(assessment);
+  const member = useCurrentMember();
   const refreshControl = useSyncRefreshControl();
   const currentRevision = findLatestSignedRevision(revisions) ?? assessment;
   const isCurrent = currentRevision.id === assessment.id;
+  const isBriefed = acknowledgements.some(({ memberId }) => memberId === member.id);
   const footer = isCurrent && (
-    <BriefingActions assessmentId={assessment.id} unbriefedMembers={unbriefedMembers} />
+    <BriefingActions assessmentId={assessment.id} isBriefed={isBriefed} />
   );
 
   return (
@@ -41,10 +44,18 @@ function Briefing({ assessment, job }: { assessment: Assessment; job: Job }): Re
       </View>
       {isCurrent ? (
         <>
-          <Notice
-            glyph={Megaphone}
-            message="Read this aloud. Then everyone confirms on their own phone, or signs on this one."
-          />
+          {isBriefed ? (
+            <Notice
+              tone="ok"
+              glyph={Check}
+              message="You’ve been briefed. Others can confirm on their own phone, or sign on this one."
+            />
+          ) : (
+            <Notice
+              glyph={Megaphone}
+              message="Read this aloud. Then everyone confirms on their own phone, or signs on this one."
+            />
+          )}
           <HazardReportNotices jobId={job.id} />
         </>
       ) : (
