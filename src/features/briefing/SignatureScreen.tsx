@@ -96,9 +96,7 @@ function SignatureForm({ assessment }: { assessment: Assessment }): ReactNode {
       saveLabel="Save signature"
       onSave={saveSignature}
     >
-      <AppText variant="smallTitle">
-        I’ve heard and understood the hazards, the controls and the emergency plan.
-      </AppText>
+      <AppText>I’ve heard and understood the hazards, the controls and the emergency plan.</AppText>
       {members.length > 0 && (
         <ChoiceField
           control={form.control}

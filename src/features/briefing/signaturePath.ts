@@ -11,7 +11,7 @@ const MAX_SEGMENT_LENGTH = 'M600 300L600 300'.length;
 // In view box units. A closer point adds length to the path and no visible detail.
 const MIN_POINT_DISTANCE = 4;
 
-/** Converts a touch in dp to integer view box coordinates. A touch outside lands on the edge. */
+/** Converts a touch in dp to integer view box coordinates. Clamps them to the box. */
 export function convertToViewBox(touch: Point, padWidth: number): Point {
   const { width, height } = SIGNATURE_VIEW_BOX;
 
