@@ -12,7 +12,9 @@ import type { AgendaEntry } from '../../domain/rules/agenda';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { DayCell } from './DayCell';
-import { getMonthStart, listMonthWeeks } from './monthLayout';
+import { DAYS_PER_WEEK, getMonthStart, listMonthWeeks } from './monthLayout';
+
+const MIN_DAY_WIDTH = 45;
 
 interface MonthGridProps {
   /** The grid shows this date's month. */
@@ -91,8 +93,14 @@ export function MonthGrid({ selectedDate, entriesByDate, onSelect }: MonthGridPr
 }
 
 const styles = StyleSheet.create({
-  // Extends into the page margin, so that a day is over 44 dp wide on a 320 dp screen.
-  grid: { marginHorizontal: -SPACE.md, marginTop: -SPACE.md, gap: SPACE.xs },
+  // On a 320 dp screen, `minWidth` extends the grid into both page margins.
+  grid: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * MIN_DAY_WIDTH,
+    marginTop: -SPACE.md,
+    gap: SPACE.xs,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
 });

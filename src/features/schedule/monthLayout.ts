@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { addDaysToDate, toLocalDate, type IsoDate } from '../../domain/dates';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 function listDates(firstDate: IsoDate, dayCount: number): IsoDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDaysToDate(firstDate, index));
