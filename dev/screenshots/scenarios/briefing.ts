@@ -1,27 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { performTouchGesture } from '../performTouchGesture';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
-
-const STROKE_POINT_COUNT = 40;
 
 const getBriefingPath: Scenario['path'] = (team) =>
   `/briefing/${team.assessmentIds.signedWithReport}`;
 const getSignaturePath: Scenario['path'] = (team) =>
   `/briefing-signature?assessmentId=${team.assessmentIds.signedWithReport}`;
 
-async function drawSignature(page: Page): Promise<void> {
+async function signAsSubcontractor(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'Someone else' }).click();
+  await page.getByLabel('Your name').fill('Lee Powell');
   const box = await page.getByRole('img', { name: 'Signature pad' }).boundingBox();
   if (box === null) throw new Error('The signature pad is not visible');
-  await page.mouse.move(box.x + 60, box.y + 70);
-  await page.mouse.down();
-  for (let index = 0; index < STROKE_POINT_COUNT; index++) {
-    const angle = index / 2;
-    await page.mouse.move(
-      box.x + 40 + index * 5 + 20 * Math.cos(angle),
-      box.y + 70 - 30 * Math.sin(angle),
-    );
-  }
-  await page.mouse.up();
+  await performTouchGesture(page, (progress) => [
+    {
+      x: box.x + 40 + 200 * progress + 20 * Math.cos(20 * progress),
+      y: box.y + 70 - 30 * Math.sin(20 * progress),
+    },
+  ]);
 }
 
 export const scenarios: Scenario[] = [
@@ -31,7 +29,7 @@ export const scenarios: Scenario[] = [
     account: 'member',
     path: (team) => `/briefing/${team.assessmentIds.secondRevision}`,
     isOffline: true,
-    prepare: (page) => page.getByRole('button', { name: 'I’ve been briefed' }).click(),
+    prepare: (page) => pressButtons(page, 'I’ve been briefed'),
   },
   {
     name: 'briefing-superseded',
@@ -42,16 +40,23 @@ export const scenarios: Scenario[] = [
     name: 'briefing-signature',
     account: 'owner',
     path: getSignaturePath,
+    prepare: signAsSubcontractor,
+  },
+  {
+    name: 'briefing-attendance',
+    account: 'owner',
+    path: getBriefingPath,
     async prepare(page) {
-      await page.getByRole('radio', { name: 'Someone else' }).click();
-      await page.getByLabel('Your name').fill('Lee Powell');
-      await drawSignature(page);
+      await pressButtons(page, 'Collect a signature');
+      await signAsSubcontractor(page);
+      await pressButtons(page, 'Save signature', 'I’ve been briefed');
+      await page.getByRole('img', { name: 'Signature of Lee Powell' }).scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'briefing-signature-invalid',
     account: 'member',
     path: getSignaturePath,
-    prepare: (page) => page.getByRole('button', { name: 'Save signature' }).click(),
+    prepare: (page) => pressButtons(page, 'Save signature'),
   },
 ];

@@ -2,19 +2,16 @@ import type { Page } from '@playwright/test';
 
 import type { SampleTeam } from '../../fixtures/seedSampleTeam';
 import { setOffline, triggerSync } from '../../preview/automation/previewControls';
+import { performTouchGesture } from '../performTouchGesture';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const TEAMMATE_CAPTION = 'Bracket fungus at the base, north side, next to the neighbour’s fence';
 
 const getJobPath: Scenario['path'] = (team) => `/jobs/${team.jobIds.crownReduction}`;
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function takePhoto(page: Page): Promise<void> {
-  await clickButton(page, 'Add photo');
-  await clickButton(page, 'Take a photo');
+function takePhoto(page: Page): Promise<void> {
+  return pressButtons(page, 'Add photo', 'Take a photo');
 }
 
 /** Adds a teammate's photo whose file has not reached the server. */
@@ -35,7 +32,7 @@ export const scenarios: Scenario[] = [
     name: 'photos-source-sheet',
     account: 'member',
     path: getJobPath,
-    prepare: (page) => clickButton(page, 'Add photo'),
+    prepare: (page) => pressButtons(page, 'Add photo'),
   },
   {
     name: 'photos-strip-offline',
@@ -56,12 +53,32 @@ export const scenarios: Scenario[] = [
     async prepare(page) {
       for (let index = 0; index < 3; index += 1) await takePhoto(page);
       await page.getByRole('button', { name: 'Site photo' }).nth(2).click();
-      await clickButton(page, 'Previous photo');
-      await clickButton(page, 'Add caption');
+      await pressButtons(page, 'Previous photo');
+      await page.getByText('Photo 2 of 3').waitFor();
+      await pressButtons(page, 'Add caption');
       await page
         .getByRole('textbox', { name: 'Caption' })
         .fill('Before the reduction, from the lane');
-      await clickButton(page, 'Save caption');
+      await pressButtons(page, 'Save caption');
+    },
+  },
+  {
+    name: 'photos-viewer-zoomed',
+    account: 'member',
+    path: getJobPath,
+    isOffline: true,
+    async prepare(page) {
+      await takePhoto(page);
+      await takePhoto(page);
+      await page.getByText('Site photos · 2').waitFor();
+      await pressButtons(page, 'Site photo');
+      await page.getByText('Photo 1 of 2').waitFor();
+      await performTouchGesture(page, (progress) => [{ x: 300 - 280 * progress, y: 340 }]);
+      await page.getByText('Photo 2 of 2').waitFor();
+      await performTouchGesture(page, (progress) => [
+        { x: 130 - 90 * progress, y: 340 },
+        { x: 190 + 90 * progress, y: 340 },
+      ]);
     },
   },
   {
@@ -70,7 +87,7 @@ export const scenarios: Scenario[] = [
     path: getJobPath,
     async prepare(page, team) {
       await addPhotoWithoutFile(page, team);
-      await clickButton(page, 'Site photo');
+      await pressButtons(page, 'Site photo');
     },
   },
   {
