@@ -177,6 +177,11 @@ describe('values', () => {
     ['Retired', 'No', { status: null }],
     ['Date retired', '01/02/2024', { status: 'retired' }],
     ['Location', 'Quarantine box', { status: 'quarantined' }],
+    ['Verdict of examiner', 'FAIL', { status: 'quarantined' }],
+    ['Defects', 'Do not use - core shot', { status: 'quarantined' }],
+    ['Kit', 'Quarantine bin', { status: 'quarantined' }],
+    ['Notes', 'Failed LOLER in May', { status: 'quarantined' }],
+    ['Notes', 'Fail-safe gate', { status: null }],
     ['Notes', 'RETIRED - cut up', { status: 'retired' }],
   ])('reads %s "%s" as %j', (header, text, expectedFields) => {
     expect(parseColumn(header, [text])).toMatchObject({ rows: [expectedFields], errors: [] });

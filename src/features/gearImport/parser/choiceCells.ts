@@ -12,6 +12,9 @@ const FAILED_SYNONYMS =
 const PASSED_SYNONYMS =
   'ok, okay, pass, passed, good, very good, excellent, new, satisfactory, serviceable, safe, fit for use';
 
+const LEADING_FAILURE_PATTERN =
+  /^(quarantined?|fail(ed)?(?![ -]safe)|do not use|out of (service|use)|removed from service|withdrawn|unsafe)\b/i;
+
 const findCategory = createSynonymLookup<GearCategory>([
   ['rope', 'rope, line'],
   ['harness', 'harness, saddle'],
@@ -70,5 +73,5 @@ export function parseFlagCell(text: string): boolean {
 /** Reads free text that opens with a status, such as "RETIRED - cut up in May". */
 export function findLeadingStatus(text: string): OutOfUseStatus | null {
   if (/^(retired|scrapped|destroyed|condemned)\b/i.test(text)) return 'retired';
-  return /^(quarantined?|do not use|out of service)\b/i.test(text) ? 'quarantined' : null;
+  return LEADING_FAILURE_PATTERN.test(text) ? 'quarantined' : null;
 }

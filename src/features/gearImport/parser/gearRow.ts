@@ -70,8 +70,10 @@ function readCategory(reader: RowReader, fallbackCategory: GearCategory | undefi
 /** Takes the worst status that any column gives, so that unsafe gear never arrives as OK. */
 function readStatus(reader: RowReader, hasFailure: boolean): OutOfUseStatus | null {
   // Beside a status, a note such as "Quarantined in May, since repaired" is history.
-  const notes = reader.getCell('status') === '' ? reader.getCell('notes') : '';
-  const freeTexts = [notes, reader.getCell('lastResult'), ...reader.listUnmatchedCells()];
+  const freeTexts =
+    reader.getCell('status') === ''
+      ? reader.cells
+      : [reader.getCell('lastResult'), ...reader.listUnmatchedCells()];
   const statuses = [
     reader.readValue('status', parseStatusCell),
     ...freeTexts.filter(Boolean).map(findLeadingStatus),

@@ -15,6 +15,7 @@ interface RowContext {
 
 /** Each `read` function returns null for a blank cell, and for one that it adds to `errors`. */
 export interface RowReader {
+  cells: readonly string[];
   errors: ImportError[];
   addError: (field: GearField, error: CellError) => void;
   hasColumn: (field: GearField) => boolean;
@@ -82,6 +83,7 @@ export function createRowReader(
   }
 
   return {
+    cells,
     errors,
     addError,
     getCell,
