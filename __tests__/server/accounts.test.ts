@@ -116,6 +116,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
         email: owner.email,
         displayName: 'Sam B',
         isCurrentPasswordRequired: true,
+        databaseEpoch: (await owner.request('GET', '/sync')).body.databaseEpoch,
       });
     });
   });

@@ -21,13 +21,14 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
 
   server.get('/account', async (request): Promise<AccountResponse> => {
     const caller = getCaller(request);
-    const { user, membership } = caller;
+    const { user, membership, databaseEpoch } = caller;
     return {
       userId: user.id,
       teamId: membership?.teamId ?? null,
       email: user.email,
       displayName: membership?.displayName ?? user.displayName,
       isCurrentPasswordRequired: isCurrentPasswordRequired(caller, getCurrentTime()),
+      databaseEpoch,
     };
   });
 

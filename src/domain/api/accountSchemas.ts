@@ -53,6 +53,8 @@ export const accountResponseSchema = v.object({
   displayName: v.nullable(v.string()),
   /** False without a password, and in a session that was just opened by a sign-in link. */
   isCurrentPasswordRequired: v.boolean(),
+  /** As in a pull, which a user without a team cannot make. */
+  databaseEpoch: v.string(),
 });
 
 export const errorResponseSchema = v.object({
