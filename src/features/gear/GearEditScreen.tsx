@@ -12,7 +12,6 @@ import { showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { SectionHeader } from '../../components/Section';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
@@ -21,7 +20,7 @@ import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useRecord } from '../../sync/workspaceHooks';
 import { PhotoField } from '../photos';
-import { KitField, ScheduleFields, SerialField } from './GearFields';
+import { FieldGroupHeading, KitField, ScheduleFields, SerialField } from './GearFields';
 import {
   buildGearInput,
   buildGearInputFromTemplate,
@@ -92,10 +91,10 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         isOptional
       />
       <PhotoField control={control} name="photoId" />
-      <SectionHeader title="Inspection and service" isCompact />
+      <FieldGroupHeading title="Inspection and service" />
       <ScheduleFields control={control} />
       <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
-      <SectionHeader title="Who uses it" isCompact />
+      <FieldGroupHeading title="Who uses it" />
       <KitField control={control} />
       <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
     </FormScreen>

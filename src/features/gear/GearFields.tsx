@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ChoiceChips } from '../../components/Chips';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { createSearchMatcher } from '../../core/text';
+import { SPACE } from '../../core/theme/metrics';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useTable } from '../../sync/workspaceHooks';
 import type { GearInput, GearValues } from './gearFormSchemas';
@@ -17,6 +20,14 @@ const MAX_KIT_SUGGESTION_COUNT = 6;
 
 interface GearFieldProps {
   control: Control<GearInput, unknown, GearValues>;
+}
+
+export function FieldGroupHeading({ title }: { title: string }): ReactNode {
+  return (
+    <AppText variant="smallTitle" role="heading" style={styles.heading}>
+      {title}
+    </AppText>
+  );
 }
 
 /** A repeated serial is only a warning, because makers mark some items with a batch number. */
@@ -96,3 +107,5 @@ export function ScheduleFields({ control }: GearFieldProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.lg, marginBottom: -SPACE.xs } });
