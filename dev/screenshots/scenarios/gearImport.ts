@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
 const REGISTER_TEXT = `Climbing kit register
@@ -12,10 +13,15 @@ Vertex helmet,Helmet,V-118,Petzl,spring 2022,,,75
 Tracked chipper,Chipper,TW-230,Timberwolf,30/11/2021,,,9000
 Impact block,Pulley,4.82134E+16,DMM,30/11/2021,,,210`;
 
+const LOLER_TEXT = `ID,Description,Date of last exam,Interval,Next due,Pass/Fail
+R1,Blue Moon climbing rope 45 m,14/11/2024,6,14/05/2025,Pass
+K7,Ultra O karabiner,14/11/2024,6,,Fail
+B2,Impact block,14/11/2024,12,14/11/2025,Pass`;
+
 async function chooseFile(page: Page, content: string): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Choose a CSV file' }).click(),
+    pressButtons(page, 'Choose a CSV file'),
   ]);
   await fileChooser.setFiles({
     name: 'Kit register.csv',
@@ -44,6 +50,8 @@ export const scenarios: Scenario[] = [
   createFileScenario('gear-import-problems', REGISTER_TEXT, /^Problems/),
   createFileScenario('gear-import-columns', REGISTER_TEXT, /columns matched/),
   createFileScenario('gear-import-date-order', 'Name,Category,Bought\nRed line,Rope,01/02/2024'),
+  createFileScenario('gear-import-interval-unit', LOLER_TEXT),
+  createFileScenario('gear-import-loler', LOLER_TEXT, /^Months$/),
   {
     name: 'gear-import-duplicates',
     account: 'owner',
@@ -51,7 +59,7 @@ export const scenarios: Scenario[] = [
     async prepare(page) {
       const text = 'Name,Category,Serial\nRed line,Rope,RL-1';
       await chooseFile(page, text);
-      await page.getByRole('button', { name: 'Add 1 item' }).click();
+      await pressButtons(page, 'Add 1 item');
       await page.getByText('1 item added').waitFor();
       await page.goto(new URL('/gear-import', page.url()).href);
       await chooseFile(page, text);

@@ -12,7 +12,7 @@ import { useCurrentDate } from '../../stores/clockStore';
 import { useTable } from '../../sync/workspaceHooks';
 import { partitionRows } from './duplicateRows';
 import { FileSummary } from './FileSummary';
-import { CategoryQuestion, DateOrderQuestion } from './ImportQuestions';
+import { ImportQuestions } from './ImportQuestions';
 import { matchColumns } from './parser/gearFields';
 import type { GearRow } from './parser/gearRow';
 import type { ImportError } from './parser/importErrors';
@@ -46,10 +46,10 @@ function PreviewFooter({
   const { isSaving, saveRows } = useSaveRows();
   const skippedRowCount = new Set(errors.map(({ row }) => row)).size;
 
-  if (errors.some(({ code }) => code === 'ambiguous_date')) {
+  if (errors.some(({ code }) => code === 'ambiguous_date' || code === 'ambiguous_interval')) {
     return (
       <AppText variant="emphasis" tone="warning" isCentered>
-        Choose day first or month first to carry on
+        Answer the question above to carry on
       </AppText>
     );
   }
@@ -105,8 +105,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
         onChangeColumns={(columnFields) => setOptions({ ...options, columnFields })}
         onChooseFile={onChooseFile}
       />
-      <DateOrderQuestion errors={errors} options={options} onChange={setOptions} />
-      <CategoryQuestion errors={errors} options={options} onChange={setOptions} />
+      <ImportQuestions errors={errors} options={options} onChange={setOptions} />
       <ChoiceChips
         accessibilityLabel="Rows to show"
         options={tabs.map(({ id, title, entries }) => ({

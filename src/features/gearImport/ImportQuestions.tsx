@@ -5,7 +5,6 @@ import { Card, RowGroup } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { ChoiceChips, type ChipOption } from '../../components/Chips';
 import { formatCount } from '../../core/text';
-import type { DateOrder } from './parser/dateCells';
 import type { ImportError } from './parser/importErrors';
 import type { GearCsvOptions } from './parser/parseGearCsv';
 
@@ -15,35 +14,35 @@ interface QuestionProps {
   onChange: (options: GearCsvOptions) => void;
 }
 
-const DATE_ORDER_OPTIONS: ChipOption<DateOrder | undefined>[] = [
-  { value: 'dayFirst', label: 'Day first' },
-  { value: 'monthFirst', label: 'Month first' },
-];
+interface AmbiguityQuestionProps<Answer> {
+  title: string;
+  /** The first error that the answer would resolve. */
+  error: ImportError | undefined;
+  options: ChipOption<Answer | undefined>[];
+  value: Answer | undefined;
+  onChange: (answer: Answer | undefined) => void;
+}
 
-// Each question stays after it is answered, so that the answer can be changed.
-
-export function DateOrderQuestion({ errors, options, onChange }: QuestionProps): ReactNode {
-  const error = errors.find(({ code }) => code === 'ambiguous_date');
-  if (error === undefined && options.dateOrder === undefined) return null;
+function AmbiguityQuestion<Answer extends string>({
+  title,
+  error,
+  ...chipProps
+}: AmbiguityQuestionProps<Answer>): ReactNode {
+  if (error === undefined && chipProps.value === undefined) return null;
   return (
     <Card>
       <AppText variant="rowTitle" role="heading">
-        Which comes first in your dates?
+        {title}
       </AppText>
       <AppText variant="secondary" tone={error && 'warning'}>
-        {error ? `In row ${error.row}, ${error.message}` : 'Check that the dates below look right.'}
+        {error ? `In row ${error.row}, ${error.message}` : 'Check that the items below look right.'}
       </AppText>
-      <ChoiceChips
-        accessibilityLabel="Date order"
-        options={DATE_ORDER_OPTIONS}
-        value={options.dateOrder}
-        onChange={(dateOrder) => onChange({ ...options, dateOrder })}
-      />
+      <ChoiceChips accessibilityLabel={title} {...chipProps} />
     </Card>
   );
 }
 
-export function CategoryQuestion({ errors, options, onChange }: QuestionProps): ReactNode {
+function CategoryQuestion({ errors, options, onChange }: QuestionProps): ReactNode {
   const rowCount = errors.filter(({ code }) => code === 'unknown_category').length;
   const hasFallback = options.fallbackCategory !== undefined;
   if (rowCount === 0 && !hasFallback) return null;
@@ -62,5 +61,34 @@ export function CategoryQuestion({ errors, options, onChange }: QuestionProps): 
         }
       />
     </RowGroup>
+  );
+}
+
+/** Each question stays after it is answered, so that the answer can be changed. */
+export function ImportQuestions({ errors, options, onChange }: QuestionProps): ReactNode {
+  return (
+    <>
+      <AmbiguityQuestion
+        title="Which comes first in your dates?"
+        error={errors.find(({ code }) => code === 'ambiguous_date')}
+        options={[
+          { value: 'dayFirst', label: 'Day first' },
+          { value: 'monthFirst', label: 'Month first' },
+        ]}
+        value={options.dateOrder}
+        onChange={(dateOrder) => onChange({ ...options, dateOrder })}
+      />
+      <AmbiguityQuestion
+        title="Are your intervals in months or days?"
+        error={errors.find(({ code }) => code === 'ambiguous_interval')}
+        options={[
+          { value: 'months', label: 'Months' },
+          { value: 'days', label: 'Days' },
+        ]}
+        value={options.intervalUnit}
+        onChange={(intervalUnit) => onChange({ ...options, intervalUnit })}
+      />
+      <CategoryQuestion errors={errors} options={options} onChange={onChange} />
+    </>
   );
 }

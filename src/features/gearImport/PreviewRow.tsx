@@ -8,7 +8,7 @@ import { ListRow, rowStyles } from '../../components/ListRow';
 import { GearStatusBadge } from '../../components/statusBadges';
 import { useFormatter } from '../../components/useFormatter';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
-import { joinDetails } from '../../core/text';
+import { formatCount, joinDetails } from '../../core/text';
 import type { GearRow } from './parser/gearRow';
 import type { ImportError } from './parser/importErrors';
 
@@ -35,7 +35,7 @@ function ItemRow({ row }: { row: GearRow }): ReactNode {
   return (
     <ListRow
       title={row.name}
-      subtitle={`${identityText}\n${dateText}`}
+      subtitle={`${identityText}\n${dateText}\nDue every ${formatCount(row.inspectionIntervalDays, 'day')}`}
       leading={<IconTile glyph={GEAR_GLYPHS[row.category]} />}
       trailing={row.status && <GearStatusBadge status={row.status} />}
     />

@@ -15,6 +15,9 @@ const PASSED_SYNONYMS =
 const LEADING_FAILURE_PATTERN =
   /^(quarantined?|fail(ed)?(?![ -]safe)|do not use|out of (service|use)|removed from service|withdrawn|unsafe)\b/i;
 
+// A size, or the details that follow the noun.
+const QUALIFIER_PATTERN = /[\d.]{1,6} ?(mm|cm|m|ft)\b|(\(|,| - | with | for ).*/gi;
+
 const findCategory = createSynonymLookup<GearCategory>([
   ['rope', 'rope, line'],
   ['harness', 'harness, saddle'],
@@ -28,7 +31,7 @@ const findCategory = createSynonymLookup<GearCategory>([
   ['chainsaw', 'chainsaw, saw'],
   [
     'other',
-    'other, other gear, misc, miscellaneous, ppe, accessory, accessories, sling, strop, lanyard, flip line, throw line, spikes, swivel, shackle, anchor, cambium saver, friction saver, hand saw, pole saw, ladder',
+    'other, other gear, misc, miscellaneous, ppe, accessory, accessories, sling, strop, lanyard, flip line, throw line, spikes, swivel, shackle, anchor, cambium saver, friction saver, hand saw, pruning saw, pole saw, ladder',
   ],
 ]);
 
@@ -42,14 +45,15 @@ const findStatus = createSynonymLookup<OutOfUseStatus | null>([
 ]);
 
 const findResult = createSynonymLookup<InspectionResult>([
-  ['pass', `${PASSED_SYNONYMS}, p`],
+  ['pass', `${PASSED_SYNONYMS}, p, yes, y`],
   ['monitor', 'monitor, advisory, watch, fair, worn, m'],
-  ['fail', `${FAILED_SYNONYMS}, ${RETIRED_SYNONYMS}, f`],
+  ['fail', `${FAILED_SYNONYMS}, ${RETIRED_SYNONYMS}, f, no, n`],
 ]);
 
-/** Falls back to the last word, as in "Rigging rope". */
+/** Reads the noun that ends `text`, as in "Rigging rope" and "Climbing line 45 m (blue)". */
 export function findGearCategory(text: string): GearCategory | undefined {
-  return findCategory(text) ?? findCategory(text.slice(text.lastIndexOf(' ') + 1));
+  const words = text.replace(QUALIFIER_PATTERN, '').trim().split(/\s+/);
+  return findCategory(words.slice(-2).join(' ')) ?? findCategory(words.at(-1) ?? '');
 }
 
 export function parseStatusCell(text: string): OutOfUseStatus | null | CellError {
@@ -59,6 +63,7 @@ export function parseStatusCell(text: string): OutOfUseStatus | null | CellError
 }
 
 export function parseResultCell(text: string): InspectionResult | CellError {
+  if (/^[✓✔]\uFE0F?$/.test(text)) return 'pass';
   return (
     findResult(text) ??
     new CellError(`${quoteCell(text)} isn’t a result. Use Pass, Monitor or Fail.`)

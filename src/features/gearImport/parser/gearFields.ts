@@ -24,18 +24,28 @@ const HEADER_SYNONYMS = [
   ['retireByDate', 'retire by date, retirement date, expiry date, expiry, expires, end of life'],
   [
     'inspectionIntervalDays',
-    'inspection frequency, inspection period, inspect every, interval, frequency',
+    'inspection frequency, inspection period, inspect every, exam interval, examination interval, exam frequency, examination frequency, interval, frequency',
   ],
   ['serviceIntervalDays', 'service frequency, service every, maintenance interval'],
   ['workingLoadLimit', 'wll, swl, safe working load, swl/wll, wll/swl'],
   ['kitName', 'kit name, kit bag, set'],
   ['issuedToName', 'assigned to, used by, user, climber'],
-  ['status', 'current status, state, in service, in use, active, fit for use, safe to use'],
+  [
+    'status',
+    'current status, state, in service, in use, active, fit for use, safe to use, safe for use',
+  ],
   [
     'lastInspectedAt',
-    'last inspected at, last inspection, last inspection date, last inspected date, date last inspected, date of last inspection, inspection date, date inspected, inspected on, last checked, last examined, last loler',
+    'last inspected at, last inspection, last inspection date, last inspected date, date last inspected, date of last inspection, inspection date, date inspected, inspected on, last checked, last examined, last exam, last exam date, last examination, last thorough examination, date of last exam, date of last examination, date of last thorough examination, date of examination, examination date, exam date, date examined, last loler, loler date',
   ],
-  ['lastResult', 'inspection result, result, pass/fail, outcome, condition'],
+  [
+    'nextDueAt',
+    'next due date, next inspection, next inspection date, next inspection due, date of next inspection, next exam, next exam date, next exam due, next examination, next examination due, date of next exam, date of next examination, next loler, loler due, due date, due',
+  ],
+  [
+    'lastResult',
+    'inspection result, exam result, result, pass/fail, pass or fail, p/f, passed, outcome, condition',
+  ],
   ['inspectorName', 'inspected by, checked by, examiner, examined by'],
   ['inspectionNotes', 'defects, defects found, findings'],
   ['isQuarantined', 'quarantine, in quarantine, out of service, failed'],
@@ -65,9 +75,9 @@ export const GEAR_FIELD_LABELS: Record<GearField, string> = {
   isRetired: 'Retired (yes or no)',
 };
 
-/** Drops a unit or a format hint, as in "Interval in days" and "Bought (dd/mm/yy)". */
+/** Drops a unit or a format hint, as in "Interval in days", "Bought (dd/mm/yy)" and "In use Y/N". */
 function normalizeHeader(header: string): string {
-  return normalizeTerm(header.replace(/\([^()]*\)/g, '')).replace(
+  return normalizeTerm(header.replace(/\([^()]*\)|\by(es)?\/no?\b/gi, '')).replace(
     /(in)?(day|week|month|year)$/,
     '',
   );

@@ -17,6 +17,7 @@ import {
   type OutOfUseStatus,
 } from './choiceCells';
 import { CellError, quoteCell } from './importErrors';
+import { inferIntervalDays } from './intervalCells';
 import type { RowReader } from './rowReader';
 
 export interface GearRow extends Omit<
@@ -53,11 +54,12 @@ function readSerial(reader: RowReader): string | null {
   return reader.readText('serial', MAX_NAME_LENGTH);
 }
 
-/** Every item is `other` in a file without a category column. */
 function readCategory(reader: RowReader, fallbackCategory: GearCategory | undefined): GearCategory {
+  if (!reader.hasColumn('category')) return findGearCategory(reader.getCell('name')) ?? 'other';
+
   const text = reader.getCell('category');
   const category = findGearCategory(text) ?? fallbackCategory;
-  if (category === undefined && reader.hasColumn('category')) {
+  if (category === undefined) {
     const message =
       text === ''
         ? 'The category is empty.'
@@ -65,6 +67,18 @@ function readCategory(reader: RowReader, fallbackCategory: GearCategory | undefi
     reader.addError('category', new CellError(message, 'unknown_category'));
   }
   return category ?? 'other';
+}
+
+/** Without an interval, "Next due" sets it, so that no item is due later than its row says. */
+function readInspectionInterval(reader: RowReader, lastInspectedAt: IsoDate | null): number {
+  const intervalDays = reader.readInterval('inspectionIntervalDays', MAX_INSPECTION_INTERVAL_DAYS);
+  if (intervalDays !== null) return intervalDays;
+
+  const nextDueAt = lastInspectedAt && reader.readDate('nextDueAt');
+  if (lastInspectedAt === null || nextDueAt === null) return DEFAULT_INSPECTION_INTERVAL_DAYS;
+  if (nextDueAt <= lastInspectedAt)
+    reader.addError('nextDueAt', new CellError('This date isn’t after the last inspection.'));
+  return Math.min(inferIntervalDays(lastInspectedAt, nextDueAt), MAX_INSPECTION_INTERVAL_DAYS);
 }
 
 /** Takes the worst status that any column gives, so that unsafe gear never arrives as OK. */
@@ -92,6 +106,7 @@ export function readGearRow(
   fallbackCategory: GearCategory | undefined,
 ): GearRow {
   const { readText, readDate, readPastDate, readInterval } = reader;
+  const lastInspectedAt = readPastDate('lastInspectedAt');
   const lastResult = reader.readValue('lastResult', parseResultCell);
   const quarantinedAt = readPastDate('quarantinedAt');
   return {
@@ -102,15 +117,13 @@ export function readGearRow(
     purchaseDate: readDate('purchaseDate'),
     firstUseDate: readDate('firstUseDate'),
     retireByDate: readDate('retireByDate'),
-    inspectionIntervalDays:
-      readInterval('inspectionIntervalDays', MAX_INSPECTION_INTERVAL_DAYS) ??
-      DEFAULT_INSPECTION_INTERVAL_DAYS,
+    inspectionIntervalDays: readInspectionInterval(reader, lastInspectedAt),
     serviceIntervalDays: readInterval('serviceIntervalDays', MAX_SERVICE_INTERVAL_DAYS),
     workingLoadLimit: readText('workingLoadLimit', MAX_NAME_LENGTH),
     kitName: readText('kitName', MAX_NAME_LENGTH),
     issuedToName: readText('issuedToName', MAX_NAME_LENGTH),
     status: readStatus(reader, lastResult === 'fail' || quarantinedAt !== null),
-    lastInspectedAt: readPastDate('lastInspectedAt'),
+    lastInspectedAt,
     lastResult,
     inspectorName: readText('inspectorName', MAX_NAME_LENGTH),
     inspectionNotes: readText('inspectionNotes', MAX_NOTE_LENGTH),

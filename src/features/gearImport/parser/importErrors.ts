@@ -11,7 +11,7 @@ const MESSAGE_BY_FILE_ERROR_CODE = {
 };
 
 type FileErrorCode = keyof typeof MESSAGE_BY_FILE_ERROR_CODE;
-type CellErrorCode = 'invalid_value' | 'unknown_category' | 'ambiguous_date';
+type CellErrorCode = 'invalid_value' | 'unknown_category' | 'ambiguous_date' | 'ambiguous_interval';
 
 export interface ImportError {
   code: FileErrorCode | CellErrorCode | 'malformed_row';

@@ -6,6 +6,7 @@ import { inferDateOrder, type DateOrder } from './dateCells';
 import { matchColumns, type ColumnFields, type GearField } from './gearFields';
 import { readGearRow, type GearRow } from './gearRow';
 import { createFileError, type ImportError } from './importErrors';
+import type { IntervalUnit } from './intervalCells';
 import { createRowReader } from './rowReader';
 
 export interface GearCsvOptions {
@@ -13,6 +14,8 @@ export interface GearCsvOptions {
   columnFields?: ColumnFields;
   /** Resolves `ambiguous_date` errors. */
   dateOrder?: DateOrder;
+  /** Resolves `ambiguous_interval` errors. */
+  intervalUnit?: IntervalUnit;
   /** Resolves `unknown_category` errors. */
   fallbackCategory?: GearCategory;
   /** An inspection, quarantine or service after this date is an error. */
@@ -30,6 +33,7 @@ const DATE_FIELDS: GearField[] = [
   'firstUseDate',
   'retireByDate',
   'lastInspectedAt',
+  'nextDueAt',
   'quarantinedAt',
   'lastServicedAt',
 ];
@@ -56,7 +60,12 @@ export function parseGearTable(
   { headers, rows: csvRows }: CsvTable,
   options: GearCsvOptions,
 ): GearCsvResult {
-  const { columnFields = matchColumns(headers), fallbackCategory, currentDate } = options;
+  const {
+    columnFields = matchColumns(headers),
+    intervalUnit,
+    fallbackCategory,
+    currentDate,
+  } = options;
   if (!columnFields.includes('name'))
     return { rows: [], errors: [createFileError('missing_name_column')] };
 
@@ -68,7 +77,13 @@ export function parseGearTable(
       result.errors.push({ code: 'malformed_row', row: csvRow.rowNumber, column: null, message });
       continue;
     }
-    const reader = createRowReader(csvRow, { headers, columnFields, dateOrder, currentDate });
+    const reader = createRowReader(csvRow, {
+      headers,
+      columnFields,
+      dateOrder,
+      intervalUnit,
+      currentDate,
+    });
     const row = readGearRow(reader, fallbackCategory);
     if (reader.errors.length === 0) result.rows.push(row);
     else result.errors.push(...reader.errors);

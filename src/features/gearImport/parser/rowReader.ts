@@ -4,12 +4,13 @@ import { getColumnName } from './csvTable';
 import { parseDateCell, type DateOrder } from './dateCells';
 import type { ColumnFields, GearField } from './gearFields';
 import { CellError, quoteCell, type ImportError } from './importErrors';
-import { parseIntervalCell } from './intervalCells';
+import { parseIntervalCell, type IntervalUnit } from './intervalCells';
 
 interface RowContext {
   headers: readonly string[];
   columnFields: ColumnFields;
   dateOrder: DateOrder | undefined;
+  intervalUnit: IntervalUnit | undefined;
   currentDate: IsoDate | undefined;
 }
 
@@ -36,7 +37,7 @@ const NO_VALUE_PATTERN = /^([-–—?]+|#?n\/?a|none|null|never|unknown|not know
 
 export function createRowReader(
   { rowNumber, cells }: CsvRow,
-  { headers, columnFields, dateOrder, currentDate }: RowContext,
+  { headers, columnFields, dateOrder, intervalUnit, currentDate }: RowContext,
 ): RowReader {
   const errors: ImportError[] = [];
 
@@ -94,6 +95,6 @@ export function createRowReader(
     hasColumn: (field) => columnFields.includes(field),
     listUnmatchedCells: () => cells.filter((_, index) => !columnFields[index]),
     readInterval: (field, maxDays) =>
-      readValue(field, (text) => parseIntervalCell(text, getHeader(field), maxDays)),
+      readValue(field, (text) => parseIntervalCell(text, getHeader(field), maxDays, intervalUnit)),
   };
 }
