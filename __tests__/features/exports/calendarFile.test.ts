@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import ICAL from 'ical.js';
 
 import { storedText } from '../../helpers/exportContext';
-import { buildAppointment, buildJob } from '../../helpers/recordBuilders';
+import { buildAppointment } from '../../helpers/recordBuilders';
 import { runInTimeZone } from '../../helpers/runInTimeZone';
 import { exportCalendar } from './exportCalendar';
 
