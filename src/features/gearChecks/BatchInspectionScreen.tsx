@@ -6,10 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { OverflowMenu } from '../../components/overlays/ActionSheet';
 import { useConfirmation } from '../../components/overlays/confirmation';
-import { showErrorToast } from '../../components/overlays/toast';
 import { Screen } from '../../components/screen/Screen';
-import { STORAGE_FAILURE_MESSAGE } from '../../core/errorMessages';
-import { useServices } from '../../services/servicesContext';
+import { useWriteResult } from '../../components/useWriteResult';
 import { useBatchDraft } from '../gear';
 import { BatchDetailsRow } from './BatchDetailsRow';
 import { BatchSetupScreen } from './BatchSetupScreen';
@@ -19,7 +17,7 @@ import type { DraftEditor } from './useChecklist';
 const TITLE = 'Batch inspection';
 
 export function BatchInspectionScreen(): ReactNode {
-  const { haptics, logError } = useServices();
+  const awaitWrite = useWriteResult();
   const requestConfirmation = useConfirmation();
   const isFocused = useIsFocused();
   const {
@@ -32,19 +30,6 @@ export function BatchInspectionScreen(): ReactNode {
     removeResult,
     removeDraft,
   } = useBatchDraft();
-
-  /** Resolves with false after telling the user that `write` failed. */
-  async function awaitWrite(write: Promise<void>): Promise<boolean> {
-    try {
-      await write;
-      return true;
-    } catch (error) {
-      logError(error);
-      haptics.playWarning();
-      showErrorToast(STORAGE_FAILURE_MESSAGE);
-      return false;
-    }
-  }
 
   async function discardDraft(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -101,9 +86,7 @@ export function BatchInspectionScreen(): ReactNode {
         details={draft}
         onSave={(details) => awaitWrite(saveDraft({ ...draft, ...details }))}
       />
-      <AppText variant="secondary">
-        You can leave and carry on later. To undo a Pass, tap it again.
-      </AppText>
+      <AppText variant="secondary">Kept as you go. Tap Pass again to undo.</AppText>
     </ChecklistScreen>
   );
 }
