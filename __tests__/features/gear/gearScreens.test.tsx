@@ -233,6 +233,18 @@ describe('batch inspection', () => {
     await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID }]);
   });
 
+  it('keeps a Monitor note when Pass is tapped by mistake', async () => {
+    await startBatch();
+    await pressControl('radio', /^Monitor:/);
+    await fillField('What did you find?', 'Glazing');
+    await pressButton('Save note');
+
+    await openConfirmation('radio', /^Pass:/);
+    await pressButtons('Keep Monitor', 'Finish');
+
+    await expectServerRecords(owner, 'gearInspection', [{ result: 'monitor', notes: 'Glazing' }]);
+  });
+
   it('releases only the failures that the confirmation showed', async () => {
     await seedFailure('Gate sticks');
     const app = await startBatch();

@@ -82,9 +82,19 @@ export function useChecklist({
     return isConfirmed ? resolvedFailureIds : null;
   }
 
+  function confirmNoteRemoval(): Promise<boolean> {
+    return requestConfirmation({
+      title: 'Change Monitor to Pass?',
+      message: 'The note that you wrote for this item will be removed.',
+      confirmLabel: 'Change to Pass',
+      cancelLabel: 'Keep Monitor',
+    });
+  }
+
   async function togglePass(entry: ChecklistEntry): Promise<void> {
-    const id = entry.inspectionId;
-    if (entry.finding?.result === 'pass') return removeResult(id);
+    const { inspectionId: id, finding } = entry;
+    if (finding?.result === 'pass') return removeResult(id);
+    if (finding?.result === 'monitor' && !(await confirmNoteRemoval())) return;
 
     const resolvedFailureIds = entry.status === 'quarantined' ? await confirmRelease(entry) : [];
     if (resolvedFailureIds === null) return;
