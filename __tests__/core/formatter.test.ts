@@ -20,6 +20,10 @@ it('formats a summer instant in the local time zone', () => {
   expect(britishFormatter.formatTime('2027-07-01T07:00:00.000Z')).toBe('08:00');
 });
 
+it('formats the hour after midnight as 00 on a 24-hour clock', () => {
+  expect(britishFormatter.formatTime('2027-01-12T00:30:00.000Z')).toBe('00:30');
+});
+
 it('follows a 12-hour clock setting', () => {
   const formatter = createFormatter({ languageTag: 'en-US', is24HourClock: false });
 

@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { countDaysBetween, toLocalDate, type IsoDate, type IsoInstant } from '../domain/dates';
 import type { LocaleSettings } from './locale';
 
@@ -82,10 +84,10 @@ export function createFormatter(locale: LocaleSettings): Formatter {
 
   function formatTime(instant: IsoInstant): string {
     const time = new Date(instant);
-    const options: Intl.DateTimeFormatOptions = locale.is24HourClock
-      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
-    return getDateFormat(options).format(Date.UTC(1970, 0, 1, time.getHours(), time.getMinutes()));
+    // Hermes on Android formats `hourCycle: 'h23'` with ICU's `k` symbol, which gives 24:30.
+    if (locale.is24HourClock) return lightFormat(time, 'HH:mm');
+    const timeFormat = getDateFormat({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
+    return timeFormat.format(Date.UTC(1970, 0, 1, time.getHours(), time.getMinutes()));
   }
 
   function formatCurrency(amount: number, currency: string, minDecimalCount: number): string {
