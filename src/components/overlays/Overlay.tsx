@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -30,14 +30,16 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  // The newest listener runs first, so resubscribing would take Back from the overlay on top.
+  const dismissOverlay = useEffectEvent(() => onDismiss?.());
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss?.();
+      dismissOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Portal>
