@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode } from 'react';
 
 import { useRequiredContext } from '../../core/useRequiredContext';
 import { Button } from '../Button';
@@ -23,12 +23,15 @@ type OpenConfirmation = Confirmation & { onAnswer: (isConfirmed: boolean) => voi
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
-/** Returns a function that shows a dialog and resolves with whether the user confirmed. */
+/**
+ * Returns a function that shows a dialog and resolves with whether the user confirmed. A request
+ * replaces the one that is open, which resolves with false.
+ */
 export function useConfirmation(): RequestConfirmation {
   return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
 }
 
-function QuestionDialog({
+function ConfirmationDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   tone = 'warning',
@@ -66,9 +69,12 @@ function QuestionDialog({
 
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [openConfirmation, setOpenConfirmation] = useState<OpenConfirmation | null>(null);
+  const resolveLatestRef = useRef<OpenConfirmation['onAnswer']>(null);
 
   function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+    resolveLatestRef.current?.(false);
     return new Promise((resolve) => {
+      resolveLatestRef.current = resolve;
       function onAnswer(isConfirmed: boolean): void {
         setOpenConfirmation(null);
         resolve(isConfirmed);
@@ -80,7 +86,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
   return (
     <ConfirmationContext value={requestConfirmation}>
       {children}
-      {openConfirmation && <QuestionDialog {...openConfirmation} />}
+      {openConfirmation && <ConfirmationDialog {...openConfirmation} />}
     </ConfirmationContext>
   );
 }
