@@ -37,6 +37,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         TEXT_STYLES[variant],
         { color: color ?? defaultColor },

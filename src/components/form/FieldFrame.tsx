@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 import { FieldRegistryContext } from './fieldRegistry';
 
 export interface FieldLabelProps {
@@ -12,7 +13,7 @@ export interface FieldLabelProps {
 }
 
 interface FieldFrameProps extends FieldLabelProps {
-  /** The form field's name, by which `FormScreen` scrolls to an error. */
+  /** The form field's name, by which its form scrolls to it. */
   name?: string;
   /** Follows the label in a lighter style, such as the meaning of the chosen score. */
   labelDetail?: string;
@@ -33,6 +34,7 @@ export function FieldFrame({
   const registry = use(FieldRegistryContext);
   const detail = labelDetail ?? (isOptional ? 'Optional' : undefined);
   const footnote = errorMessage ?? hint;
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   function registerFrame(view: View | null): void {
     if (name !== undefined) registry?.frames.set(name, view);
@@ -46,7 +48,7 @@ export function FieldFrame({
       </View>
       {children}
       {Boolean(footnote) && (
-        <AppText variant="secondary" tone={errorMessage ? 'danger' : undefined} aria-live="polite">
+        <AppText variant="secondary" tone={errorMessage ? 'danger' : undefined}>
           {footnote}
         </AppText>
       )}

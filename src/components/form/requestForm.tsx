@@ -6,6 +6,7 @@ import { SPACE } from '../../core/theme/metrics';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../screen/Screen';
+import { useAnnouncement } from '../useAnnouncement';
 import type { RequestFailure } from '../useApiRequest';
 import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
 import type { AppForm } from './useAppForm';
@@ -27,6 +28,7 @@ export function FormErrorNotice<Input extends FieldValues, Output>({
   control,
 }: Pick<AppForm<Input, Output>, 'control'>): ReactNode {
   const message = useFormState({ control }).errors.root?.message;
+  useAnnouncement(message);
   return message === undefined ? null : <Notice tone="danger" message={message} />;
 }
 

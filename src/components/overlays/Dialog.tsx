@@ -7,6 +7,7 @@ import type { Tone } from '../../core/theme/palette';
 import { AppText } from '../AppText';
 import type { Glyph } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
+import { useAnnouncement } from '../useAnnouncement';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -30,6 +31,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { palette } = useAppTheme();
+  useAnnouncement(title);
   const colors = { backgroundColor: palette.surface, borderColor: palette.border };
   return (
     <Overlay onDismiss={onDismiss} style={styles.overlay}>
