@@ -1,16 +1,16 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { get, useFormState, type FieldErrors, type FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACE } from '../../core/theme/metrics';
-import { useServices } from '../../services/servicesContext';
 import { Button } from '../Button';
 import { goBack } from '../screen/goBack';
 import { Screen } from '../screen/Screen';
-import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
+import { FieldRegistryContext } from './fieldRegistry';
 import type { AppForm } from './useAppForm';
 import { MarkSavedContext, useDiscardPrompt } from './useDiscardPrompt';
+import { useFieldScrolling } from './useFieldScrolling';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -37,13 +37,11 @@ export function FormScreen<Input extends FieldValues, Output>({
   footerContent,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
-  const { haptics } = useServices();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const markSaved = useDiscardPrompt(isDirty);
-  const [registry] = useState(createFieldRegistry);
   const [isLeaving, setIsLeaving] = useState(false);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const fieldsRef = useRef<View>(null);
+  const { registry, fieldsRef, scrollToFirstError } = useFieldScrolling(scrollViewRef);
 
   async function saveValues(values: Output): Promise<void> {
     Keyboard.dismiss();
@@ -51,13 +49,6 @@ export function FormScreen<Input extends FieldValues, Output>({
     markSaved();
     setIsLeaving(true);
     onSaved();
-  }
-
-  function scrollToFirstError(errors: FieldErrors<Input>): void {
-    haptics.playWarning();
-    const [, frame] = [...registry.frames].find(([name, view]) => view && get(errors, name)) ?? [];
-    if (fieldsRef.current === null) return;
-    frame?.measureLayout(fieldsRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
   }
 
   const footer = (

@@ -1,12 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { SPACE } from '../../core/theme/metrics';
 import { Button } from '../Button';
 import { useConfirmation } from '../overlays/confirmation';
 import { Sheet } from '../overlays/Sheet';
-import { createFieldRegistry, FieldRegistryContext } from './fieldRegistry';
+import { FieldRegistryContext } from './fieldRegistry';
 import type { AppForm } from './useAppForm';
 import { DISCARD_CONFIRMATION } from './useDiscardPrompt';
+import { useFieldScrolling } from './useFieldScrolling';
 
 interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
@@ -29,7 +32,9 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: FormSheetProps<Input, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const requestConfirmation = useConfirmation();
-  const [registry] = useState(createFieldRegistry);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { registry, fieldsRef, scrollToFirstError, scrollToFocusedField } =
+    useFieldScrolling(scrollViewRef);
 
   async function saveValues(values: Output): Promise<void> {
     if (await onSave(values)) onClose();
@@ -40,11 +45,28 @@ export function FormSheet<Input extends FieldValues, Output>({
   }
 
   const footer = (
-    <Button label={saveLabel} isBusy={isSubmitting} onPress={form.handleSubmit(saveValues)} />
+    <Button
+      label={saveLabel}
+      isBusy={isSubmitting}
+      onPress={form.handleSubmit(saveValues, scrollToFirstError)}
+    />
   );
   return (
-    <Sheet title={title} onDismiss={dismissSheet} footer={footer}>
-      <FieldRegistryContext value={registry}>{children}</FieldRegistryContext>
+    <Sheet
+      title={title}
+      onDismiss={dismissSheet}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+      // The keyboard shrinks the scroll view, and iOS does not keep the focused input in view.
+      onScrollViewLayout={scrollToFocusedField}
+    >
+      <FieldRegistryContext value={registry}>
+        <View ref={fieldsRef} collapsable={false} style={styles.fields}>
+          {children}
+        </View>
+      </FieldRegistryContext>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.md } });

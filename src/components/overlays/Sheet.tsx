@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useAppTheme } from '../../core/theme/appTheme';
 import { SPACE } from '../../core/theme/metrics';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useAnnouncement } from '../useAnnouncement';
 import { Overlay } from './Overlay';
 
 interface SheetProps {
@@ -17,13 +18,25 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
+  /** Also called while the keyboard changes the scroll view's height. */
+  onScrollViewLayout?: () => void;
   children: ReactNode;
 }
 
 /** A panel at the bottom of the screen, within reach of a thumb. Open while it is mounted. */
-export function Sheet({ title, onDismiss, isFullHeight, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onDismiss,
+  isFullHeight,
+  footer,
+  scrollViewRef,
+  onScrollViewLayout,
+  children,
+}: SheetProps): ReactNode {
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   const sheetStyle = {
     flexGrow: isFullHeight ? 1 : 0,
     marginTop: insets.top + SPACE.xl,
@@ -34,7 +47,11 @@ export function Sheet({ title, onDismiss, isFullHeight, footer, children }: Shee
 
   return (
     <Overlay onDismiss={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.keyboardFrame}
+      >
         <View role="dialog" aria-label={title} style={[styles.sheet, sheetStyle]}>
           <View style={styles.header}>
             <AppText variant="smallTitle" role="heading" numberOfLines={2} style={styles.title}>
@@ -46,6 +63,8 @@ export function Sheet({ title, onDismiss, isFullHeight, footer, children }: Shee
             children
           ) : (
             <ScrollView
+              ref={scrollViewRef}
+              onLayout={onScrollViewLayout}
               bounces={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
