@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { SPACE, TOUCH_TARGET } from '../../core/theme/metrics';
+import { MOTION_DURATION_MS, SPACE, TOUCH_TARGET } from '../../core/theme/metrics';
 import { Notice } from '../Notice';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -21,12 +22,14 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts show under the header, clear of the main button and the keyboard, and take no taps. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <View style={styles.host}>
       <Toast
         config={TOAST_CONFIG}
         topOffset={insets.top + TOUCH_TARGET.large + SPACE.sm}
         swipeable={false}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
       />
     </View>
   );
