@@ -64,12 +64,16 @@ export default function createAppConfig(): ExpoConfig {
       './plugins/withPrivacyManifest',
       './plugins/withoutPushEntitlement',
       './plugins/withoutUnusedPermissions',
-      'expo-router',
+      // By default, a release build opens a list of its routes at throwline://_sitemap.
+      ['expo-router', { sitemap: false }],
+      // The text is English, so the layout stays left to right on a phone set to Arabic or Hebrew.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Throwline uses the camera to take photos for your gear register.',
-          photosPermission: 'Throwline adds the photo you choose to your gear register.',
+          cameraPermission: 'Throwline uses the camera to take photos of your job sites and gear.',
+          photosPermission:
+            'Throwline adds the photo you choose to a job or to your gear register.',
           microphonePermission: false,
         },
       ],

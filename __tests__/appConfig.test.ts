@@ -52,6 +52,7 @@ describe('build settings', () => {
 describe('native projects', () => {
   let android;
   let ios;
+  let routerOptions;
 
   beforeAll(() => {
     const cliArguments = [
@@ -64,7 +65,9 @@ describe('native projects', () => {
     const output = execFileSync(process.execPath, cliArguments, {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
-    ({ android, ios } = JSON.parse(output)._internal.modResults);
+    const config = JSON.parse(output);
+    ({ android, ios } = config._internal.modResults);
+    routerOptions = config.extra.router;
   });
 
   it('declares only the expected permissions in the Android app manifest', () => {
@@ -118,6 +121,14 @@ describe('native projects', () => {
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it('has no _sitemap route', () => {
+    expect(routerOptions.sitemap).toBe(false);
+  });
+
+  it('keeps the layout left to right', () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
   it('needs no iOS entitlement', () => {
