@@ -2,20 +2,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { formatCoordinates } from '../../../core/text';
 import { useAppTheme } from '../../../core/theme/appTheme';
 import { ICON_STROKE_WIDTH, SPACE } from '../../../core/theme/metrics';
 import { TEXT_STYLES } from '../../../core/theme/textStyles';
 import type { SiteMapProps } from '../../nativeViews';
 
-// Five decimal places of a degree are about one metre.
-const DECIMAL_PLACE_COUNT = 5;
-
 /** Shows the pin's position as text, in a build that cannot draw a map. */
 export function SiteCoordinates({ coordinates }: SiteMapProps): ReactElement {
   const { palette } = useAppTheme();
-  const positionText = [coordinates.latitude, coordinates.longitude]
-    .map((degrees) => degrees.toFixed(DECIMAL_PLACE_COUNT))
-    .join(', ');
 
   return (
     <View
@@ -23,7 +18,7 @@ export function SiteCoordinates({ coordinates }: SiteMapProps): ReactElement {
     >
       <MapPin color={palette.primary} size={32} strokeWidth={ICON_STROKE_WIDTH} />
       <Text selectable style={[TEXT_STYLES.rowTitle, { color: palette.text }]}>
-        {positionText}
+        {formatCoordinates(coordinates.latitude, coordinates.longitude)}
       </Text>
     </View>
   );
