@@ -11,10 +11,10 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm, type AppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { shortTextSchema } from '../../domain/fieldSchemas';
 import type { Assessment } from '../../domain/records/assessment';
-import { useRecord } from '../../sync/workspaceHooks';
 import { SignaturePad } from './SignaturePad';
 import { hasDrawnLine, isPathFull } from './signaturePath';
 import { useAcknowledgeBriefing } from './useAcknowledgeBriefing';
@@ -121,7 +121,7 @@ function SignatureForm({ assessment }: { assessment: Assessment }): ReactNode {
 
 export function SignatureScreen(): ReactNode {
   const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
-  const assessment = useRecord('assessment', assessmentId);
+  const assessment = useFormRecord('assessment', assessmentId);
   if (assessment === undefined) return <DeletedRecordScreen title="Briefing" />;
   return <SignatureForm assessment={assessment} />;
 }

@@ -1,25 +1,25 @@
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { showToast } from '../../components/overlays/toast';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import type { BriefingAcknowledgement } from '../../domain/records/assessment';
 import { useServices } from '../../services/servicesContext';
 
 type Attendee = Pick<BriefingAcknowledgement, 'memberId' | 'name' | 'signaturePath'>;
 
-/** Returns a function that records one acknowledgement and resolves with whether it was saved. */
+/** Returns a function that records one acknowledgement through `useSaveInput`. */
 export function useAcknowledgeBriefing(
   assessmentId: string,
 ): (attendee: Attendee) => Promise<boolean> {
   const id = useRecordId();
   const { clock, haptics } = useServices();
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
 
-  return async (attendee) => {
+  return (attendee) => {
     const acknowledgedAt = clock.getCurrentTime().toISOString();
     const payload = { ...attendee, id, assessmentId, acknowledgedAt };
-    if (!(await enqueueMutations([{ type: 'acknowledgeBriefing', payload }]))) return false;
-    haptics.playSuccess();
-    showToast(`${attendee.name} is briefed`);
-    return true;
+    return saveInput([{ type: 'acknowledgeBriefing', payload }], () => {
+      haptics.playSuccess();
+      showToast(`${attendee.name} is briefed`);
+    });
   };
 }

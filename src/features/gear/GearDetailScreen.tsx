@@ -13,7 +13,8 @@ import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { sortBy } from '../../core/collections';
-import { useRecordsWhere } from '../../sync/workspaceHooks';
+import type { GearItem } from '../../domain/records/gear';
+import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { GearDetails } from './GearDetails';
 import { isOutOfUse, sortNewestFirst } from './gearEntries';
 import { GearHistoryRow, type GearHistoryRecord } from './GearHistoryRow';
@@ -23,9 +24,9 @@ import { InspectionSchedule, ServiceSchedule } from './GearSchedule';
 import { ServiceSheet } from './ServiceSheet';
 import { useGearEntry } from './useGearEntry';
 
-export function GearDetailScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const entry = useGearEntry(id);
+function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
+  const { id } = gearItem;
+  const entry = useGearEntry(gearItem);
   const inspections = sortNewestFirst(useRecordsWhere('gearInspection', 'gearId', id));
   const services = sortBy(
     useRecordsWhere('gearService', 'gearId', id),
@@ -34,7 +35,6 @@ export function GearDetailScreen(): ReactNode {
   );
   const refreshControl = useSyncRefreshControl();
   const [isLoggingService, setIsLoggingService] = useState(false);
-  if (entry === undefined) return <DeletedRecordScreen title="Gear" />;
 
   const fullInspections = inspections.filter(({ kind }) => kind !== 'pre_use');
   const preUseChecks = inspections.filter(({ kind }) => kind === 'pre_use');
@@ -48,7 +48,7 @@ export function GearDetailScreen(): ReactNode {
 
   const menu = (
     <GearMenu
-      gearItem={entry.gearItem}
+      gearItem={gearItem}
       hasInspections={inspections.length > 0}
       onLogService={openServiceSheet}
     />
@@ -73,7 +73,7 @@ export function GearDetailScreen(): ReactNode {
         />
       )}
       <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={openServiceSheet} />
-      <GearDetails gearItem={entry.gearItem} />
+      <GearDetails gearItem={gearItem} />
     </>
   );
 
@@ -100,4 +100,10 @@ export function GearDetailScreen(): ReactNode {
       {isLoggingService && <ServiceSheet gearId={id} onClose={() => setIsLoggingService(false)} />}
     </Screen>
   );
+}
+
+export function GearDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const gearItem = useRecord('gearItem', id);
+  return gearItem ? <GearDetail gearItem={gearItem} /> : <DeletedRecordScreen title="Gear" />;
 }

@@ -7,12 +7,13 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import { GEAR_CATEGORIES, type GearItem } from '../../domain/records/gear';
@@ -45,7 +46,7 @@ interface GearFormProps {
 
 function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps): ReactNode {
   const id = useRecordId(gearItem?.id);
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const form = useAppForm(
     createGearFormSchema(useServices().locale, useCurrentDate()),
     gearItem ? buildGearInput(gearItem) : buildGearInputFromTemplate(template),
@@ -53,9 +54,9 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
   const { control } = form;
 
   async function saveGear(values: GearValues): Promise<boolean> {
-    const isSaved = await enqueueMutations([{ type: 'saveGearItem', payload: { id, ...values } }]);
-    if (isSaved && !gearItem) showToast(`Added ${joinDetails(values.name, values.serial)}`);
-    return isSaved;
+    return saveInput([{ type: 'saveGearItem', payload: { id, ...values } }], () => {
+      if (!gearItem) showToast(`Added ${joinDetails(values.name, values.serial)}`);
+    });
   }
 
   return (
@@ -105,7 +106,7 @@ export function GearEditScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; templateId?: string }>();
   const [templateId, setTemplateId] = useState(params.templateId);
   const [isRepeating, setIsRepeating] = useState(false);
-  const gearItem = useRecord('gearItem', params.id);
+  const gearItem = useFormRecord('gearItem', params.id);
   const template = useRecord('gearItem', templateId);
   if (params.id !== undefined && gearItem === undefined) {
     return <DeletedRecordScreen title="Gear" />;

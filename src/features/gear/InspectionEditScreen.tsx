@@ -7,15 +7,16 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { Notice } from '../../components/Notice';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
+import type { GearItem } from '../../domain/records/gear';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import type { GearEntry } from './gearEntries';
 import { GearSummaryRow } from './GearRow';
 import { InspectionDetailsFields } from './InspectionDetailsFields';
 import { createInspectionFormSchema, type InspectionValues } from './inspectionFormSchemas';
@@ -23,13 +24,14 @@ import { planQuarantineRelease } from './quarantineRelease';
 import { ResultButtons } from './ResultButtons';
 import { useGearEntry } from './useGearEntry';
 
-function InspectionForm({ entry }: { entry: GearEntry }): ReactNode {
-  const { gearItem, status, unresolvedFailures } = entry;
+function InspectionEditForm({ gearItem }: { gearItem: GearItem }): ReactNode {
+  const entry = useGearEntry(gearItem);
+  const { status, unresolvedFailures } = entry;
   const id = useRecordId();
   const { haptics } = useServices();
   const formatter = useFormatter();
   const currentDate = useCurrentDate();
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   // A failure that syncs in while the form is open could be missed, so it is never resolved here.
   const [seenFailures] = useState(unresolvedFailures);
   const form = useAppForm(createInspectionFormSchema(currentDate), {
@@ -53,12 +55,12 @@ function InspectionForm({ entry }: { entry: GearEntry }): ReactNode {
     formatter,
   );
 
-  async function saveInspection(values: InspectionValues): Promise<boolean> {
+  function saveInspection(values: InspectionValues): Promise<boolean> {
     const resolvedFailureIds = values.result === 'pass' ? release.resolvedFailureIds : [];
     const payload = { ...values, id, gearId: gearItem.id, resolvedFailureIds };
-    const isSaved = await enqueueMutations([{ type: 'addGearInspection', payload }]);
-    if (isSaved && values.result === 'fail') haptics.playWarning();
-    return isSaved;
+    return saveInput([{ type: 'addGearInspection', payload }], () => {
+      if (values.result === 'fail') haptics.playWarning();
+    });
   }
 
   return (
@@ -104,6 +106,10 @@ function InspectionForm({ entry }: { entry: GearEntry }): ReactNode {
 
 export function InspectionEditScreen(): ReactNode {
   const { gearId } = useLocalSearchParams<{ gearId: string }>();
-  const entry = useGearEntry(gearId);
-  return entry ? <InspectionForm entry={entry} /> : <DeletedRecordScreen title="Gear" />;
+  const gearItem = useFormRecord('gearItem', gearId);
+  return gearItem ? (
+    <InspectionEditForm gearItem={gearItem} />
+  ) : (
+    <DeletedRecordScreen title="Gear" />
+  );
 }

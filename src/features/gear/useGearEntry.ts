@@ -1,11 +1,11 @@
+import type { GearItem } from '../../domain/records/gear';
 import { useCurrentDate } from '../../stores/clockStore';
-import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
+import { useRecordsWhere } from '../../sync/workspaceHooks';
 import { buildGearEntry, type GearEntry } from './gearEntries';
 
-export function useGearEntry(gearId: string): GearEntry | undefined {
-  const gearItem = useRecord('gearItem', gearId);
-  const inspections = useRecordsWhere('gearInspection', 'gearId', gearId);
-  const services = useRecordsWhere('gearService', 'gearId', gearId);
+export function useGearEntry(gearItem: GearItem): GearEntry {
+  const inspections = useRecordsWhere('gearInspection', 'gearId', gearItem.id);
+  const services = useRecordsWhere('gearService', 'gearId', gearItem.id);
   const currentDate = useCurrentDate();
-  return gearItem && buildGearEntry(gearItem, inspections, services, currentDate);
+  return buildGearEntry(gearItem, inspections, services, currentDate);
 }

@@ -8,13 +8,13 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
+import { useFormRecord } from '../../components/form/useFormRecord';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { CONSENT_STATE_LABELS, PROTECTION_TYPE_LABELS } from '../../core/labels';
 import type { Mutation } from '../../domain/mutations/mutation';
 import { CONSENT_STATES, PROTECTION_TYPES, type Job } from '../../domain/records/job';
-import { useRecord } from '../../sync/workspaceHooks';
 import { treeProtectionFormSchema } from './treeProtectionFormSchema';
 
 const TYPE_OPTIONS = PROTECTION_TYPES.map((value) => ({
@@ -27,7 +27,7 @@ const CONSENT_OPTIONS = CONSENT_STATES.map((value) => ({
 }));
 
 function TreeProtectionForm({ job }: { job: Job }): ReactNode {
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const form = useAppForm(treeProtectionFormSchema, {
     type: 'preservation_order',
     consentState: 'not_applied',
@@ -57,7 +57,7 @@ function TreeProtectionForm({ job }: { job: Job }): ReactNode {
       title="Protected trees"
       form={form}
       saveLabel="Save"
-      onSave={(values) => enqueueMutations([createMutation(values)])}
+      onSave={(values) => saveInput([createMutation(values)])}
       headerActions={deleteMenu}
     >
       <ChoiceField control={control} name="type" label="Protection" options={TYPE_OPTIONS} />
@@ -87,13 +87,12 @@ function TreeProtectionForm({ job }: { job: Job }): ReactNode {
 
 export function TreeProtectionScreen(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const job = useRecord('job', jobId);
+  const job = useFormRecord('job', jobId);
   if (job === undefined) return <DeletedRecordScreen title="Job" />;
-  // Deleting the record changes the key, which resets the form so that no discard prompt follows.
-  const formKey = String(job.treeProtection === null);
+
   return (
     <OwnerOnly>
-      <TreeProtectionForm key={formKey} job={job} />
+      <TreeProtectionForm job={job} />
     </OwnerOnly>
   );
 }
