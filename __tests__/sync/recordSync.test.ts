@@ -70,6 +70,17 @@ describe('queue', () => {
     expect(device.getTeamState().snapshot.records.task.size).toBe(1_200);
   });
 
+  it('treats an undefined field as omitted, as the server does', async () => {
+    const device = await startOfflineDevice(owner);
+
+    await device.enqueueMutations({
+      type: 'saveJob',
+      payload: { id: JOB_ID, quotedAmount: undefined },
+    });
+
+    expect(device.listRecords('job')).toMatchObject([{ quotedAmount: 860 }]);
+  });
+
   it('queues none of the mutations when one breaks a rule', async () => {
     const device = await startOfflineDevice(owner);
     const startWork = { type: 'setJobStatus', payload: { id: JOB_ID, status: 'in_progress' } };

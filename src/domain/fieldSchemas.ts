@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import * as v from 'valibot';
 
-import { isCalendarDate } from './dates';
+import { isCalendarDate, type IsoInstant } from './dates';
 import { MAX_ADDRESS_LENGTH, MAX_LIST_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 type TextSchema = v.GenericSchema<string, string>;
@@ -83,17 +83,18 @@ export const dateSchema = v.pipe(
   v.check(isCalendarDate, (issue) => `must be a YYYY-MM-DD date; received ${issue.received}`),
 );
 
-function isInstant(text: string): boolean {
-  return isCalendarDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+const INSTANT_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|\+00:00)$/;
+
+// Nearly every instant arrives in this form, and `toISOString` is the slowest step of a push.
+function normalizeInstant(text: string): IsoInstant {
+  return /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString();
 }
 
 export const instantSchema = v.pipe(
   v.string(),
-  // `Date` reads hour 24 as the next day, which can be outside the range of `isCalendarDate`.
-  v.regex(
-    /^.{10}T(?!24)\d\d:\d\d:\d\d(\.\d{1,9})?(Z|\+00:00)$/,
-    'must be an ISO 8601 instant in UTC',
+  v.check(
+    (text) => INSTANT_PATTERN.test(text) && isCalendarDate(text.slice(0, 10)),
+    (issue) => `must be an ISO 8601 instant in UTC; received ${issue.received}`,
   ),
-  v.check(isInstant, (issue) => `must be an instant that exists; received ${issue.received}`),
-  v.transform((text) => new Date(text).toISOString()),
+  v.transform(normalizeInstant),
 );

@@ -71,7 +71,8 @@ export async function openTeamStore(
       id: services.generateId(),
       sequence: lastSequence + index + 1,
       queuedAt,
-      mutation: requirePushableSize(parseMutation(mutation)),
+      // JSON drops an undefined field, so the phone parses what the server will receive.
+      mutation: requirePushableSize(parseMutation(JSON.parse(JSON.stringify(mutation)))),
     }));
     const records = applyMutations(state.records, newMutations, scope.userId);
 

@@ -11,17 +11,20 @@ interface WriteContext extends RecordSqlFragments {
 function buildUpserts(context: WriteContext, upserts: VersionedChange[]): string[] {
   if (upserts.length === 0) return [];
   const { bind, teamIdPlaceholder, entity, tableName } = context;
-  const ids = upserts.map(({ change }) => change.id);
   const versions = upserts.map(({ version }) => version);
   const recordsJson = JSON.stringify(upserts.map(({ change }) => change.record));
-  return [
-    `insert into ${tableName} (team_id, version, ${context.columnNames})
+  const upsert = `insert into ${tableName} (team_id, version, ${context.columnNames})
      select ${teamIdPlaceholder}, * from rows from (
        unnest(${bind(versions)}::bigint[]),
        json_to_recordset(${bind(recordsJson)}) as (${context.fieldDefinitions})
      )
-     on conflict (team_id, id) do update set version = excluded.version, ${context.assignments}`,
-    // A signature can restore a deleted hazard.
+     on conflict (team_id, id) do update set version = excluded.version, ${context.assignments}`;
+  if (entity !== 'hazard') return [upsert];
+
+  // Only a hazard can lose its tombstone, when a signature restores it.
+  const ids = upserts.map(({ change }) => change.id);
+  return [
+    upsert,
     `delete from tombstones
      where team_id = ${teamIdPlaceholder} and entity = '${entity}' and id = any(${bind(ids)})`,
   ];

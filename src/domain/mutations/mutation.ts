@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
 import type { IsoInstant } from '../dates';
 import { parseInput, RuleError } from '../errors';
@@ -26,12 +26,6 @@ function isMutationType(type: string): type is MutationType {
   return Object.hasOwn(PAYLOAD_SCHEMAS, type);
 }
 
-/** JSON drops an undefined field, so the phone must treat it as omitted to match the server. */
-function omitUndefinedFields(payload: unknown): unknown {
-  if (!v.is(v.looseObject({}), payload)) return payload;
-  return Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
-}
-
 function parsePayload<T extends MutationType>(type: T, payload: unknown): Mutation<T> {
   return { type, payload: parseInput<Payloads[T]>(PAYLOAD_SCHEMAS[type], payload) };
 }
@@ -41,5 +35,5 @@ export function parseMutation({ type, payload }: { type: string; payload: unknow
   if (!isMutationType(type)) {
     throw new RuleError('invalid_request', `type must be a mutation type; received "${type}"`);
   }
-  return parsePayload(type, omitUndefinedFields(payload));
+  return parsePayload(type, payload);
 }
