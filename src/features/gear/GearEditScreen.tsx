@@ -10,7 +10,7 @@ import { useAppForm } from '../../components/form/useAppForm';
 import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
 import { useSaveInput } from '../../components/form/useSaveInput';
-import { showToast } from '../../components/overlays/toast';
+import { showErrorToast, showToast } from '../../components/overlays/toast';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { goBack } from '../../components/screen/goBack';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
@@ -20,7 +20,7 @@ import { GEAR_CATEGORIES, type GearItem } from '../../domain/records/gear';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useRecord } from '../../sync/workspaceHooks';
-import { PhotoField } from '../photos';
+import { PhotoPickerField, usePhotoPicker } from '../photos';
 import { FieldGroupHeading, KitField, ScheduleFields, SerialField } from './GearFields';
 import {
   buildGearInput,
@@ -51,9 +51,16 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
     createGearFormSchema(useServices().locale, useCurrentDate()),
     gearItem ? buildGearInput(gearItem) : buildGearInputFromTemplate(template),
   );
-  const { control } = form;
+  const { control, setValue } = form;
+  const photoPicker = usePhotoPicker((photoId) =>
+    setValue('photoId', photoId, { shouldDirty: true }),
+  );
 
   async function saveGear(values: GearValues): Promise<boolean> {
+    if (photoPicker.isPicking) {
+      showErrorToast('The photo isn’t ready yet. Save again once it shows.');
+      return false;
+    }
     return saveInput([{ type: 'saveGearItem', payload: { id, ...values } }], () => {
       if (!gearItem) showToast(`Added ${joinDetails(values.name, values.serial)}`);
     });
@@ -91,7 +98,7 @@ function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps):
         autoCapitalize="none"
         isOptional
       />
-      <PhotoField control={control} name="photoId" />
+      <PhotoPickerField control={control} name="photoId" picker={photoPicker} />
       <FieldGroupHeading title="Inspection and service" />
       <ScheduleFields control={control} />
       <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />

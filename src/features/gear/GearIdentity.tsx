@@ -7,11 +7,10 @@ import { IconTile } from '../../components/icons/IconTile';
 import { Sheet } from '../../components/overlays/Sheet';
 import { GearStatusBadge } from '../../components/statusBadges';
 import { Touchable } from '../../components/Touchable';
-import { UnsentLabel } from '../../components/UnsentLabel';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
-import { PhotoImage } from '../photos';
+import { PhotoImage, PhotoSyncLabel } from '../photos';
 import { isOutOfUse, type GearEntry } from './gearEntries';
 
 const THUMBNAIL_SIZE = 76;
@@ -58,7 +57,7 @@ export function GearIdentity({ entry }: { entry: GearEntry }): ReactNode {
             <GearStatusBadge status={entry.status} />
           </View>
         )}
-        <UnsentLabel recordId={id} />
+        <PhotoSyncLabel recordId={id} photoId={photoId} />
       </View>
     </View>
   );

@@ -11,8 +11,7 @@ import type { SitePhoto } from '../../domain/records/job';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useIsUploadPending } from './photoHooks';
 import { PhotoImage } from './PhotoImage';
-
-export const PENDING_UPLOAD_LABEL = 'Waiting to upload';
+import { PENDING_UPLOAD_LABEL } from './PhotoSyncLabel';
 
 export function SitePhotoThumbnail({ sitePhoto }: { sitePhoto: SitePhoto }): ReactNode {
   const { id, jobId, photoId, caption, takenAt } = sitePhoto;

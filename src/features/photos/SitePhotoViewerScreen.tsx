@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,41 +6,33 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DeleteMenu } from '../../components/DeleteMenu';
-import { IconText } from '../../components/IconText';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { Screen } from '../../components/screen/Screen';
-import { UnsentLabel } from '../../components/UnsentLabel';
 import { useFormatter } from '../../components/useFormatter';
 import { joinDetails } from '../../core/text';
-import { useAppTheme } from '../../core/theme/appTheme';
 import { SPACE } from '../../core/theme/metrics';
 import type { SitePhoto } from '../../domain/records/job';
 import { canEditSitePhoto } from '../../domain/rules/permissions';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember, useRecord } from '../../sync/workspaceHooks';
 import { CaptionSheet } from './CaptionSheet';
-import { useIsUploadPending, useSitePhotos } from './photoHooks';
+import { useSitePhotos } from './photoHooks';
 import { PhotoPager } from './PhotoPager';
-import { PENDING_UPLOAD_LABEL } from './SitePhotoThumbnail';
+import { PhotoSyncLabel } from './PhotoSyncLabel';
 
 function SitePhotoDetails({ sitePhoto }: { sitePhoto: SitePhoto }): ReactNode {
   const { id, photoId, caption, takenAt, addedBy } = sitePhoto;
-  const { warning } = useAppTheme().palette.tones;
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
   const author = useRecord('member', addedBy);
-  const isUploadPending = useIsUploadPending(photoId);
+
   return (
     <View style={styles.details}>
       {caption !== '' && <AppText variant="rowTitle">{caption}</AppText>}
       <AppText variant="secondary" numberOfLines={2}>
         {joinDetails(formatDayAndTime(takenAt, currentDate), author?.displayName)}
       </AppText>
-      {isUploadPending ? (
-        <IconText glyph={CloudUpload} text={PENDING_UPLOAD_LABEL} color={warning.text} />
-      ) : (
-        <UnsentLabel recordId={id} />
-      )}
+      <PhotoSyncLabel recordId={id} photoId={photoId} />
     </View>
   );
 }

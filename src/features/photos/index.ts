@@ -1,4 +1,6 @@
-export { PhotoField } from './PhotoField';
+export { PhotoPickerField } from './PhotoPickerField';
 export { PhotoImage } from './PhotoImage';
+export { PhotoSyncLabel } from './PhotoSyncLabel';
 export { SitePhotosSection } from './SitePhotosSection';
 export { SitePhotoViewerScreen } from './SitePhotoViewerScreen';
+export { usePhotoPicker } from './usePhotoPicker';

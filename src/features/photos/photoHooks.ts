@@ -26,8 +26,9 @@ export function usePhotoFile(photoId: string): PhotoFile {
   return { isStored, uri };
 }
 
-export function useIsUploadPending(photoId: string): boolean {
-  return useStore(useWorkspace().photoStore, (state) => state.pendingUploadIds.has(photoId));
+export function useIsUploadPending(photoId: string | null): boolean {
+  const { photoStore } = useWorkspace();
+  return useStore(photoStore, (state) => photoId !== null && state.pendingUploadIds.has(photoId));
 }
 
 export function useSitePhotos(jobId: string): SitePhoto[] {

@@ -22,7 +22,7 @@ const DENIAL_TEXTS: Record<PhotoSource, { title: string; message: string }> = {
   },
 };
 
-interface PhotoPickerFlow {
+export interface PhotoPickerFlow {
   openPicker: () => void;
   /** True from the choice of a source until `onPick` has finished. */
   isPicking: boolean;

@@ -9,18 +9,26 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import type { FieldProps } from '../../components/form/fieldProps';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../core/theme/metrics';
 import { PhotoImage } from './PhotoImage';
-import { usePhotoPicker } from './usePhotoPicker';
+import type { PhotoPickerFlow } from './usePhotoPicker';
 
 // As tall as the two buttons beside it.
 const PREVIEW_SIZE = 2 * TOUCH_TARGET.standard + SPACE.sm;
 
+interface PhotoPickerFieldProps<Input extends FieldValues, Output> extends Pick<
+  FieldProps<Input, Output>,
+  'control' | 'name'
+> {
+  /** Owned by the form, which must not save while `picker.isPicking`. It sets the picked value. */
+  picker: PhotoPickerFlow;
+}
+
 /** The value is a `photoId` or null. */
-export function PhotoField<Input extends FieldValues, Output>({
+export function PhotoPickerField<Input extends FieldValues, Output>({
   control,
   name,
-}: Pick<FieldProps<Input, Output>, 'control' | 'name'>): ReactNode {
+  picker: { openPicker, isPicking, pickerElement },
+}: PhotoPickerFieldProps<Input, Output>): ReactNode {
   const { value: photoId, onChange } = useController({ control, name }).field;
-  const { openPicker, isPicking, pickerElement } = usePhotoPicker(onChange);
   const hasPhoto = photoId !== null;
 
   return (
