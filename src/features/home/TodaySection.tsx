@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../core/text';
@@ -61,11 +62,12 @@ export function TodaySection(): ReactNode {
       </View>
       {otherJobsInProgress.length > 0 && (
         <Section title="Work in progress">
-          <CappedRows
-            items={otherJobsInProgress}
-            pluralNoun="jobs in progress"
-            renderItem={(job) => <JobInProgressRow key={job.id} job={job} />}
-          />
+          {/* Not capped, so that every emergency card is one tap away. */}
+          <RowGroup>
+            {otherJobsInProgress.map((job) => (
+              <JobInProgressRow key={job.id} job={job} />
+            ))}
+          </RowGroup>
         </Section>
       )}
       {otherEntries.length > 0 && (
