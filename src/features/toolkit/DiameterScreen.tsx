@@ -41,6 +41,7 @@ function DiameterResult({ circumference, unit, heightNote }: DiameterResultProps
   }
 
   const radius = formatResult(calculateRadius);
+  const prompt = circumference.errorMessage ? 'Check the circumference' : 'Enter the circumference';
   return (
     <ResultCard
       label="Diameter"
@@ -48,7 +49,7 @@ function DiameterResult({ circumference, unit, heightNote }: DiameterResultProps
       unit={unit}
       details={
         radius === undefined
-          ? 'Enter the circumference'
+          ? prompt
           : joinDetails(`Radius ${radius}`, heightNote && `Measured at ${heightNote}`)
       }
       renderDrawing={(hasLabels) => (

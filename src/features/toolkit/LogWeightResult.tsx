@@ -3,26 +3,22 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../components/useFormatter';
 import { LogDrawing } from './LogDrawing';
-import { describeLogEstimate, type LogDimensions } from './logEstimate';
+import { describeInputProblem, describeLogEstimate, type LogDimensions } from './logEstimate';
+import type { Measurement } from './measurements';
 import { ResultCard } from './ResultCard';
 
 interface LogWeightResultProps {
   dimensions: LogDimensions;
-  densityKgM3: number | null;
+  density: Measurement;
   isImperial: boolean;
-}
-
-function describeMissingInput({ length }: LogDimensions, densityKgM3: number | null): string {
-  if (densityKgM3 === null) return 'Needs a species or density';
-  return length.value === null ? 'Needs the length' : 'Needs both ends';
 }
 
 export function LogWeightResult({
   dimensions,
-  densityKgM3,
+  density,
   isImperial,
 }: LogWeightResultProps): ReactNode {
-  const estimate = describeLogEstimate(dimensions, densityKgM3, useFormatter());
+  const estimate = describeLogEstimate(dimensions, density.value, useFormatter());
   return (
     <ResultCard
       label="Weight at rest"
@@ -30,9 +26,7 @@ export function LogWeightResult({
       result={estimate?.kilograms}
       unit="kg"
       convertedResult={isImperial ? estimate?.pounds : undefined}
-      details={
-        estimate ? `Volume ${estimate.volume}` : describeMissingInput(dimensions, densityKgM3)
-      }
+      details={estimate ? `Volume ${estimate.volume}` : describeInputProblem(dimensions, density)}
       renderDrawing={(hasLabels) => <LogDrawing {...dimensions} hasLabels={hasLabels} />}
     />
   );

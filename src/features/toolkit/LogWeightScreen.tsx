@@ -41,7 +41,7 @@ export function LogWeightScreen(): ReactNode {
   const result = (
     <LogWeightResult
       dimensions={{ length, smallEnd, largeEnd }}
-      densityKgM3={species?.greenDensityKgM3 ?? customDensity.value}
+      density={species ? { value: species.greenDensityKgM3 } : customDensity}
       isImperial={isImperial}
     />
   );

@@ -47,3 +47,16 @@ export function describeLogEstimate(
     pounds: `${formatWeight(weightKg / KG_PER_POUND)} lb`,
   };
 }
+
+/** Returns why there is no estimate. An invalid measurement takes precedence over a blank one. */
+export function describeInputProblem(
+  { length, smallEnd, largeEnd }: LogDimensions,
+  density: Measurement,
+): string {
+  if (density.errorMessage) return 'Check the density';
+  if (length.errorMessage) return 'Check the length';
+  if (smallEnd.errorMessage) return 'Check the small end';
+  if (largeEnd.errorMessage) return 'Check the large end';
+  if (density.value === null) return 'Needs a species or density';
+  return length.value === null ? 'Needs the length' : 'Needs both ends';
+}
