@@ -7,20 +7,24 @@ interface SharedFile extends ExportFile {
 
 export interface FakeFileSharer extends FileSharer {
   sharedFiles: SharedFile[];
+  sharedPhotoUris: string[];
   sharedTexts: string[];
 }
 
 export function createFakeFileSharer(): FakeFileSharer {
   const sharedFiles: SharedFile[] = [];
+  const sharedPhotoUris: string[] = [];
   const sharedTexts: string[] = [];
   let isSheetOpen = false;
   return {
     sharedFiles,
+    sharedPhotoUris,
     sharedTexts,
     async shareFile(uri, mimeType) {
       // Android rejects a second share while the first sheet is open.
       if (isSheetOpen) throw new Error('shareFile was called while another share was pending');
-      sharedFiles.push({ ...decodeExportFileUri(uri), mimeType });
+      if (mimeType === 'image/jpeg') sharedPhotoUris.push(uri);
+      else sharedFiles.push({ ...decodeExportFileUri(uri), mimeType });
       isSheetOpen = true;
       await Promise.resolve();
       isSheetOpen = false;

@@ -5,11 +5,15 @@ function createTextUrl(text: string, mimeType: string): string {
   return URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));
 }
 
-function downloadText(fileName: string, text: string, mimeType: string): void {
+function downloadUrl(fileName: string, url: string): void {
   const link = document.createElement('a');
-  link.href = createTextUrl(text, mimeType);
+  link.href = url;
   link.download = fileName;
   link.click();
+}
+
+function downloadText(fileName: string, text: string, mimeType: string): void {
+  downloadUrl(fileName, createTextUrl(text, mimeType));
 }
 
 /** A page cannot write a PDF, so the "PDF" is its HTML, laid out at the width of the paper. */
@@ -25,6 +29,7 @@ export const browserPdfPrinter: PdfPrinter = {
 
 export const browserFileSharer: FileSharer = {
   async shareFile(uri, mimeType) {
+    if (mimeType === 'image/jpeg') return downloadUrl('photo.jpg', uri);
     const { fileName, text } = decodeExportFileUri(uri);
     if (mimeType === 'application/pdf') downloadText(`${fileName}.html`, text, 'text/html');
     else downloadText(fileName, text, mimeType);
