@@ -14,9 +14,10 @@ import {
   GEAR_ID,
   JOB_ID,
 } from '../helpers/recordBuilders';
-import { signUpMember, signUpUser } from '../helpers/testAccounts';
-import { startDevice, waitUntil } from '../helpers/testDevice';
+import { signUpMember } from '../helpers/testAccounts';
+import { startDevice } from '../helpers/testDevice';
 import { createTestServer } from '../helpers/testServer';
+import { listLostRecords, takeBackup } from './backups';
 
 let server;
 let owner;
@@ -36,20 +37,6 @@ beforeEach(async () => {
   );
 });
 
-/** Returns a function that restores this backup with a new `databaseEpoch`. */
-function takeBackup() {
-  const { tables } = server.database;
-  const { userById, sessionByTokenHash, teamById } = tables;
-  const backup = structuredClone({ userById, sessionByTokenHash, teamById });
-  return () => {
-    for (const [tableName, rows] of Object.entries(backup)) {
-      tables[tableName].clear();
-      rows.forEach((row, key) => tables[tableName].set(key, row));
-    }
-    tables.databaseEpoch = randomUUID();
-  };
-}
-
 const buildSaveTask = (title) => ({ type: 'saveTask', payload: buildTask({ title }) });
 const buildRenameJob = (title) => ({ type: 'saveJob', payload: { id: JOB_ID, title } });
 const buildSaveInvoice = () => ({ type: 'saveInvoice', payload: buildInvoice() });
@@ -60,7 +47,7 @@ const buildAddInspection = (fields) => ({
 
 /** Returns an offline device that holds the result of `mutations`, which the server has lost. */
 async function loseInRestore(...mutations) {
-  const restoreBackup = takeBackup();
+  const restoreBackup = takeBackup(server);
   await owner.pushMutations(...mutations);
   const device = await startDevice(server, owner);
   device.setConnected(false);
@@ -72,12 +59,6 @@ async function reconnectDevice(device) {
   device.setConnected(true);
   await device.syncNow();
 }
-
-const listLostRecords = (device) =>
-  device
-    .listUnsavedEntries()
-    .filter(({ reasonCode }) => reasonCode === 'server_restored')
-    .map(({ content }) => content.change.record);
 
 describe('records', () => {
   it('moves a lost record from the screen to the not saved list', async () => {
@@ -101,7 +82,7 @@ describe('records', () => {
   it('lists nothing on a device that last synced before the backup', async () => {
     const device = await startDevice(server, member);
     await owner.pushMutations(buildRenameJob('Crown lift'));
-    const restoreBackup = takeBackup();
+    const restoreBackup = takeBackup(server);
     restoreBackup();
 
     await device.syncNow();
@@ -125,7 +106,7 @@ describe('records', () => {
     const device = await startDevice(server, owner);
     const photoId = await device.getPhotoState().addPhoto(new Uint8Array([0xff, 0xd8, 0xff, 0xe0]));
     await owner.pushMutations({ type: 'saveGearItem', payload: { id: GEAR_ID, photoId } });
-    const restoreBackup = takeBackup();
+    const restoreBackup = takeBackup(server);
     await device.syncNow();
     restoreBackup();
 
@@ -215,7 +196,7 @@ describe('queue', () => {
     const sendRequest = createHttpTransport(server.url);
     const httpTransport = jest.fn(sendRequest);
     const device = await startDevice(server, owner, { httpTransport });
-    const restoreBackup = takeBackup();
+    const restoreBackup = takeBackup(server);
     httpTransport.mockImplementationOnce((request) => sendRequest(request).finally(restoreBackup));
 
     await device.enqueueMutations(buildAddInspection({ result: 'fail' }));
@@ -242,7 +223,7 @@ describe('a lost failed inspection', () => {
   });
 
   it('keeps the name of an inspector whom the backup lacks', async () => {
-    const restoreBackup = takeBackup();
+    const restoreBackup = takeBackup(server);
     const { memberId } = await signUpMember(server, owner, { displayName: 'Priya Nair' });
     await owner.pushMutations(buildAddInspection({ result: 'fail', inspectorId: memberId }));
     const device = await startDevice(server, member);
@@ -298,62 +279,5 @@ describe('invoice numbers', () => {
 
     expect(device.listRecords('invoice')).toMatchObject([{ number: 'PF-0011' }]);
     expect(listLostRecords(device)).toMatchObject([{ number: 'PF-0001' }]);
-  });
-});
-
-describe('access that the backup lacks', () => {
-  async function restoreWithQueuedFailure(account, restoreBackup) {
-    const device = await startDevice(server, account);
-    device.setConnected(false);
-    await device.enqueueMutations(buildAddInspection({ result: 'fail' }));
-    restoreBackup();
-    device.setConnected(true);
-    await waitUntil(() => device.getSessionState().accessLoss !== null);
-    return device;
-  }
-
-  it('sends the queue and lists lost records after a lost session is replaced', async () => {
-    const { email, password } = member;
-    const logIn = async () =>
-      (await member.request('POST', '/auth/login', { email, password })).body;
-    const restoreBackup = takeBackup();
-    await owner.pushMutations(buildSaveTask('Book the chipper'));
-    const device = await restoreWithQueuedFailure(await logIn(), restoreBackup);
-
-    await device.signIn(await logIn());
-
-    expect((await owner.pullRecords()).gearInspection.size).toBe(1);
-    expect(listLostRecords(device)).toMatchObject([{ title: 'Book the chipper' }]);
-  });
-
-  it('lists the queue as not saved for a lost membership', async () => {
-    const user = await signUpUser(server);
-    const restoreBackup = takeBackup();
-    await user.request('POST', '/teams/join', { inviteCode: owner.inviteCode });
-
-    const device = await restoreWithQueuedFailure({ ...user, teamId: owner.teamId }, restoreBackup);
-
-    expect(device.listUnsavedEntries()).toMatchObject([{ reasonCode: 'not_a_member' }]);
-  });
-
-  it('keeps the queue and the records of a lost account in storage', async () => {
-    const restoreBackup = takeBackup();
-
-    const device = await restoreWithQueuedFailure(await signUpMember(server, owner), restoreBackup);
-
-    const keys = await device.services.keyValueStorage.listKeys();
-    expect(keys).toContainEqual(expect.stringContaining('/queue/'));
-    expect(keys).toContainEqual(expect.stringContaining('/records/'));
-  });
-
-  it('lists a lost member on the owner’s device', async () => {
-    const restoreBackup = takeBackup();
-    await signUpMember(server, owner, { displayName: 'Priya Nair' });
-    const device = await startDevice(server, owner);
-    restoreBackup();
-
-    await device.syncNow();
-
-    expect(listLostRecords(device)).toMatchObject([{ displayName: 'Priya Nair' }]);
   });
 });

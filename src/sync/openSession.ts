@@ -1,20 +1,13 @@
-import { removeKeysWithPrefix } from '../db/jsonStorage';
-import { createRecordStorage } from '../db/recordStorage';
-import { getTeamKeyPrefix, listStoredTeamIds, type TeamScope } from '../db/storageKeys';
+import type { TeamScope } from '../db/storageKeys';
 import { openSyncTimeStorage } from '../db/syncTimeStorage';
 import type { Session } from '../domain/api/accountSchemas';
-import { openPhotoStore, type PhotoStore } from '../stores/photoStore';
+import { openPhotoStore } from '../stores/photoStore';
 import { openTeamStore, type TeamStore } from '../stores/teamStore';
-import { openUnsavedWorkStore, type UnsavedWorkStore } from '../stores/unsavedWorkStore';
-import { collectUsedPhotoIds, mapPhotoOwners } from './photoReferences';
-import type { AccessLoss, SyncServices } from './syncContext';
+import { openUnsavedWorkStore } from '../stores/unsavedWorkStore';
+import { evictFormerTeams, listFormerTeamIds } from './formerTeams';
+import { collectUsedPhotoIds } from './photoReferences';
+import type { AccessLoss, SyncServices, UserContext, UserStores } from './syncContext';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
-import { createMutationEntry, createRecordEntry } from './unsavedEntries';
-
-interface UserStores {
-  unsavedWorkStore: UnsavedWorkStore;
-  photoStore: PhotoStore;
-}
 
 /** The open data of the signed-in user's team. */
 export interface Workspace extends UserStores {
@@ -29,38 +22,25 @@ export interface ActiveSession extends UserStores {
   workspace: Workspace | null;
 }
 
-/** Moves the unsent work for a team that the user has left to "Not saved" and erases the rest. */
-async function evictTeam(
-  services: SyncServices,
-  scope: TeamScope,
-  { unsavedWorkStore, photoStore }: UserStores,
-): Promise<void> {
-  const teamState = (await openTeamStore(services, scope)).getState();
-  const currentTime = services.clock.getCurrentTime().toISOString();
-  const photoOwners = teamState.snapshot ? [...mapPhotoOwners(teamState.snapshot.records)] : [];
-
-  const mutationEntries = teamState.mutationQueue.map((mutation) =>
-    createMutationEntry(teamState, mutation, 'not_a_member'),
-  );
-  const photoEntries = photoOwners
-    .filter(([photoId]) => photoStore.getState().pendingUploadIds.has(photoId))
-    .map(([, owner]) => createRecordEntry(teamState, owner, 'not_a_member', currentTime));
-  await unsavedWorkStore.getState().addEntries([...mutationEntries, ...photoEntries]);
-
-  await createRecordStorage(services, scope).removeSnapshot();
-  await removeKeysWithPrefix(services.keyValueStorage, getTeamKeyPrefix(scope));
-}
-
 /** No form is open yet, so a photo that nothing refers to was abandoned or is a former team's. */
-async function removeAbandonedPhotos(stores: UserStores, teamStore?: TeamStore): Promise<void> {
+async function removeAbandonedPhotos(
+  { services, session, photoStore, unsavedWorkStore }: UserContext,
+  teamStore?: TeamStore,
+): Promise<void> {
   const teamState = teamStore?.getState();
-  if (teamState?.snapshot === null) return;
-  const usedIds = collectUsedPhotoIds(teamState, stores.unsavedWorkStore.getState().entries);
-  const { storedIds, removePhotos } = stores.photoStore.getState();
+  const hasUnloadedRecords =
+    teamState?.snapshot === null || (await listFormerTeamIds(services, session)).length > 0;
+  if (hasUnloadedRecords) return;
+
+  const usedIds = collectUsedPhotoIds(teamState, unsavedWorkStore.getState().entries);
+  const { storedIds, removePhotos } = photoStore.getState();
   await removePhotos([...storedIds].filter((id) => !usedIds.has(id)));
 }
 
-/** Opens the user's local data and starts syncing it. It needs no network. */
+/**
+ * Opens the user's local data and starts syncing it. It succeeds without a network, and waits for
+ * a request only when storage holds the data of a former team.
+ */
 export async function openSession(
   services: SyncServices,
   session: Session,
@@ -71,21 +51,19 @@ export async function openSession(
     unsavedWorkStore: await openUnsavedWorkStore(services.keyValueStorage, userId),
     photoStore: await openPhotoStore(services, userId),
   };
+  const context = { ...stores, services, session };
 
-  const storedTeamIds = listStoredTeamIds(await services.keyValueStorage.listKeys(), userId);
-  for (const formerTeamId of storedTeamIds.filter((id) => id !== teamId)) {
-    await evictTeam(services, { userId, teamId: formerTeamId }, stores);
-  }
+  await evictFormerTeams(context);
   if (teamId === null) {
-    await removeAbandonedPhotos(stores);
+    await removeAbandonedPhotos(context);
     return { ...stores, session, workspace: null };
   }
 
   const scope = { userId, teamId };
   const teamStore = await openTeamStore(services, scope);
-  await removeAbandonedPhotos(stores, teamStore);
+  await removeAbandonedPhotos(context, teamStore);
   const syncEngine = startSyncEngine(
-    { ...stores, services, session, teamStore },
+    { ...context, teamStore },
     await openSyncTimeStorage(services, scope),
     onAccessLost,
   );

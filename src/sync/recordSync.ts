@@ -1,6 +1,6 @@
 import { pullChanges, startPull, type PullProgress } from './pullChanges';
 import { pushMutations } from './pushMutations';
-import { recoverFromRestore } from './serverRestore';
+import { dismissDownloadedEntries, recoverFromRestore } from './serverRestore';
 import type { SyncContext } from './syncContext';
 
 /** Returns a function that runs one pass: push, pull to the last page, store, dequeue. */
@@ -24,6 +24,7 @@ export function createRecordSync(
     const initialProgress = interruptedPull ?? startPull(snapshot?.checkpoint ?? null);
     const download = await pullChanges(context, initialProgress, saveProgress);
     interruptedPull = null;
+    if (snapshot === null) await dismissDownloadedEntries(context, download);
 
     const isServerRestored =
       snapshot !== null && snapshot.checkpoint.databaseEpoch !== download.checkpoint.databaseEpoch;

@@ -1,10 +1,46 @@
 import type { Snapshot } from '../db/recordStorage';
+import type { RecordChange } from '../domain/records/entities';
 import { applyChanges, createEmptyRecordSet } from '../domain/recordSet';
-import type { Download } from '../stores/teamStore';
+import type { Download, TeamState } from '../stores/teamStore';
+import type { UnsavedEntry } from '../stores/unsavedWorkStore';
 import { listLostRecords, listQuarantineMutations } from './lostRecords';
 import { pullChanges, startPull } from './pullChanges';
-import { SyncInterruptedError, type SyncContext } from './syncContext';
+import { SyncInterruptedError, type SyncContext, type UserContext } from './syncContext';
 import { createRecordEntry, getContentFields } from './unsavedEntries';
+
+/** Adds `lostRecords` to "Not saved", queues every photo for upload and returns the new entries. */
+export async function retainLostRecords(
+  { services, photoStore, unsavedWorkStore }: UserContext,
+  heldState: TeamState,
+  lostRecords: readonly RecordChange[],
+): Promise<UnsavedEntry[]> {
+  const currentTime = services.clock.getCurrentTime().toISOString();
+  const entries = lostRecords.map((change) =>
+    createRecordEntry(heldState, change, 'server_restored', currentTime),
+  );
+  await unsavedWorkStore.getState().addEntries(entries);
+
+  // The backup may hold a record without the photo that was uploaded after it.
+  const { storedIds, enqueueUploads } = photoStore.getState();
+  await enqueueUploads([...storedIds]);
+  return entries;
+}
+
+/** A lost membership lists every record. Joining again shows which of them the server has. */
+export async function dismissDownloadedEntries(
+  { unsavedWorkStore }: UserContext,
+  { changes }: Download,
+): Promise<void> {
+  const { entries, dismissEntries } = unsavedWorkStore.getState();
+  const lostEntries = entries.filter(({ reasonCode }) => reasonCode === 'server_restored');
+  if (lostEntries.length === 0) return;
+
+  const serializedRecords = new Set(changes.map(({ record }) => JSON.stringify(record)));
+  const downloadedEntries = lostEntries.filter(({ content }) =>
+    serializedRecords.has(JSON.stringify(getContentFields(content))),
+  );
+  await dismissEntries(downloadedEntries.map(({ id }) => id));
+}
 
 /**
  * Copies what a restored server has lost to "Not saved", replaces `heldSnapshot` with
@@ -15,7 +51,7 @@ export async function recoverFromRestore(
   heldSnapshot: Snapshot,
   fullDownload: Download,
 ): Promise<void> {
-  const { services, teamStore, photoStore, unsavedWorkStore } = context;
+  const { teamStore, unsavedWorkStore } = context;
   const heldCursor = heldSnapshot.checkpoint.cursor;
   const laterEdits = await pullChanges(
     context,
@@ -25,15 +61,8 @@ export async function recoverFromRestore(
 
   const heldState = teamStore.getState();
   const serverRecords = applyChanges(createEmptyRecordSet(), fullDownload.changes);
-  const currentTime = services.clock.getCurrentTime().toISOString();
-  const entries = listLostRecords(heldSnapshot.records, serverRecords, laterEdits.changes).map(
-    (change) => createRecordEntry(heldState, change, 'server_restored', currentTime),
-  );
-  await unsavedWorkStore.getState().addEntries(entries);
-
-  // The backup may hold a record without the photo that was uploaded after it.
-  const { storedIds, enqueueUploads } = photoStore.getState();
-  await enqueueUploads([...storedIds]);
+  const lostRecords = listLostRecords(heldSnapshot.records, serverRecords, laterEdits.changes);
+  const entries = await retainLostRecords(context, heldState, lostRecords);
 
   // The restore may have undone the push of this pass, so its mutations stay queued.
   await heldState.commitDownload(fullDownload, []);

@@ -18,12 +18,19 @@ export type SyncServices = Pick<
   | 'logError'
 >;
 
-export interface SyncContext {
-  services: SyncServices;
-  session: Session;
-  teamStore: TeamStore;
+/** The stores that belong to a user, whatever their team. */
+export interface UserStores {
   photoStore: PhotoStore;
   unsavedWorkStore: UnsavedWorkStore;
+}
+
+export interface UserContext extends UserStores {
+  services: SyncServices;
+  session: Session;
+}
+
+export interface SyncContext extends UserContext {
+  teamStore: TeamStore;
   /** Aborted when the session closes, after which a response must change nothing. */
   signal: AbortSignal;
 }
