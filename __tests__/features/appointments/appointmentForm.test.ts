@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {
   appointmentFormSchema,
-  createDefaultInput,
+  createAppointmentInput,
   findStatusAfterBooking,
   isNewWorkBooking,
 } from '../../../src/features/appointments/appointmentForm';
@@ -19,7 +19,7 @@ it('rejects an end that equals the start', () => {
 });
 
 it('ignores an invalid type and date in the URL', () => {
-  const input = createDefaultInput(
+  const input = createAppointmentInput(
     buildJob(),
     { type: 'lunch', date: '2027-02-31' },
     '2027-01-12T10:00:00.000Z',

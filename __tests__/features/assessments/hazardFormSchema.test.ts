@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_NOTE_LENGTH } from '../../../src/domain/limits';
 import {
-  getHazardFormDefaults,
+  createHazardInput,
   hazardFormSchema,
 } from '../../../src/features/assessments/hazardFormSchema';
 import { buildHazard } from '../../helpers/recordBuilders';
@@ -10,7 +10,7 @@ import { buildHazard } from '../../helpers/recordBuilders';
 const CHIPPER = { category: 'equipment', description: 'Chipper' };
 
 it('starts a suggested hazard with no rating and no control', () => {
-  expect(getHazardFormDefaults(CHIPPER)).toMatchObject({
+  expect(createHazardInput(CHIPPER)).toMatchObject({
     likelihood: null,
     severity: null,
     selectedControls: [],
@@ -19,7 +19,7 @@ it('starts a suggested hazard with no rating and no control', () => {
 });
 
 it('splits stored controls into selected suggestions and free text', () => {
-  const defaults = getHazardFormDefaults({ ...CHIPPER, controls: 'Tom feeds\nPush stick used' });
+  const defaults = createHazardInput({ ...CHIPPER, controls: 'Tom feeds\nPush stick used' });
 
   expect(defaults).toMatchObject({
     selectedControls: ['Push stick used'],
@@ -29,7 +29,7 @@ it('splits stored controls into selected suggestions and free text', () => {
 
 it('joins the controls one to a line, without blank lines', () => {
   const input = {
-    ...getHazardFormDefaults(buildHazard()),
+    ...createHazardInput(buildHazard()),
     selectedControls: ['Cleared first'],
     customControls: ' Tom watches \r\n\nRadios on',
   };
@@ -50,7 +50,7 @@ it.each([
   ],
 ])('reports an invalid %s at that field', (expectedField, fields) => {
   const { issues } = v.safeParse(hazardFormSchema, {
-    ...getHazardFormDefaults(buildHazard()),
+    ...createHazardInput(buildHazard()),
     ...fields,
   });
 

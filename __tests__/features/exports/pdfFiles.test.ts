@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildAssessmentPdf } from '../../../src/features/exports/pdf/assessmentPdf';
-import { html } from '../../../src/features/exports/pdf/html';
+import { renderHtml } from '../../../src/features/exports/pdf/html';
 import { buildInspectionRecordPdf } from '../../../src/features/exports/pdf/inspectionRecordPdf';
 import { buildInvoicePdf } from '../../../src/features/exports/pdf/invoicePdf';
 import { buildJobSummaryPdf } from '../../../src/features/exports/pdf/jobSummaryPdf';
@@ -34,9 +34,9 @@ function extractText({ content }) {
 
 describe('escaping', () => {
   it('escapes values, keeps nested templates and skips absent values', () => {
-    const values = ['<b>"A" & B\n', html`<i>0</i>`, 0, false, null, undefined];
+    const values = ['<b>"A" & B\n', renderHtml`<i>0</i>`, 0, false, null, undefined];
 
-    expect(html`<p>${values}</p>`.markup).toBe(
+    expect(renderHtml`<p>${values}</p>`.markup).toBe(
       '<p>&lt;b&gt;&quot;A&quot; &amp; B<br><i>0</i>0</p>',
     );
   });

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { createHeadlessFakeServices } from '../../../dev/fakes/createHeadlessFakeServices';
 import { createFormatter } from '../../../src/core/formatter';
 import {
-  buildGearInput,
-  buildGearInputFromTemplate,
+  createGearInput,
+  createGearInputFromTemplate,
   createGearFormSchema,
 } from '../../../src/features/gear/gearFormSchemas';
 import { createInspectionFormSchema } from '../../../src/features/gear/inspectionFormSchemas';
@@ -33,7 +33,7 @@ describe('gear form', () => {
     ['firstUseDate', '2026-05-31', 'First use can’t be before the purchase date'],
   ])('rejects a %s of %j', (field, value, expectedMessage) => {
     const input = {
-      ...buildGearInput(buildGearItem({ purchaseDate: '2026-06-01' })),
+      ...createGearInput(buildGearItem({ purchaseDate: '2026-06-01' })),
       [field]: value,
     };
 
@@ -43,13 +43,13 @@ describe('gear form', () => {
   it('saves an unedited item unchanged', () => {
     const gearItem = buildGearItem({ serial: '0048213377120045519', serviceIntervalDays: 1000 });
 
-    expect(gearItem).toMatchObject(v.parse(schema, buildGearInput(gearItem)));
+    expect(gearItem).toMatchObject(v.parse(schema, createGearInput(gearItem)));
   });
 
   it('copies neither the serial nor the photo of a template', () => {
     const template = buildGearItem({ serial: 'C-1', photoId: GEAR_ID, manufacturer: 'DMM' });
 
-    expect(buildGearInputFromTemplate(template)).toMatchObject({
+    expect(createGearInputFromTemplate(template)).toMatchObject({
       serial: '',
       photoId: null,
       manufacturer: 'DMM',

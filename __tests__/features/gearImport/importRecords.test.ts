@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { parseMutation } from '../../../src/domain/mutations/mutation';
 import { buildGearCsv } from '../../../src/features/exports/csv/gearCsvFile';
-import { listGearEntries } from '../../../src/features/exports/gearEntries';
+import { listExportedGear } from '../../../src/features/exports/exportedGear';
 import { partitionRows } from '../../../src/features/gearImport/duplicateRows';
 import { buildImportMutations } from '../../../src/features/gearImport/importMutations';
 import { parseGearCsv } from '../../../src/features/gearImport/parser/parseGearCsv';
@@ -36,7 +36,7 @@ function importText(text, context = buildExportContext()) {
 }
 
 it('records "last inspected" as an imported inspection', () => {
-  expect(listGearEntries(importText('Name,Last inspected\nRope,2027-01-01'))).toMatchObject([
+  expect(listExportedGear(importText('Name,Last inspected\nRope,2027-01-01'))).toMatchObject([
     {
       status: 'ok',
       nextDueAt: '2027-06-30',
@@ -55,11 +55,11 @@ it.each([
 ])('imports status, date and result "%s" as %s', (cells, expectedStatus) => {
   const context = importText(`Name,Status,Last inspected,Result\nRope,${cells}`);
 
-  expect(listGearEntries(context)).toMatchObject([{ status: expectedStatus }]);
+  expect(listExportedGear(context)).toMatchObject([{ status: expectedStatus }]);
 });
 
 it('keeps the name of a holder who is not in the team in the notes', () => {
-  expect(listGearEntries(importText('Name,Issued to,Notes\nRope,Jo Hale,Blue'))).toMatchObject([
+  expect(listExportedGear(importText('Name,Issued to,Notes\nRope,Jo Hale,Blue'))).toMatchObject([
     { issuedToId: null, notes: 'Blue\nIssued to Jo Hale' },
   ]);
 });
@@ -110,7 +110,7 @@ describe('the gear export', () => {
       buildExportContext({ gearItem: [buildGearItem(ITEM_FIELDS)] }),
     );
 
-    expect(listGearEntries(importText(content))).toMatchObject([
+    expect(listExportedGear(importText(content))).toMatchObject([
       { ...ITEM_FIELDS, status: 'overdue' },
     ]);
   });

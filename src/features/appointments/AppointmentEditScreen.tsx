@@ -6,7 +6,7 @@ import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { useCurrentTime } from '../../stores/clockStore';
 import { AppointmentEditForm } from './AppointmentEditForm';
-import { createDefaultInput } from './appointmentForm';
+import { createAppointmentInput } from './appointmentForm';
 
 type AppointmentEditParams = { id?: string; jobId?: string; date?: string; type?: string };
 
@@ -23,7 +23,7 @@ export function AppointmentEditScreen(): ReactNode {
     <OwnerOnly>
       <AppointmentEditForm
         appointment={appointment}
-        initialInput={appointment ?? createDefaultInput(job, params, currentTime)}
+        initialInput={appointment ?? createAppointmentInput(job, params, currentTime)}
       />
     </OwnerOnly>
   );

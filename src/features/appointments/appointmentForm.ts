@@ -37,7 +37,7 @@ export const DEFAULT_TYPE_BY_JOB_STATUS: Record<JobStatus, AppointmentType> = {
 };
 
 /** `params` comes from the URL, so an invalid `type` or `date` is ignored. */
-export function createDefaultInput(
+export function createAppointmentInput(
   job: Job | undefined,
   params: { type?: string; date?: string },
   currentTime: IsoInstant,

@@ -11,7 +11,7 @@ import { SPACE } from '../../core/theme/metrics';
 import { noteSchema } from '../../domain/fieldSchemas';
 import type { Assessment } from '../../domain/records/assessment';
 import { useActiveMembers } from '../../sync/workspaceHooks';
-import { DETAIL_LABELS } from './detailLabels';
+import { EMERGENCY_LABELS } from './emergencyLabels';
 import { selectMissingDetails } from './emergencySuggestion';
 import { EmergencySuggestionCard } from './EmergencySuggestionCard';
 import type { DraftEditor } from './useDraftEditor';
@@ -30,10 +30,10 @@ function DraftTextField({ editor, name, children, ...inputProps }: DraftTextFiel
   const text = editor.draft[name];
   const [issue] = v.safeParse(noteSchema, text).issues ?? [];
   return (
-    <FieldFrame label={DETAIL_LABELS[name]} errorMessage={issue && describeFormIssue(issue)}>
+    <FieldFrame label={EMERGENCY_LABELS[name]} errorMessage={issue && describeFormIssue(issue)}>
       {children}
       <InputBox
-        aria-label={DETAIL_LABELS[name]}
+        aria-label={EMERGENCY_LABELS[name]}
         value={text}
         hasError={issue !== undefined}
         onChangeText={(typedText) => editor.stageEdits({ [name]: typedText })}
@@ -53,9 +53,9 @@ function RescueClimberField({
     label: displayName,
   }));
   return (
-    <FieldFrame label={DETAIL_LABELS.rescueClimberId}>
+    <FieldFrame label={EMERGENCY_LABELS.rescueClimberId}>
       <ChoiceChips
-        accessibilityLabel={DETAIL_LABELS.rescueClimberId}
+        accessibilityLabel={EMERGENCY_LABELS.rescueClimberId}
         options={draft.rescueClimberId ? [...options, { value: null, label: 'Nobody' }] : options}
         value={draft.rescueClimberId}
         onChange={(rescueClimberId) => commitEdits({ rescueClimberId })}

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { SPACE } from '../../core/theme/metrics';
 import type { Assessment } from '../../domain/records/assessment';
 import { useRecord, useTable } from '../../sync/workspaceHooks';
-import { DETAIL_LABELS } from './detailLabels';
+import { EMERGENCY_LABELS } from './emergencyLabels';
 import type { DraftEdits } from './draftEditStore';
 import {
   findEmergencySuggestion,
@@ -57,10 +57,12 @@ export function EmergencySuggestionCard({
         leading={<IconTile glyph={Copy} />}
       />
       {emergencyPlan !== undefined && (
-        <DetailRow label={DETAIL_LABELS.emergencyPlan} value={emergencyPlan} />
+        <DetailRow label={EMERGENCY_LABELS.emergencyPlan} value={emergencyPlan} />
       )}
-      {hospital !== undefined && <DetailRow label={DETAIL_LABELS.hospital} value={hospital} />}
-      {climber && <DetailRow label={DETAIL_LABELS.rescueClimberId} value={climber.displayName} />}
+      {hospital !== undefined && <DetailRow label={EMERGENCY_LABELS.hospital} value={hospital} />}
+      {climber && (
+        <DetailRow label={EMERGENCY_LABELS.rescueClimberId} value={climber.displayName} />
+      )}
       <View style={styles.buttons}>
         <Columns minColumnWidth={150}>
           <Button

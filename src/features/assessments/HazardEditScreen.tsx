@@ -14,7 +14,7 @@ import { useServices } from '../../services/servicesContext';
 import { useRecord } from '../../sync/workspaceHooks';
 import { ControlFields } from './ControlFields';
 import { DescriptionFields } from './DescriptionFields';
-import type { HazardFormOutput } from './hazardFormSchema';
+import type { HazardValues } from './hazardFormSchema';
 import type { HazardFormParams } from './openHazardForm';
 import { ResidualScoreFields, ScoreFields } from './ScoreFields';
 import { useHazardForm } from './useHazardForm';
@@ -49,12 +49,12 @@ function HazardEditForm({
   const [initialStatus] = useState(assessment.status);
   const isReport = assessment.status === 'signed';
 
-  function saveHazard(values: HazardFormOutput): Promise<boolean> {
+  function saveHazard(values: HazardValues): Promise<boolean> {
     const payload = { ...values, id: storedHazard?.id ?? newId, assessmentId: assessment.id };
     return saveInput([{ type: 'saveHazard', payload }]);
   }
 
-  function reportHazard(values: HazardFormOutput): Promise<boolean> {
+  function reportHazard(values: HazardValues): Promise<boolean> {
     const reportedAt = clock.getCurrentTime().toISOString();
     const payload = { ...values, id: newId, jobId: assessment.jobId, reportedAt };
     return saveInput([{ type: 'reportHazard', payload }], () =>

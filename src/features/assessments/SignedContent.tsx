@@ -7,7 +7,7 @@ import { sortByRisk } from '../../core/hazards';
 import { HAZARD_CATEGORY_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import type { Assessment, Hazard } from '../../domain/records/assessment';
-import { DETAIL_LABELS } from './detailLabels';
+import { EMERGENCY_LABELS } from './emergencyLabels';
 import { HazardCard } from './HazardCard';
 import { listHazardGroups, type HazardGroup } from './hazardGroups';
 
@@ -54,15 +54,15 @@ export function SignedContent({ assessment, hazards }: SignedContentProps): Reac
       <Section title="Emergency details">
         <RowGroup>
           <EmergencyDetailRow
-            label={DETAIL_LABELS.emergencyPlan}
+            label={EMERGENCY_LABELS.emergencyPlan}
             value={assessment.emergencyPlan}
           />
-          <EmergencyDetailRow label={DETAIL_LABELS.hospital} value={assessment.hospital} />
+          <EmergencyDetailRow label={EMERGENCY_LABELS.hospital} value={assessment.hospital} />
           <EmergencyDetailRow
-            label={DETAIL_LABELS.rescueClimberId}
+            label={EMERGENCY_LABELS.rescueClimberId}
             value={assessment.rescueClimberName}
           />
-          <EmergencyDetailRow label={DETAIL_LABELS.weather} value={assessment.weather} />
+          <EmergencyDetailRow label={EMERGENCY_LABELS.weather} value={assessment.weather} />
         </RowGroup>
       </Section>
     </>

@@ -56,16 +56,16 @@ export const hazardFormSchema = v.pipe(
   })),
 );
 
-export type HazardFormInput = v.InferInput<typeof hazardFormSchema>;
-export type HazardFormOutput = v.InferOutput<typeof hazardFormSchema>;
+export type HazardInput = v.InferInput<typeof hazardFormSchema>;
+export type HazardValues = v.InferOutput<typeof hazardFormSchema>;
 
 /** A stored control that matches a suggestion is selected. The others become free text. */
-export function getHazardFormDefaults({
+export function createHazardInput({
   category,
   description = '',
   controls = '',
   ...ratings
-}: Partial<Hazard>): HazardFormInput {
+}: Partial<Hazard>): HazardInput {
   const suggestedControls = listSuggestedControls(category ?? null, description);
   const lines = splitControls(controls);
   return {

@@ -1,6 +1,6 @@
 export { AssessmentScreen } from './AssessmentScreen';
 export { AssessmentSection } from './AssessmentSection';
-export { DETAIL_LABELS } from './detailLabels';
+export { EMERGENCY_LABELS } from './emergencyLabels';
 export { HazardEditScreen } from './HazardEditScreen';
 export { HazardReportNotices } from './HazardReportNotices';
 export { ReportHazardButton } from './ReportHazardButton';

@@ -4,10 +4,10 @@ import type { IsoInstant } from '../../domain/dates';
 import type { Mutation } from '../../domain/mutations/mutation';
 import type { Assessment, Hazard } from '../../domain/records/assessment';
 import { calculateRiskScore } from '../../domain/rules/riskScore';
-import { DETAIL_LABELS } from './detailLabels';
+import { EMERGENCY_LABELS } from './emergencyLabels';
 import { findHighestScore, listHazardGroups } from './hazardGroups';
 
-const DETAIL_FIELDS = ['emergencyPlan', 'hospital', 'rescueClimberId', 'weather'] as const;
+const EMERGENCY_FIELDS = ['emergencyPlan', 'hospital', 'rescueClimberId', 'weather'] as const;
 
 function formatLabelList(prefix: string, labels: readonly string[]): string | null {
   return labels.length === 0 ? null : `${prefix}: ${labels.join(', ').toLowerCase()}.`;
@@ -31,8 +31,8 @@ export function summarizeSignOff(
   const uncheckedLabels = listHazardGroups(draft, hazards)
     .filter((group) => !group.isChecked)
     .map((group) => HAZARD_CATEGORY_LABELS[group.category]);
-  const blankFields = DETAIL_FIELDS.filter((field) => !draft[field]?.trim());
-  const blankLabels = blankFields.map((field) => DETAIL_LABELS[field]);
+  const blankFields = EMERGENCY_FIELDS.filter((field) => !draft[field]?.trim());
+  const blankLabels = blankFields.map((field) => EMERGENCY_LABELS[field]);
 
   const omissions = [
     formatLabelList('Not checked', uncheckedLabels),

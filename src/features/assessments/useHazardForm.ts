@@ -1,14 +1,14 @@
 import { useAppForm, type AppForm } from '../../components/form/useAppForm';
 import type { Hazard } from '../../domain/records/assessment';
 import {
-  getHazardFormDefaults,
+  createHazardInput,
   hazardFormSchema,
-  type HazardFormInput,
-  type HazardFormOutput,
+  type HazardInput,
+  type HazardValues,
 } from './hazardFormSchema';
 
-export type HazardForm = AppForm<HazardFormInput, HazardFormOutput>;
+export type HazardForm = AppForm<HazardInput, HazardValues>;
 
 export function useHazardForm(hazard: Partial<Hazard>): HazardForm {
-  return useAppForm(hazardFormSchema, getHazardFormDefaults(hazard));
+  return useAppForm(hazardFormSchema, createHazardInput(hazard));
 }

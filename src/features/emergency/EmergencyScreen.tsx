@@ -12,7 +12,7 @@ import {
   findLatestSignedRevision,
 } from '../../domain/rules/assessmentRevisions';
 import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
-import { DETAIL_LABELS } from '../assessments';
+import { EMERGENCY_LABELS } from '../assessments';
 import { GuidanceLinks } from '../safety';
 import { DeviceCoordinates } from './DeviceCoordinates';
 import { LargeDetail } from './LargeDetail';
@@ -42,17 +42,17 @@ export function EmergencyScreen(): ReactNode {
       </RowGroup>
       <RowGroup>
         <LargeDetail
-          label={DETAIL_LABELS.rescueClimberId}
+          label={EMERGENCY_LABELS.rescueClimberId}
           value={assessment?.rescueClimberName ?? rescueClimber?.displayName}
           variant="smallTitle"
         />
         <LargeDetail
-          label={DETAIL_LABELS.hospital}
+          label={EMERGENCY_LABELS.hospital}
           value={assessment?.hospital}
           variant="smallTitle"
         />
         <LargeDetail
-          label={DETAIL_LABELS.emergencyPlan}
+          label={EMERGENCY_LABELS.emergencyPlan}
           value={assessment?.emergencyPlan}
           variant="body"
         />

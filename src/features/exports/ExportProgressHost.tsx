@@ -15,9 +15,9 @@ import { buildFileName, MIME_TYPE_BY_FORMAT, type ExportFile } from './exportFil
 import { getPageSetup } from './pdf/pageSetup';
 
 export type ExportDestination = 'share' | 'preview';
-type RunExport = (buildFile: () => ExportFile, destination: ExportDestination) => Promise<void>;
+type FileExporter = (buildFile: () => ExportFile, destination: ExportDestination) => Promise<void>;
 
-export const RunExportContext = createContext<RunExport | null>(null);
+export const FileExporterContext = createContext<FileExporter | null>(null);
 
 const FAILURE_PROMPT: Confirmation = {
   title: 'Couldn’t export the file',
@@ -84,7 +84,7 @@ export function ExportProgressHost({ children }: { children: ReactNode }): React
     else await services.fileSharer.shareFile(uri, MIME_TYPE_BY_FORMAT[file.format]);
   }
 
-  async function runExport(
+  async function exportFile(
     buildFile: () => ExportFile,
     destination: ExportDestination,
   ): Promise<void> {
@@ -99,14 +99,14 @@ export function ExportProgressHost({ children }: { children: ReactNode }): React
       if (signal.aborted) return;
       endExport();
       if (error instanceof RuleError) showErrorToast(describeErrorCode(error.code));
-      else if (await requestConfirmation(FAILURE_PROMPT)) await runExport(buildFile, destination);
+      else if (await requestConfirmation(FAILURE_PROMPT)) await exportFile(buildFile, destination);
     }
   }
 
   return (
-    <RunExportContext value={runExport}>
+    <FileExporterContext value={exportFile}>
       {children}
       {isPreparing && <ProgressDialog onCancel={endExport} />}
-    </RunExportContext>
+    </FileExporterContext>
   );
 }

@@ -18,7 +18,7 @@ import { useIsOwner, useRecord, useRecordsWhere } from '../../sync/workspaceHook
 import { buildJobSummaryPdf } from './pdf/jobSummaryPdf';
 import { buildQuotePdf } from './pdf/quotePdf';
 import { useExports } from './useExports';
-import { useRunExport } from './useRunExport';
+import { useFileExporter } from './useFileExporter';
 
 interface JobExportSheetProps {
   jobId: string;
@@ -30,7 +30,7 @@ export function JobExportSheet({ jobId, onDismiss }: JobExportSheetProps): React
   const assessments = useRecordsWhere('assessment', 'jobId', jobId);
   const appointmentIds = useRecordsWhere('appointment', 'jobId', jobId).map(({ id }) => id);
   const isOwner = useIsOwner();
-  const runExport = useRunExport();
+  const exportFile = useFileExporter();
   const { shareAssessmentPdf, shareCalendar, shareJobsCsv, shareTasksCsv } = useExports();
   if (job === undefined) return null;
 
@@ -43,14 +43,14 @@ export function JobExportSheet({ jobId, onDismiss }: JobExportSheetProps): React
       label: 'Job summary PDF',
       description: 'The work, visits and tasks',
       glyph: FileText,
-      onPress: () => runExport((context) => buildJobSummaryPdf(context, jobId)),
+      onPress: () => exportFile((context) => buildJobSummaryPdf(context, jobId)),
     },
     isOwner && {
       label: 'Quote PDF',
       description: hasPrice ? 'For the client to accept' : 'Add a quoted amount first',
       glyph: ReceiptText,
       onPress: hasPrice
-        ? () => runExport((context) => buildQuotePdf(context, jobId))
+        ? () => exportFile((context) => buildQuotePdf(context, jobId))
         : () => router.navigate({ pathname: '/job-edit', params: { id: jobId } }),
     },
     signedAssessment !== undefined && {

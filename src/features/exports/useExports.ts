@@ -10,7 +10,7 @@ import { buildJobsCsv, buildTasksCsv } from './csv/jobCsvFiles';
 import { buildAssessmentPdf } from './pdf/assessmentPdf';
 import { buildInspectionRecordPdf } from './pdf/inspectionRecordPdf';
 import { buildInvoicePdf } from './pdf/invoicePdf';
-import { useRunExport } from './useRunExport';
+import { useFileExporter } from './useFileExporter';
 
 /** Each function shows its own progress and failure, and ignores a double tap. No ids means all. */
 interface Exports {
@@ -28,7 +28,7 @@ interface Exports {
 }
 
 export function useExports(): Exports {
-  const runExport = useRunExport();
+  const exportFile = useFileExporter();
   const requestConfirmation = useConfirmation();
   const { teamStore, syncEngine } = useWorkspace();
 
@@ -50,7 +50,7 @@ export function useExports(): Exports {
       });
       return;
     }
-    await runExport((context) => buildInvoicePdf(context, invoiceId));
+    await exportFile((context) => buildInvoicePdf(context, invoiceId));
   }
 
   async function shareCalendar(appointmentIds: readonly string[], name: string): Promise<void> {
@@ -58,19 +58,19 @@ export function useExports(): Exports {
       showErrorToast('There are no appointments to export. Add one first.');
       return;
     }
-    await runExport((context) => buildCalendarFile(context, appointmentIds, name));
+    await exportFile((context) => buildCalendarFile(context, appointmentIds, name));
   }
 
   return {
     shareInvoicePdf,
     shareCalendar,
     previewInvoicePdf: (id, unsavedValues) =>
-      runExport((context) => buildInvoicePdf(context, id, unsavedValues), 'preview'),
-    shareAssessmentPdf: (id) => runExport((context) => buildAssessmentPdf(context, id)),
+      exportFile((context) => buildInvoicePdf(context, id, unsavedValues), 'preview'),
+    shareAssessmentPdf: (id) => exportFile((context) => buildAssessmentPdf(context, id)),
     shareInspectionRecordPdf: (gearIds, title) =>
-      runExport((context) => buildInspectionRecordPdf(context, gearIds, title)),
-    shareJobsCsv: (jobIds) => runExport((context) => buildJobsCsv(context, jobIds)),
-    shareTasksCsv: (jobIds) => runExport((context) => buildTasksCsv(context, jobIds)),
-    shareGearCsv: (gearIds) => runExport((context) => buildGearCsv(context, gearIds)),
+      exportFile((context) => buildInspectionRecordPdf(context, gearIds, title)),
+    shareJobsCsv: (jobIds) => exportFile((context) => buildJobsCsv(context, jobIds)),
+    shareTasksCsv: (jobIds) => exportFile((context) => buildTasksCsv(context, jobIds)),
+    shareGearCsv: (gearIds) => exportFile((context) => buildGearCsv(context, gearIds)),
   };
 }

@@ -23,8 +23,8 @@ import { useRecord } from '../../sync/workspaceHooks';
 import { PhotoPickerField, usePhotoPicker } from '../photos';
 import { FieldGroupHeading, KitField, ScheduleFields, SerialField } from './GearFields';
 import {
-  buildGearInput,
-  buildGearInputFromTemplate,
+  createGearInput,
+  createGearInputFromTemplate,
   createGearFormSchema,
   type GearValues,
 } from './gearFormSchemas';
@@ -35,7 +35,7 @@ const CATEGORY_OPTIONS = GEAR_CATEGORIES.map((value) => ({
   label: GEAR_CATEGORY_LABELS[value].singular,
 }));
 
-interface GearFormProps {
+interface GearEditFormProps {
   gearItem: GearItem | undefined;
   /** The item from which a new one copies its details. */
   template: GearItem | undefined;
@@ -44,12 +44,12 @@ interface GearFormProps {
   onSaved: (gearId: string) => void;
 }
 
-function GearForm({ gearItem, template, repeatOption, onSaved }: GearFormProps): ReactNode {
+function GearEditForm({ gearItem, template, repeatOption, onSaved }: GearEditFormProps): ReactNode {
   const id = useRecordId(gearItem?.id);
   const saveInput = useSaveInput();
   const form = useAppForm(
     createGearFormSchema(useServices().locale, useCurrentDate()),
-    gearItem ? buildGearInput(gearItem) : buildGearInputFromTemplate(template),
+    gearItem ? createGearInput(gearItem) : createGearInputFromTemplate(template),
   );
   const { control, setValue } = form;
   const photoPicker = usePhotoPicker((photoId) =>
@@ -130,7 +130,7 @@ export function GearEditScreen(): ReactNode {
   );
   return (
     <OwnerOnly>
-      <GearForm
+      <GearEditForm
         key={templateId}
         {...{ gearItem, template, repeatOption }}
         onSaved={isRepeating ? setTemplateId : goBack}

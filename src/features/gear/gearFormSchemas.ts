@@ -76,7 +76,7 @@ export function createGearFormSchema(
   );
 }
 
-export function buildGearInput(gearItem: Partial<GearItem> = {}): GearInput {
+export function createGearInput(gearItem: Partial<GearItem> = {}): GearInput {
   return {
     name: gearItem.name ?? '',
     category: gearItem.category ?? null,
@@ -98,6 +98,6 @@ export function buildGearInput(gearItem: Partial<GearItem> = {}): GearInput {
 }
 
 /** The serial and the photo identify one item, so a copy has neither. */
-export function buildGearInputFromTemplate(template: GearItem | undefined): GearInput {
-  return buildGearInput({ ...template, serial: null, photoId: null });
+export function createGearInputFromTemplate(template: GearItem | undefined): GearInput {
+  return createGearInput({ ...template, serial: null, photoId: null });
 }

@@ -7,10 +7,10 @@ import {
 import { toLocalDate } from '../../../domain/dates';
 import type { ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
-import { listGearEntries, type GearEntry } from '../gearEntries';
+import { listExportedGear, type ExportedGear } from '../exportedGear';
 import { buildCsvFile, type CsvColumn } from './csvFile';
 
-const GEAR_COLUMNS: CsvColumn<GearEntry>[] = [
+const GEAR_COLUMNS: CsvColumn<ExportedGear>[] = [
   [HEADERS.name, (entry) => entry.name],
   [HEADERS.category, (entry) => GEAR_CATEGORY_LABELS[entry.category].singular],
   [HEADERS.serial, (entry) => entry.serial],
@@ -40,5 +40,5 @@ const GEAR_COLUMNS: CsvColumn<GearEntry>[] = [
 
 export function buildGearCsv(context: ExportContext, gearIds?: readonly string[]): ExportFile {
   const title = `Gear register ${toLocalDate(context.currentTime)}`;
-  return buildCsvFile(title, GEAR_COLUMNS, listGearEntries(context, gearIds));
+  return buildCsvFile(title, GEAR_COLUMNS, listExportedGear(context, gearIds));
 }

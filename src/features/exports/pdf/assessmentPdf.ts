@@ -19,7 +19,7 @@ import {
 } from './blocks';
 import { renderBriefingSection } from './briefingSection';
 import { renderHazardTable, renderReportTable } from './hazardTables';
-import { html, type HtmlContent } from './html';
+import { renderHtml, type HtmlContent } from './html';
 import { renderClient, renderSite } from './jobFacts';
 import { buildPdfFile } from './pdfFile';
 
@@ -30,7 +30,7 @@ const SCORING_NOTE =
 function renderRevisionNotice({ records }: ExportContext, assessment: Assessment): HtmlContent {
   if (assessment.status === 'draft') {
     return [
-      html`<div class="watermark">DRAFT</div>`,
+      renderHtml`<div class="watermark">DRAFT</div>`,
       renderNotice(
         'Draft.',
         'This assessment has not been signed off. Do not work to it.',

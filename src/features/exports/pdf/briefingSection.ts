@@ -12,14 +12,14 @@ import {
   renderSection,
   renderTextSection,
 } from './blocks';
-import { html, type Html, type HtmlContent } from './html';
+import { renderHtml, type Html, type HtmlContent } from './html';
 
 const SECTION_TITLE = 'Crew briefing';
 
 function renderSignature(signaturePath: string | null): HtmlContent {
   if (signaturePath === null) return renderDetails('Acknowledged on their own phone');
   const { width, height } = SIGNATURE_VIEW_BOX;
-  return html`<svg viewBox="0 0 ${width} ${height}"><path d="${signaturePath}" /></svg>`;
+  return renderHtml`<svg viewBox="0 0 ${width} ${height}"><path d="${signaturePath}" /></svg>`;
 }
 
 function renderAcknowledgement(
@@ -27,7 +27,7 @@ function renderAcknowledgement(
   { name, memberId, signaturePath, acknowledgedAt }: BriefingAcknowledgement,
 ): Html {
   const timeText = formatter.formatDateAndTime(acknowledgedAt);
-  return html`<div class="signature">
+  return renderHtml`<div class="signature">
     <div class="signature-mark">${renderSignature(signaturePath)}</div>
     ${renderNameWithDetails(name, timeText, memberId === null && 'Subcontractor')}
   </div>`;
@@ -48,6 +48,6 @@ export function renderBriefingSection(
   }
   const signatures = acknowledgements.map((entry) => renderAcknowledgement(context, entry));
   return avoidPageBreak(
-    renderSection(SECTION_TITLE, [html`<p>Briefed on ${subject}</p>`, signatures]),
+    renderSection(SECTION_TITLE, [renderHtml`<p>Briefed on ${subject}</p>`, signatures]),
   );
 }

@@ -3,11 +3,11 @@ import { GEAR_STATUS_LABELS, INSPECTION_RESULT_LABELS } from '../../../core/labe
 import { formatCount, joinDetails } from '../../../core/text';
 import { GEAR_STATUS_TONES, INSPECTION_RESULT_TONES } from '../../../core/theme/statusTones';
 import type { GearInspection } from '../../../domain/records/gear';
-import type { GearEntry } from '../gearEntries';
+import type { ExportedGear } from '../exportedGear';
 import { renderBadge, renderDetails } from './blocks';
-import { html, type Html, type HtmlContent } from './html';
+import { renderHtml, type Html, type HtmlContent } from './html';
 
-export function renderStatusBadge({ status }: GearEntry): Html {
+export function renderStatusBadge({ status }: ExportedGear): Html {
   return renderBadge(GEAR_STATUS_LABELS[status], GEAR_STATUS_TONES[status]);
 }
 
@@ -23,7 +23,7 @@ export function describeInspector({ kind, inspectorId, inspectorName }: GearInsp
 
 export function renderLatestInspection(
   { formatDate }: Formatter,
-  { inspections: [latest, previous] }: GearEntry,
+  { inspections: [latest, previous] }: ExportedGear,
 ): HtmlContent {
   if (latest === undefined) return 'None recorded';
   return [
@@ -33,13 +33,13 @@ export function renderLatestInspection(
   ];
 }
 
-export function renderNextDue({ formatDate }: Formatter, entry: GearEntry): HtmlContent {
+export function renderNextDue({ formatDate }: Formatter, entry: ExportedGear): HtmlContent {
   const intervalText = `Every ${formatCount(entry.inspectionIntervalDays, 'day')}`;
   return entry.nextDueAt && [formatDate(entry.nextDueAt), renderDetails(intervalText)];
 }
 
 /** Renders each unresolved failure, and the latest inspection if it found something to monitor. */
-export function renderDefects({ formatDate }: Formatter, entry: GearEntry): Html[] | null {
+export function renderDefects({ formatDate }: Formatter, entry: ExportedGear): Html[] | null {
   const [latest] = entry.inspections;
   const defects = [...entry.unresolvedFailures, ...(latest?.result === 'monitor' ? [latest] : [])];
   if (defects.length === 0) return null;
@@ -51,7 +51,7 @@ export function renderDefects({ formatDate }: Formatter, entry: GearEntry): Html
       describeInspector(defect),
     );
     const text = notes || 'No details recorded';
-    return html`<p class="defect tone-${INSPECTION_RESULT_TONES[result]}">
+    return renderHtml`<p class="defect tone-${INSPECTION_RESULT_TONES[result]}">
       <strong>${source}:</strong> ${text}
     </p>`;
   });

@@ -10,7 +10,7 @@ import {
 } from '../../../domain/rules/riskScore';
 import { findMemberName, type ExportContext } from '../exportContext';
 import { renderBadge, renderDetails, renderNameWithDetails } from './blocks';
-import { html, type Html, type HtmlContent } from './html';
+import { renderHtml, type Html, type HtmlContent } from './html';
 import { renderTable, type TableColumn } from './table';
 
 function renderScore(score: number | null, ratings: (number | null)[]): HtmlContent {
@@ -25,8 +25,8 @@ function renderControls(hazard: Hazard | HazardReport): HtmlContent {
   if (isMissingControls(hazard)) return renderBadge('Control measures needed', 'danger');
   const controls = splitControls(hazard.controls);
   if (controls.length === 0) return renderDetails('None recorded');
-  return html`<ul>
-    ${controls.map((control) => html`<li>${control}</li>`)}
+  return renderHtml`<ul>
+    ${controls.map((control) => renderHtml`<li>${control}</li>`)}
   </ul>`;
 }
 

@@ -21,8 +21,8 @@ function renderContent(content: HtmlContent): string {
   return String(content).replace(/[&<>"'\n]/g, (match) => MARKUP_BY_CHARACTER[match] ?? '');
 }
 
-/** A template tag that escapes every interpolated value, apart from the result of another `html`. */
-export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
+/** A template tag that escapes every interpolated value, apart from a nested `Html`. */
+export function renderHtml(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
   return {
     markup: literals.map((literal, index) => literal + renderContent(values[index])).join(''),
   };

@@ -4,7 +4,7 @@ import { GEAR_CATEGORY_LABELS, GEAR_STATUS_LABELS } from '../../../core/labels';
 import { joinDetails } from '../../../core/text';
 import { formatExportDate, type ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
-import { listGearEntries, type GearEntry } from '../gearEntries';
+import { listExportedGear, type ExportedGear } from '../exportedGear';
 import {
   avoidPageBreak,
   renderBlankFields,
@@ -34,7 +34,7 @@ interface RecordLayout {
 
 const NO_VALUE = '–';
 
-function renderHistoryTable({ formatDate }: Formatter, entry: GearEntry): Html | null {
+function renderHistoryTable({ formatDate }: Formatter, entry: ExportedGear): Html | null {
   return renderTable(entry.inspections, [
     { header: 'Date', widthPct: 15, renderCell: ({ date }) => formatDate(date) },
     { header: 'Result', widthPct: 11, renderCell: renderResultBadge },
@@ -43,7 +43,7 @@ function renderHistoryTable({ formatDate }: Formatter, entry: GearEntry): Html |
   ]);
 }
 
-function buildItemLayout(formatter: Formatter, entry: GearEntry): RecordLayout {
+function buildItemLayout(formatter: Formatter, entry: ExportedGear): RecordLayout {
   const { formatDate } = formatter;
   const identity = renderFacts([
     ['Category', GEAR_CATEGORY_LABELS[entry.category].singular],
@@ -70,10 +70,10 @@ function buildItemLayout(formatter: Formatter, entry: GearEntry): RecordLayout {
   };
 }
 
-function renderRegisterTable(formatter: Formatter, entries: GearEntry[]): Html | null {
+function renderRegisterTable(formatter: Formatter, entries: ExportedGear[]): Html | null {
   const { formatDate } = formatter;
 
-  function renderIdentity(entry: GearEntry): Html {
+  function renderIdentity(entry: ExportedGear): Html {
     return renderNameWithDetails(
       entry.name,
       joinDetails(entry.manufacturer, entry.serial ? `Serial ${entry.serial}` : 'No serial'),
@@ -82,7 +82,7 @@ function renderRegisterTable(formatter: Formatter, entries: GearEntry[]): Html |
     );
   }
 
-  function renderDates({ purchaseDate, firstUseDate, retireByDate }: GearEntry): Html[] {
+  function renderDates({ purchaseDate, firstUseDate, retireByDate }: ExportedGear): Html[] {
     return renderDetails(
       purchaseDate && `Bought ${formatDate(purchaseDate)}`,
       firstUseDate && `First used ${formatDate(firstUseDate)}`,
@@ -107,7 +107,7 @@ function renderRegisterTable(formatter: Formatter, entries: GearEntry[]): Html |
   );
 }
 
-function buildRegisterLayout(formatter: Formatter, entries: GearEntry[]): RecordLayout {
+function buildRegisterLayout(formatter: Formatter, entries: ExportedGear[]): RecordLayout {
   const statusCounts = Object.entries(GEAR_STATUS_LABELS).map(([status, label]): Fact => {
     return [label, renderFigure(entries.filter((entry) => entry.status === status).length)];
   });
@@ -131,7 +131,7 @@ export function buildInspectionRecordPdf(
   subject: string,
 ): ExportFile {
   const { team, formatter } = context;
-  const entries = listGearEntries(context, gearIds);
+  const entries = listExportedGear(context, gearIds);
   const onlyEntry = entries.length === 1 ? entries[0] : undefined;
   const { summary, body } = onlyEntry
     ? buildItemLayout(formatter, onlyEntry)

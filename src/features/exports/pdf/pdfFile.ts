@@ -2,7 +2,7 @@ import { joinDetails } from '../../../core/text';
 import type { Team } from '../../../domain/records/team';
 import type { ExportFile } from '../exportFile';
 import { renderDetails, renderFacts, type Fact } from './blocks';
-import { html, type Html, type HtmlContent } from './html';
+import { renderHtml, type Html, type HtmlContent } from './html';
 import { renderPageFooterStyle, STYLE_SHEET } from './styleSheet';
 
 interface PdfDocument {
@@ -21,7 +21,7 @@ function renderLetterhead({ name, address, phone, email, taxNumber }: Team): Htm
     joinDetails(phone, email),
     taxNumber && `Tax number ${taxNumber}`,
   );
-  return html`
+  return renderHtml`
     <header class="letterhead">
       <div class="team-name">${name}</div>
       <div class="team-details">${details}</div>
@@ -34,7 +34,7 @@ function renderLetterhead({ name, address, phone, email, taxNumber }: Team): Htm
 export function buildPdfFile(team: Team, pdfDocument: PdfDocument): ExportFile {
   const { title, subtitle, summary, body, footnote } = pdfDocument;
   const fileTitle = joinDetails(pdfDocument.fileTitle ?? `${title} - ${subtitle}`);
-  const { markup } = html`<!doctype html>
+  const { markup } = renderHtml`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />

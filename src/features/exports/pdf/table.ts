@@ -1,4 +1,4 @@
-import { html, type Html, type HtmlContent } from './html';
+import { renderHtml, type Html, type HtmlContent } from './html';
 
 export interface TableColumn<Row> {
   header: string;
@@ -21,15 +21,15 @@ export function renderTable<Row>(
 
   function renderRow(row: Row): Html {
     const cells = columns.map(
-      (column) => html`<td class="${getCellClass(column)}">${column.renderCell(row)}</td>`,
+      (column) => renderHtml`<td class="${getCellClass(column)}">${column.renderCell(row)}</td>`,
     );
     const note = renderNote?.(row);
     const noteRow =
       note &&
-      html`<tr class="row-note">
+      renderHtml`<tr class="row-note">
         <td colspan="${columns.length}">${note}</td>
       </tr>`;
-    return html`<tbody>
+    return renderHtml`<tbody>
       <tr>
         ${cells}
       </tr>
@@ -39,9 +39,9 @@ export function renderTable<Row>(
 
   const headers = columns.map(
     (column) =>
-      html`<th class="${getCellClass(column)}" width="${column.widthPct}%">${column.header}</th>`,
+      renderHtml`<th class="${getCellClass(column)}" width="${column.widthPct}%">${column.header}</th>`,
   );
-  return html`<table>
+  return renderHtml`<table>
     <thead>
       <tr>
         ${headers}

@@ -16,7 +16,7 @@ import {
 import { findMemberName, selectRows, type ExportContext } from './exportContext';
 
 /** A gear item with its derived state. Each list has the newest entry first. */
-export interface GearEntry extends GearItem {
+export interface ExportedGear extends GearItem {
   status: GearStatus;
   /** Null for a retired item. */
   nextDueAt: IsoDate | null;
@@ -33,15 +33,15 @@ function getInspectionSortKey({ date, recordedAt, result }: GearInspection): str
 }
 
 /** Returns the entries by category, then by name. Omit `gearIds` for the whole register. */
-export function listGearEntries(
+export function listExportedGear(
   { records, currentTime }: ExportContext,
   gearIds?: readonly string[],
-): GearEntry[] {
+): ExportedGear[] {
   const currentDate = toLocalDate(currentTime);
   const inspectionsByGearId = groupBy(records.gearInspection.values(), ({ gearId }) => gearId);
   const servicesByGearId = groupBy(records.gearService.values(), ({ gearId }) => gearId);
 
-  function buildEntry(gearItem: GearItem): GearEntry {
+  function buildEntry(gearItem: GearItem): ExportedGear {
     const unsortedHistory = inspectionsByGearId.get(gearItem.id) ?? [];
     const history = sortBy(unsortedHistory, getInspectionSortKey, 'descending');
     return {

@@ -5,14 +5,14 @@ import { useServices } from '../../services/servicesContext';
 import { useIsOwner, useTeam, useWorkspace } from '../../sync/workspaceHooks';
 import type { ExportContext } from './exportContext';
 import type { ExportFile } from './exportFile';
-import { RunExportContext, type ExportDestination } from './ExportProgressHost';
+import { FileExporterContext, type ExportDestination } from './ExportProgressHost';
 
 /** Returns a function that builds a file from the latest records and opens it. It never rejects. */
-export function useRunExport(): (
+export function useFileExporter(): (
   buildFile: (context: ExportContext) => ExportFile,
   destination?: ExportDestination,
 ) => Promise<void> {
-  const runExport = useRequiredContext(RunExportContext, 'RunExportContext');
+  const exportFile = useRequiredContext(FileExporterContext, 'FileExporterContext');
   const { clock } = useServices();
   const { teamStore } = useWorkspace();
   const team = useTeam();
@@ -27,5 +27,5 @@ export function useRunExport(): (
   }
 
   return (buildFile, destination = 'share') =>
-    runExport(() => buildFile(readContext()), destination);
+    exportFile(() => buildFile(readContext()), destination);
 }

@@ -1,4 +1,4 @@
-export const DETAIL_LABELS = {
+export const EMERGENCY_LABELS = {
   emergencyPlan: 'Emergency plan',
   hospital: 'Nearest hospital',
   rescueClimberId: 'Rescue climber',
