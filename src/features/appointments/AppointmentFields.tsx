@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ChoiceChips } from '../../components/Chips';
+import { listEnumOptions, useMemberOptions } from '../../components/form/chipOptions';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -9,7 +10,6 @@ import type { AppForm } from '../../components/form/useAppForm';
 import { APPOINTMENT_TYPE_LABELS } from '../../core/labels';
 import type { IsoInstant } from '../../domain/dates';
 import { APPOINTMENT_TYPES, type AppointmentType } from '../../domain/records/job';
-import { useActiveMembers } from '../../sync/workspaceHooks';
 import {
   DEFAULT_TYPE_BY_JOB_STATUS,
   type AppointmentInput,
@@ -18,10 +18,7 @@ import {
 import { getDefaultEnd, shiftEnd } from './appointmentTimes';
 import { OpenJobField } from './OpenJobField';
 
-const TYPE_OPTIONS = APPOINTMENT_TYPES.map((value) => ({
-  value,
-  label: APPOINTMENT_TYPE_LABELS[value],
-}));
+const TYPE_OPTIONS = listEnumOptions(APPOINTMENT_TYPES, APPOINTMENT_TYPE_LABELS);
 
 interface AppointmentFieldsProps {
   form: AppForm<AppointmentInput, AppointmentValues>;
@@ -31,7 +28,7 @@ interface AppointmentFieldsProps {
 /** The job, type, times and crew of an appointment. */
 export function AppointmentFields({ form, hasJobField }: AppointmentFieldsProps): ReactNode {
   const { control, setValue, clearErrors } = form;
-  const members = useActiveMembers();
+  const memberOptions = useMemberOptions();
   const [type, start, end] = useWatch({ control, name: ['type', 'start', 'end'] });
 
   function selectType(newType: AppointmentType): void {
@@ -67,7 +64,7 @@ export function AppointmentFields({ form, hasJobField }: AppointmentFieldsProps)
         control={control}
         name="crewMemberIds"
         label="Crew"
-        options={members.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        options={memberOptions}
         isMultiple
         isOptional
       />

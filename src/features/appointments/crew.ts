@@ -1,9 +1,9 @@
-import { sortBy } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
 import { joinWithAnd } from '../../core/text';
 import type { IsoDate } from '../../domain/dates';
 import type { Appointment } from '../../domain/records/job';
 import type { RecordSet } from '../../domain/recordSet';
+import { listAgendaEntries } from '../../domain/rules/agenda';
 import { formatInterval } from './appointmentTimes';
 
 interface CrewConflict {
@@ -27,13 +27,9 @@ export function listCrewConflicts(
   records: Pick<RecordSet, 'appointment' | 'job' | 'member'>,
   booking: CrewBooking,
 ): CrewConflict[] {
-  const overlappingAppointments = Array.from(records.appointment.values()).filter(
-    ({ id, start, end }) => end > booking.start && start < booking.end && id !== booking.id,
-  );
-  return sortBy(overlappingAppointments, ({ start }) => start).flatMap((appointment) => {
-    const job = records.job.get(appointment.jobId);
+  return listAgendaEntries(records, booking).flatMap(({ appointment, job }) => {
     const memberIds = appointment.crewMemberIds.filter((id) => booking.crewMemberIds.includes(id));
-    if (job === undefined || job.status === 'cancelled' || memberIds.length === 0) return [];
+    if (appointment.id === booking.id || memberIds.length === 0) return [];
     const memberNames = listMemberNames(records.member, memberIds);
     return { appointment, jobTitle: job.title, memberNames };
   });

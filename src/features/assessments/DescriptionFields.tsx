@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { listEnumOptions } from '../../components/form/chipOptions';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
@@ -11,10 +12,7 @@ import { SPACE } from '../../core/theme/metrics';
 import { HAZARD_CATEGORIES, type Hazard } from '../../domain/records/assessment';
 import type { HazardForm } from './useHazardForm';
 
-const CATEGORY_OPTIONS = HAZARD_CATEGORIES.map((value) => ({
-  value,
-  label: HAZARD_CATEGORY_LABELS[value],
-}));
+const CATEGORY_OPTIONS = listEnumOptions(HAZARD_CATEGORIES, HAZARD_CATEGORY_LABELS);
 
 interface DescriptionFieldsProps {
   form: HazardForm;

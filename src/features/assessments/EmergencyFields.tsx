@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
 import { ChoiceChips, MultiChoiceChips } from '../../components/Chips';
+import { useMemberOptions } from '../../components/form/chipOptions';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { InputBox, type InputBoxProps } from '../../components/form/InputBox';
 import { Section } from '../../components/Section';
@@ -10,7 +11,6 @@ import { describeFormIssue } from '../../core/formSchemas';
 import { SPACE } from '../../core/theme/metrics';
 import { noteSchema } from '../../domain/fieldSchemas';
 import type { Assessment } from '../../domain/records/assessment';
-import { useActiveMembers } from '../../sync/workspaceHooks';
 import { EMERGENCY_LABELS } from './emergencyLabels';
 import { selectMissingDetails } from './emergencySuggestion';
 import { EmergencySuggestionCard } from './EmergencySuggestionCard';
@@ -48,10 +48,7 @@ function RescueClimberField({
 }: {
   editor: DraftEditor;
 }): ReactNode {
-  const options = useActiveMembers().map(({ id, displayName }) => ({
-    value: id,
-    label: displayName,
-  }));
+  const options = useMemberOptions();
   return (
     <FieldFrame label={EMERGENCY_LABELS.rescueClimberId}>
       <ChoiceChips

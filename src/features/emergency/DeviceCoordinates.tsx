@@ -1,34 +1,20 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useLinks } from '../../components/useLinks';
+import { useLocationRequest } from '../../components/useLocationRequest';
 import { formatCoordinates } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
-import type { LocationResult } from '../../services/deviceServices';
-import { useServices } from '../../services/servicesContext';
 import { LargeDetail } from './LargeDetail';
-
-type RequestState = LocationResult | { kind: 'idle' | 'pending' };
 
 /** Shows the device's position on request, for a job without a site pin. It saves nothing. */
 export function DeviceCoordinates(): ReactNode {
-  const { locationProvider, logError } = useServices();
   const { openAppSettings } = useLinks();
-  const [requestState, setRequestState] = useState<RequestState>({ kind: 'idle' });
-
-  async function requestLocation(): Promise<void> {
-    setRequestState({ kind: 'pending' });
-    try {
-      setRequestState(await locationProvider.getCurrentLocation());
-    } catch (error) {
-      logError(error);
-      setRequestState({ kind: 'unavailable' });
-    }
-  }
+  const { requestState, requestLocation } = useLocationRequest();
 
   if (requestState.kind === 'located') {
     const { latitude, longitude } = requestState.coordinates;

@@ -1,7 +1,5 @@
-import { sortBy } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
 import { toLocalDate, type IsoInstant } from '../../domain/dates';
-import type { Task } from '../../domain/records/job';
 import type { Team } from '../../domain/records/team';
 import type { RecordSet } from '../../domain/recordSet';
 
@@ -29,9 +27,4 @@ export function selectRows<Row>(table: ReadonlyMap<string, Row>, ids?: readonly 
 
 export function findMemberName(records: RecordSet, memberId: string | null): string | undefined {
   return memberId === null ? undefined : records.member.get(memberId)?.displayName;
-}
-
-/** Sorts by due time, then by title. Tasks without a due time come last. */
-export function sortTasks(tasks: readonly Task[]): Task[] {
-  return sortBy(tasks, ({ dueAt, title }) => `${dueAt ?? 'undated'} ${title}`);
 }

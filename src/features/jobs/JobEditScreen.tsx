@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { ChipOption } from '../../components/Chips';
+import { listEnumOptions } from '../../components/form/chipOptions';
 import { useFormRecord } from '../../components/form/useFormRecord';
 import { useRecordId } from '../../components/form/useRecordId';
 import { useSaveInput } from '../../components/form/useSaveInput';
@@ -11,7 +11,7 @@ import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
 import { JOB_STATUS_LABELS } from '../../core/labels';
-import type { Job, JobStatus } from '../../domain/records/job';
+import type { Job } from '../../domain/records/job';
 import { INITIAL_JOB_STATUSES, listStatusTransitions } from '../../domain/rules/jobStatus';
 import { useRecord } from '../../sync/workspaceHooks';
 import { JobEditForm } from './JobEditForm';
@@ -20,10 +20,6 @@ import { useStatusChange } from './useStatusChange';
 
 /** Saving a new job opens it, unless `afterSave` is "back". */
 type JobEditParams = { id?: string; clientId?: string; afterSave?: 'back' };
-
-function createStatusOption(status: JobStatus): ChipOption<JobStatus> {
-  return { value: status, label: JOB_STATUS_LABELS[status] };
-}
 
 function NewJobForm({ clientId, afterSave }: JobEditParams): ReactNode {
   const id = useRecordId();
@@ -41,7 +37,7 @@ function NewJobForm({ clientId, afterSave }: JobEditParams): ReactNode {
         quotedAmount: '',
         status: 'enquiry',
       }}
-      statusOptions={INITIAL_JOB_STATUSES.map(createStatusOption)}
+      statusOptions={listEnumOptions(INITIAL_JOB_STATUSES, JOB_STATUS_LABELS)}
       onSave={(values) =>
         enqueueMutations([{ type: 'saveJob', payload: createJobPayload(id, values) }])
       }
@@ -71,7 +67,7 @@ function ExistingJobForm({ job }: { job: Job }): ReactNode {
       }}
       statusOptions={[
         { value: null, label: JOB_STATUS_LABELS[job.status] },
-        ...listStatusTransitions(job.status, 'owner').map(createStatusOption),
+        ...listEnumOptions(listStatusTransitions(job.status, 'owner'), JOB_STATUS_LABELS),
       ]}
       onSave={saveJob}
     />

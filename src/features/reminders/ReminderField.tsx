@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { ChoiceChips, type ChipOption } from '../../components/Chips';
+import { listEnumOptions } from '../../components/form/chipOptions';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import type { FieldProps } from '../../components/form/fieldProps';
 import { useConfirmation, type Confirmation } from '../../components/overlays/confirmation';
@@ -13,7 +14,7 @@ import { useAlertPermission } from './useAlertPermission';
 
 const OFFSET_OPTIONS: ChipOption<ReminderMinutes | null>[] = [
   { value: null, label: 'None' },
-  ...REMINDER_OFFSETS_MINUTES.map((value) => ({ value, label: REMINDER_OFFSET_LABELS[value] })),
+  ...listEnumOptions(REMINDER_OFFSETS_MINUTES, REMINDER_OFFSET_LABELS),
 ];
 
 const PERMISSION_RATIONALE: Confirmation = {

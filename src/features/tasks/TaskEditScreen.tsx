@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { DeleteMenu } from '../../components/DeleteMenu';
+import { useMemberOptions } from '../../components/form/chipOptions';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -14,13 +15,12 @@ import { useSaveInput } from '../../components/form/useSaveInput';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import type { Job, Task } from '../../domain/records/job';
-import { useActiveMembers } from '../../sync/workspaceHooks';
 import { ReminderField } from '../reminders';
 import { taskFormSchema } from './taskFormSchema';
 
 function TaskEditForm({ task, job }: { task: Task | undefined; job: Job }): ReactNode {
   const id = useRecordId(task?.id);
-  const members = useActiveMembers();
+  const memberOptions = useMemberOptions();
   const saveInput = useSaveInput();
   const form = useAppForm(
     taskFormSchema,
@@ -28,10 +28,7 @@ function TaskEditForm({ task, job }: { task: Task | undefined; job: Job }): Reac
   );
   const { control } = form;
 
-  const assigneeOptions = [
-    { value: null, label: 'Nobody yet' },
-    ...members.map((member) => ({ value: member.id, label: member.displayName })),
-  ];
+  const assigneeOptions = [{ value: null, label: 'Nobody yet' }, ...memberOptions];
   const deleteMenu = task && (
     <DeleteMenu
       title={task.title}

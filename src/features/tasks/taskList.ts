@@ -1,5 +1,6 @@
-import { sortBy, sortByName } from '../../core/collections';
+import { sortBy } from '../../core/collections';
 import type { Formatter } from '../../core/formatter';
+import { sortTasksByDueTime } from '../../core/tasks';
 import { toLocalDate, type IsoDate, type IsoInstant } from '../../domain/dates';
 import type { Task } from '../../domain/records/job';
 import { isTaskOverdue } from '../../domain/rules/agenda';
@@ -9,11 +10,7 @@ import { isTaskOverdue } from '../../domain/rules/agenda';
  * that rows do not move between taps.
  */
 export function sortTasks(tasks: readonly Task[], currentDate: IsoDate): Task[] {
-  const tasksByTitle = sortByName(tasks, ({ title }) => title);
-  const tasksByDueTime = sortBy(tasksByTitle, ({ dueAt }) =>
-    dueAt === null ? Infinity : Date.parse(dueAt),
-  );
-  return sortBy(tasksByDueTime, ({ doneAt }) =>
+  return sortBy(sortTasksByDueTime(tasks), ({ doneAt }) =>
     Number(doneAt !== null && toLocalDate(doneAt) < currentDate),
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DeleteMenu } from '../../components/DeleteMenu';
+import { listEnumOptions } from '../../components/form/chipOptions';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -17,14 +18,8 @@ import type { Mutation } from '../../domain/mutations/mutation';
 import { CONSENT_STATES, PROTECTION_TYPES, type Job } from '../../domain/records/job';
 import { treeProtectionFormSchema } from './treeProtectionFormSchema';
 
-const TYPE_OPTIONS = PROTECTION_TYPES.map((value) => ({
-  value,
-  label: PROTECTION_TYPE_LABELS[value],
-}));
-const CONSENT_OPTIONS = CONSENT_STATES.map((value) => ({
-  value,
-  label: CONSENT_STATE_LABELS[value],
-}));
+const TYPE_OPTIONS = listEnumOptions(PROTECTION_TYPES, PROTECTION_TYPE_LABELS);
+const CONSENT_OPTIONS = listEnumOptions(CONSENT_STATES, CONSENT_STATE_LABELS);
 
 function TreeProtectionForm({ job }: { job: Job }): ReactNode {
   const saveInput = useSaveInput();

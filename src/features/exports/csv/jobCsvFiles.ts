@@ -4,9 +4,10 @@ import {
   JOB_STATUS_LABELS,
   PROTECTION_TYPE_LABELS,
 } from '../../../core/labels';
+import { sortTasksByDueTime } from '../../../core/tasks';
 import { toLocalDate } from '../../../domain/dates';
 import type { Job, Task } from '../../../domain/records/job';
-import { findMemberName, selectRows, sortTasks, type ExportContext } from '../exportContext';
+import { findMemberName, selectRows, type ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
 import { buildCsvFile, formatCsvTime, type CsvColumn } from './csvFile';
 
@@ -65,7 +66,7 @@ export function buildTasksCsv(context: ExportContext, jobIds?: readonly string[]
   const jobs = listJobs(context, jobIds);
   const tasksByJobId = groupBy(records.task.values(), (task) => task.jobId);
   const rows = jobs.flatMap((job) =>
-    sortTasks(tasksByJobId.get(job.id) ?? []).map((task) => ({ task, job })),
+    sortTasksByDueTime(tasksByJobId.get(job.id) ?? []).map((task) => ({ task, job })),
   );
   return buildCsvFile(buildTitle(context, 'Tasks', jobs), columns, rows);
 }

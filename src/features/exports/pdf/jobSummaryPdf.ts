@@ -1,16 +1,11 @@
 import { sortBy } from '../../../core/collections';
 import { APPOINTMENT_TYPE_LABELS, JOB_STATUS_LABELS } from '../../../core/labels';
+import { sortTasksByDueTime } from '../../../core/tasks';
 import { JOB_STATUS_TONES } from '../../../core/theme/statusTones';
 import { requireRecord } from '../../../domain/mutations/preconditions';
 import { listWhere } from '../../../domain/recordSet';
 import { findLatestSignedRevision } from '../../../domain/rules/assessmentRevisions';
-import {
-  findMemberName,
-  formatExportDate,
-  selectRows,
-  sortTasks,
-  type ExportContext,
-} from '../exportContext';
+import { findMemberName, formatExportDate, selectRows, type ExportContext } from '../exportContext';
 import type { ExportFile } from '../exportFile';
 import { renderBadge, renderFigure, renderSection, renderTextSection } from './blocks';
 import type { Html } from './html';
@@ -40,7 +35,7 @@ function renderAppointments({ records, formatter }: ExportContext, jobId: string
 }
 
 function renderTasks({ records, formatter }: ExportContext, jobId: string): Html | null {
-  return renderTable(sortTasks(listWhere(records.task, 'jobId', jobId)), [
+  return renderTable(sortTasksByDueTime(listWhere(records.task, 'jobId', jobId)), [
     { header: 'Task', widthPct: 43, renderCell: (task) => task.title },
     {
       header: 'Assigned to',
