@@ -23,7 +23,7 @@ export function GearDetails({ gearItem }: { gearItem: GearItem }): ReactNode {
     Kit: gearItem.kitName,
     'Issued to': holder?.displayName,
     'Working load limit': gearItem.workingLoadLimit,
-    Purchased: purchaseDate && formatDate(purchaseDate),
+    Bought: purchaseDate && formatDate(purchaseDate),
     'First used': firstUseDate && formatDate(firstUseDate),
     'Retire by': retireByDate && formatDate(retireByDate),
     'Inspect every': formatCount(gearItem.inspectionIntervalDays, 'day'),
