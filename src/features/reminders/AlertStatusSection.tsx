@@ -12,14 +12,17 @@ import { useServices } from '../../services/servicesContext';
 import { AlertsOffNotice } from './AlertsOffNotice';
 import { useAlertPermission } from './useAlertPermission';
 
-function reportAlarmSettingsFailure(): void {
-  showErrorToast('Open Settings and look for “Alarms & reminders”.');
-}
-
 export function AlertStatusSection(): ReactNode {
-  const { openExactAlarmSettings } = useServices().notificationScheduler;
+  const { notificationScheduler, logError } = useServices();
+  const { openExactAlarmSettings } = notificationScheduler;
   const { permissionStatus } = useAlertPermission();
   const { openAppSettings } = useLinks();
+
+  function reportAlarmSettingsFailure(error: unknown): void {
+    logError(error);
+    showErrorToast('Open Settings and look for “Alarms & reminders”.');
+  }
+
   return (
     <Section title="Reminders">
       <AlertsOffNotice />
