@@ -21,7 +21,7 @@ function calculateDueDate(
 }
 
 /** A pre-use check does not count as an inspection here. */
-export function findLastInspectionDate(inspections: readonly GearInspection[]): IsoDate | null {
+function findLastInspectionDate(inspections: readonly GearInspection[]): IsoDate | null {
   return findLatestDate(inspections.filter((inspection) => inspection.kind !== 'pre_use'));
 }
 
