@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useAppTheme } from '../../core/theme/appTheme';
 
-/** A tree with a throwline over one limb. */
+/** A tree with a throw bag in flight, as on the app icon. */
 export function TreeDrawing({ width = 210 }: { width?: number }): ReactNode {
   const { palette } = useAppTheme();
   return (
@@ -25,12 +25,12 @@ export function TreeDrawing({ width = 210 }: { width?: number }): ReactNode {
         />
         <Path d="M108 178c6-20 7-46 5-68L96 86m17 24 5-52m14 120c-7-22-8-48-6-70l30-28m-38 0 16-16" />
         <Path d="M40 178h160M58 178l-3-7m8 7 2-9m118 9 3-7" />
+        <Path d="M146 172c62-10 86-76 56-128" stroke={palette.accent} strokeDasharray="1 5" />
         <Path
-          d="M206 176C196 100 176 62 158 70c-8 4-7 30-7 62"
+          d="M198 38c-1-9-3-17-10-17a7 7 0 0 0-4 12c4 3 9 4 14 5z"
+          fill={palette.accent}
           stroke={palette.accent}
-          strokeDasharray="1 5"
         />
-        <Path d="M151 132c-5 7-6 16 0 16s5-9 0-16z" fill={palette.accent} stroke={palette.accent} />
       </Svg>
     </View>
   );
