@@ -27,6 +27,26 @@ const DEVICE_LIBRARIES = [
   '!expo-status-bar',
 ];
 
+// Node, Chromium and TypeScript have these built-ins. Hermes 250829098 (React Native 0.86) does not.
+const HERMES_MESSAGE = 'Hermes lacks this built-in, so it would throw on a phone.';
+const UNSUPPORTED_GLOBALS = ['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator'];
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { property: 'toBase64' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+const UNSUPPORTED_SYNTAX = [
+  // An iterator helper, such as `map.values().filter()`. `Object.values` takes an argument.
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+  'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name="matchAll"]',
+];
+
 const FEATURE_INDEX = { type: 'features', internalPath: 'index.ts' };
 
 function listTargets(layers) {
@@ -35,6 +55,10 @@ function listTargets(layers) {
 
 function restrictImports(group, message) {
   return { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] };
+}
+
+function restrictOnHermes(restrictions) {
+  return ['error', ...restrictions.map((entry) => ({ ...entry, message: HERMES_MESSAGE }))];
 }
 
 module.exports = defineConfig([
@@ -110,6 +134,16 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['src/services/device/**'],
     rules: restrictImports(DEVICE_LIBRARIES, 'Use the injected service from useServices().'),
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': restrictOnHermes(UNSUPPORTED_GLOBALS.map((name) => ({ name }))),
+      'no-restricted-properties': restrictOnHermes(UNSUPPORTED_PROPERTIES),
+      'no-restricted-syntax': restrictOnHermes(
+        UNSUPPORTED_SYNTAX.map((selector) => ({ selector })),
+      ),
+    },
   },
   {
     files: ['src/domain/**'],
