@@ -18,7 +18,7 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void } | false;
 }
 
-/** A tinted banner inside a screen: a hint, a warning or an error, with its way forward. */
+/** A tinted banner inside a screen: a hint, a warning or an error, with an optional `action`. */
 export function Notice({
   message,
   title,

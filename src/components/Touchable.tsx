@@ -17,7 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children: ReactNode;
 }
 
-/** The base of every control: a glove-sized target that darkens while it is pressed. */
+/** The base of every control: a 48 dp touch target that darkens while it is pressed. */
 export function Touchable({ style, children, onPress, ...props }: TouchableProps): ReactNode {
   const { palette } = useAppTheme();
   return (

@@ -15,12 +15,12 @@ function toTelephoneUrl(phoneNumber: string): string {
   return `tel:${diallableText.replace(/[^\d+]/g, '')}`;
 }
 
-/** Opens other apps, and tells the user when the phone has none for the job. */
+/** Opens URLs in other apps, and shows an error toast when no app handles one. */
 export function useLinks(): Links {
   const { linkOpener } = useServices();
 
-  function reportFailure(opening: Promise<void>, message: string): void {
-    opening.catch(() => showErrorToast(message));
+  function reportFailure(openRequest: Promise<void>, message: string): void {
+    openRequest.catch(() => showErrorToast(message));
   }
 
   return {

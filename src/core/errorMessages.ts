@@ -39,6 +39,3 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
 export function describeErrorCode(code: string): string {
   return MESSAGE_BY_ERROR_CODE[code] ?? GENERAL_MESSAGE;
 }
-
-export const STORAGE_FAILURE_MESSAGE =
-  'Couldn’t save on this phone. Free up some storage space and try again.';

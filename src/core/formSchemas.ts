@@ -4,7 +4,7 @@ import { taxRateSchema } from '../domain/records/team';
 import type { LocaleSettings } from './locale';
 import { parseDecimal } from './parseDecimal';
 
-// A form's schema reuses the domain's field schemas and only adds the words that users see.
+// A form's schema reuses the domain's field schemas and only adds the user-facing messages.
 
 /** The message for an issue that has none of its own. */
 export function describeFormIssue(issue: v.BaseIssue<unknown>): string {

@@ -11,7 +11,7 @@ import type { Role } from '../domain/records/team';
 import type { GearStatus } from '../domain/rules/gearStatus';
 import { getRiskLevel, type RiskLevel } from '../domain/rules/riskScore';
 
-// The words that screens and exports show for each enum value.
+// The labels that screens and exports show for each enum value.
 
 export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', member: 'Member' };
 

@@ -24,7 +24,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A panel at the bottom of the screen, within reach of a thumb. Open while it is mounted. */
+/** A bottom sheet. Open while it is mounted. */
 export function Sheet({
   title,
   onDismiss,

@@ -79,7 +79,7 @@ export function createApiClient(sendRequest: HttpTransport): ApiClient {
     return sendRequest({ method: 'POST', path, body });
   }
 
-  function sendAs(
+  function sendAuthRequest(
     { token, teamId }: Credentials,
     method: HttpRequest['method'],
     path: string,
@@ -109,48 +109,57 @@ export function createApiClient(sendRequest: HttpTransport): ApiClient {
       return parseJsonResponse(response, redeemLinkResponseSchema);
     },
     async logOut(credentials) {
-      return parseEmptyResponse(await sendAs(credentials, 'POST', '/auth/logout'));
+      return parseEmptyResponse(await sendAuthRequest(credentials, 'POST', '/auth/logout'));
     },
     async getAccount(credentials) {
-      return parseJsonResponse(await sendAs(credentials, 'GET', '/account'), accountResponseSchema);
+      return parseJsonResponse(
+        await sendAuthRequest(credentials, 'GET', '/account'),
+        accountResponseSchema,
+      );
     },
     async setPassword(credentials, body) {
-      return parseEmptyResponse(await sendAs(credentials, 'PUT', '/account/password', { body }));
+      return parseEmptyResponse(
+        await sendAuthRequest(credentials, 'PUT', '/account/password', { body }),
+      );
     },
     async deleteAccount(credentials) {
-      return parseEmptyResponse(await sendAs(credentials, 'DELETE', '/account'));
+      return parseEmptyResponse(await sendAuthRequest(credentials, 'DELETE', '/account'));
     },
     async createTeam(credentials, body) {
-      const response = await sendAs(credentials, 'POST', '/teams', { body });
+      const response = await sendAuthRequest(credentials, 'POST', '/teams', { body });
       return parseJsonResponse(response, membershipResponseSchema);
     },
     async joinTeam(credentials, body) {
-      const response = await sendAs(credentials, 'POST', '/teams/join', { body });
+      const response = await sendAuthRequest(credentials, 'POST', '/teams/join', { body });
       return parseJsonResponse(response, membershipResponseSchema);
     },
     async replaceInviteCode(credentials) {
-      const response = await sendAs(credentials, 'POST', '/teams/invite-code');
+      const response = await sendAuthRequest(credentials, 'POST', '/teams/invite-code');
       return parseJsonResponse(response, inviteCodeResponseSchema);
     },
     async transferOwnership(credentials, memberId) {
       const body = { memberId };
-      return parseEmptyResponse(await sendAs(credentials, 'PUT', '/teams/owner', { body }));
+      return parseEmptyResponse(
+        await sendAuthRequest(credentials, 'PUT', '/teams/owner', { body }),
+      );
     },
     async removeMember(credentials, memberId) {
-      return parseEmptyResponse(await sendAs(credentials, 'DELETE', `/members/${memberId}`));
+      return parseEmptyResponse(
+        await sendAuthRequest(credentials, 'DELETE', `/members/${memberId}`),
+      );
     },
     async pullChanges(credentials, since) {
-      const response = await sendAs(credentials, 'GET', `/sync?since=${since}`);
+      const response = await sendAuthRequest(credentials, 'GET', `/sync?since=${since}`);
       return parseJsonResponse(response, pullResponseSchema);
     },
     async pushMutations(credentials, body) {
-      const response = await sendAs(credentials, 'POST', '/sync', { body });
+      const response = await sendAuthRequest(credentials, 'POST', '/sync', { body });
       const rejection = v.safeParse(pushRejectionSchema, response?.body);
       if (rejection.success) return { kind: 'ok', data: rejection.output };
       return parseJsonResponse(response, pushResponseSchema);
     },
     async uploadPhoto(credentials, photoId, jpegBytes) {
-      const response = await sendAs(credentials, 'PUT', `/photos/${photoId}`, {
+      const response = await sendAuthRequest(credentials, 'PUT', `/photos/${photoId}`, {
         headers: { 'Content-Type': 'image/jpeg' },
         // A copy, because `jpegBytes` may be a view of a larger buffer.
         body: new Uint8Array(jpegBytes).buffer,
@@ -159,7 +168,7 @@ export function createApiClient(sendRequest: HttpTransport): ApiClient {
       return parseEmptyResponse(response);
     },
     async downloadPhoto(credentials, photoId) {
-      const response = await sendAs(credentials, 'GET', `/photos/${photoId}`, {
+      const response = await sendAuthRequest(credentials, 'GET', `/photos/${photoId}`, {
         responseType: 'arraybuffer',
         timeoutMs: PHOTO_TIMEOUT_MS,
       });
