@@ -9,25 +9,19 @@ export interface Row {
   id: string;
 }
 
-/** The rows of one table, by bucket name. */
-export type Buckets = Map<string, Row[]>;
+/** The rows of one table, by bucket index. */
+export type Buckets = Map<number, Row[]>;
 
-export function groupByTableName(bucketNames: string[]): Map<string, string[]> {
-  return groupBy(bucketNames, (name) => name.slice(0, name.indexOf('/')));
-}
-
-export function getBucketName(tableName: TableName, id: string): string {
+export function getBucketIndex(id: string): number {
   let hash = 0;
   for (let index = 0; index < id.length; index++) {
     hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
   }
-  return `${tableName}/${hash % BUCKET_COUNT}`;
+  return hash % BUCKET_COUNT;
 }
 
 export function splitIntoBuckets(records: RecordSet, tableName: TableName): Buckets {
-  return groupBy<Row, string>(records[tableName].values(), ({ id }) =>
-    getBucketName(tableName, id),
-  );
+  return groupBy<Row, number>(records[tableName].values(), ({ id }) => getBucketIndex(id));
 }
 
 /** `records` is `previousRecords` with `changes` applied. */

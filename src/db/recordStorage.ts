@@ -9,8 +9,7 @@ import {
 } from '../domain/recordSet';
 import type { AppServices } from '../services/appServices';
 import {
-  getBucketName,
-  groupByTableName,
+  getBucketIndex,
   listChangedIds,
   splitIntoBuckets,
   type Buckets,
@@ -48,19 +47,22 @@ export interface RecordStorage {
   ) => Promise<void>;
 }
 
+/** The version in the key of each bucket, by table and bucket index. */
+type BucketVersions = Partial<Record<TableName, Record<number, string>>>;
+
 /** Names the buckets of the stored snapshot. Writing it commits them, together with the cursor. */
 interface Manifest {
   checkpoint: SyncCheckpoint;
-  versionByBucketName: Record<string, string>;
+  bucketVersions: BucketVersions;
 }
 
 interface Update {
-  previousVersions: Manifest['versionByBucketName'];
-  changedTables: Buckets[];
+  previousVersions: BucketVersions;
+  changedTables: Map<TableName, Buckets>;
 }
 
 function createFullUpdate({ records }: Snapshot): Update {
-  const changedTables = TABLE_NAMES.map((tableName) => splitIntoBuckets(records, tableName));
+  const changedTables = new Map(TABLE_NAMES.map((name) => [name, splitIntoBuckets(records, name)]));
   return { previousVersions: {}, changedTables };
 }
 
@@ -72,14 +74,14 @@ export function createRecordStorage(
   const manifestKey = `${getTeamKeyPrefix(scope)}manifest`;
   const bucketKeyPrefix = `${getTeamKeyPrefix(scope)}records/`;
 
-  function getBucketKey({ versionByBucketName }: Manifest, bucketName: string): string {
-    return `${bucketKeyPrefix}${bucketName}/${versionByBucketName[bucketName]}`;
+  function getBucketKey(tableName: TableName, index: number | string, version: string): string {
+    return `${bucketKeyPrefix}${tableName}/${index}/${version}`;
   }
 
-  function readBuckets(manifest: Manifest, bucketNames: string[]): Promise<Row[][]> {
-    const storedNames = bucketNames.filter((name) => name in manifest.versionByBucketName);
-    const keys = storedNames.map((name) => getBucketKey(manifest, name));
-    return readAllJson<Row[]>(storage, keys);
+  function listBucketKeys({ bucketVersions }: Manifest, tableName: TableName): string[] {
+    return Object.entries(bucketVersions[tableName] ?? {}).map(([index, version]) =>
+      getBucketKey(tableName, index, version),
+    );
   }
 
   async function loadSnapshot(): Promise<Snapshot | null> {
@@ -87,11 +89,10 @@ export function createRecordStorage(
     if (manifest === null) return null;
 
     const records = createEmptyRecordSet();
-    const bucketNamesByTable = groupByTableName(Object.keys(manifest.versionByBucketName));
     for (const tableName of TABLE_NAMES) {
       const table: Map<string, Row> = records[tableName];
-      for (const rows of await readBuckets(manifest, bucketNamesByTable.get(tableName) ?? [])) {
-        for (const row of rows) table.set(row.id, row);
+      for (const rows of await readAllJson<Row[]>(storage, listBucketKeys(manifest, tableName))) {
+        rows.forEach((row) => table.set(row.id, row));
       }
     }
     return { records, checkpoint: manifest.checkpoint };
@@ -104,11 +105,13 @@ export function createRecordStorage(
     changedIds: ReadonlySet<string>,
   ): Promise<Buckets> {
     const buckets: Buckets = new Map();
-    for (const [bucketName, ids] of groupBy(changedIds, (id) => getBucketName(tableName, id))) {
-      const [storedRows = []] = await readBuckets(manifest, [bucketName]);
+    for (const [index, ids] of groupBy(changedIds, getBucketIndex)) {
+      const version = manifest.bucketVersions[tableName]?.[index];
+      const storedKeys = version === undefined ? [] : [getBucketKey(tableName, index, version)];
+      const [storedRows = []] = await readAllJson<Row[]>(storage, storedKeys);
       const unchangedRows = storedRows.filter(({ id }) => !changedIds.has(id));
       const changedRows = ids.flatMap<Row>((id) => records[tableName].get(id) ?? []);
-      buckets.set(bucketName, [...unchangedRows, ...changedRows]);
+      buckets.set(index, [...unchangedRows, ...changedRows]);
     }
     return buckets;
   }
@@ -125,19 +128,21 @@ export function createRecordStorage(
       throw new Error(`key ${manifestKey} does not hold checkpoint ${expectedCheckpoint}`);
     }
 
-    const changedTables: Buckets[] = [];
+    const changedTables = new Map<TableName, Buckets>();
     for (const tableName of TABLE_NAMES) {
       const changedIds = new Set(listChangedIds(records, previous.records, changes, tableName));
-      changedTables.push(await mergeChangedRows(manifest, records, tableName, changedIds));
+      changedTables.set(
+        tableName,
+        await mergeChangedRows(manifest, records, tableName, changedIds),
+      );
     }
-    return { previousVersions: manifest.versionByBucketName, changedTables };
+    return { previousVersions: manifest.bucketVersions, changedTables };
   }
 
   async function removeUnreferencedBuckets(): Promise<void> {
     const manifest = await readJson<Manifest>(storage, manifestKey);
     const referencedKeys = new Set(
-      manifest &&
-        Object.keys(manifest.versionByBucketName).map((name) => getBucketKey(manifest, name)),
+      manifest && TABLE_NAMES.flatMap((tableName) => listBucketKeys(manifest, tableName)),
     );
     const storedKeys = await listKeysWithPrefix(storage, bucketKeyPrefix);
     await storage.removeKeys(storedKeys.filter((key) => !referencedKeys.has(key)));
@@ -147,18 +152,20 @@ export function createRecordStorage(
   // without the fail that came with it.
   async function commitUpdate(update: Update, checkpoint: SyncCheckpoint): Promise<void> {
     const version = services.generateId().slice(0, BUCKET_VERSION_LENGTH);
-    const manifest = { checkpoint, versionByBucketName: { ...update.previousVersions } };
+    const bucketVersions = { ...update.previousVersions };
     try {
-      for (const buckets of update.changedTables) {
-        for (const name of buckets.keys()) manifest.versionByBucketName[name] = version;
+      for (const [tableName, buckets] of update.changedTables) {
+        const tableVersions = { ...bucketVersions[tableName] };
+        for (const index of buckets.keys()) tableVersions[index] = version;
+        bucketVersions[tableName] = tableVersions;
         await storage.writeEntries(
-          Array.from(buckets, ([name, rows]) => [
-            getBucketKey(manifest, name),
+          Array.from(buckets, ([index, rows]) => [
+            getBucketKey(tableName, index, version),
             JSON.stringify(rows),
           ]),
         );
       }
-      await writeJson(storage, manifestKey, manifest);
+      await writeJson(storage, manifestKey, { checkpoint, bucketVersions } satisfies Manifest);
     } finally {
       await removeUnreferencedBuckets();
     }
