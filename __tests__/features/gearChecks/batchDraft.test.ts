@@ -125,4 +125,12 @@ describe('checklist entries', () => {
 
     expect(describeFinding(entry)).toBe(expectedText);
   });
+
+  it('withdraws a confirmed release when the draft is dated before the failure', () => {
+    const [entry] = buildChecklist([{ ...PASS, resolvedFailureIds: [failure.id] }], {
+      gearInspection: [{ ...failure, date: '2027-01-13' }],
+    });
+
+    expect(describeFinding(entry)).toBe('Stays quarantined');
+  });
 });

@@ -2,6 +2,7 @@ import { INSPECTION_RESULT_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import type { Mutation } from '../../domain/mutations/mutation';
 import type { RecordSet } from '../../domain/recordSet';
+import { canResolveFailure } from '../../domain/rules/gearStatus';
 import type { DraftResult, GearEntry, InspectionDraft } from '../gear';
 
 export interface ChecklistEntry extends GearEntry {
@@ -9,6 +10,8 @@ export interface ChecklistEntry extends GearEntry {
   finding: DraftResult | undefined;
   /** Whether `finding` is already an inspection, which cannot be changed. */
   isRecorded: boolean;
+  /** Whether `finding`, on the draft's date, resolves every failure of the item. */
+  isReleased: boolean;
 }
 
 export function createDraftItems(
@@ -32,7 +35,12 @@ export function listChecklistEntries(
     if (entry === undefined) return [];
     const inspection = inspections.get(inspectionId);
     const finding = inspection ?? resultById.get(inspectionId);
-    return [{ ...entry, inspectionId, finding, isRecorded: inspection !== undefined }];
+    const isReleased = entry.unresolvedFailures.every(
+      (failure) =>
+        finding?.resolvedFailureIds.includes(failure.id) &&
+        canResolveFailure({ ...draft, gearId, result: finding.result }, failure),
+    );
+    return [{ ...entry, inspectionId, finding, isRecorded: inspection !== undefined, isReleased }];
   });
 }
 
@@ -65,13 +73,11 @@ export function listUncheckedEntries(entries: readonly ChecklistEntry[]): Checkl
 export function describeFinding({
   finding,
   isRecorded,
+  isReleased,
   status,
-  unresolvedFailures,
 }: ChecklistEntry): string {
   if (finding === undefined) return '';
   if (isRecorded) return `${INSPECTION_RESULT_LABELS[finding.result]} recorded`;
   if (status !== 'quarantined') return finding.notes;
-
-  const isReleased = unresolvedFailures.every(({ id }) => finding.resolvedFailureIds.includes(id));
   return joinDetails(isReleased ? 'Released when you finish' : 'Stays quarantined', finding.notes);
 }
