@@ -1,13 +1,12 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Save from 'lucide-react-native/icons/save';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -26,12 +25,12 @@ function ImportSteps(): ReactNode {
     <RowGroup>
       <ListRow
         title="One row for each item"
-        subtitle="Under headings such as Name, Category, Serial and Last inspected"
+        subtitle="Under headings such as Name, Serial, Last inspected"
         leading={<IconTile glyph={Table} />}
       />
       <ListRow
         title="Save it as CSV UTF-8"
-        subtitle="From Excel, Numbers or Google Sheets, up to 5,000 rows"
+        subtitle="From Excel, Numbers or Sheets, up to 5,000 rows"
         leading={<IconTile glyph={Save} />}
       />
       <ListRow
@@ -76,14 +75,13 @@ function GearImportFlow(): ReactNode {
         <Button label="Choose a CSV file" glyph={FileUp} isBusy={isReading} onPress={chooseFile} />
       }
     >
-      {readResult && (
+      {readResult ? (
         <Notice tone="danger" title="Couldn’t read that file" message={readResult.message} />
+      ) : (
+        <AppText variant="title" role="heading">
+          Bring in your spreadsheet
+        </AppText>
       )}
-      <EmptyState
-        drawing={<IconTile glyph={FileSpreadsheet} size={80} />}
-        title="Bring in your spreadsheet"
-        message="Add your whole gear register in one go, with its serials and last inspections."
-      />
       <ImportSteps />
     </Screen>
   );

@@ -15,7 +15,7 @@ import { FileSummary } from './FileSummary';
 import { ImportQuestions } from './ImportQuestions';
 import { matchColumns } from './parser/gearFields';
 import type { GearRow } from './parser/gearRow';
-import type { ImportError } from './parser/importErrors';
+import { isAmbiguity, type ImportError } from './parser/importErrors';
 import { parseGearTable, type GearCsvOptions, type GearCsvResult } from './parser/parseGearCsv';
 import { PreviewRow } from './PreviewRow';
 import type { GearFile } from './readGearFile';
@@ -46,7 +46,7 @@ function PreviewFooter({
   const { isSaving, saveRows } = useSaveRows();
   const skippedRowCount = new Set(errors.map(({ row }) => row)).size;
 
-  if (errors.some(({ code }) => code === 'ambiguous_date' || code === 'ambiguous_interval')) {
+  if (errors.some(isAmbiguity)) {
     return (
       <AppText variant="emphasis" tone="warning" isCentered>
         Answer the question above to carry on
@@ -94,7 +94,8 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
     { id: 'errors', title: 'Problems', entries: errors },
     { id: 'duplicates', title: 'Already added', entries: duplicateRows },
   ];
-  const tabs = allTabs.filter(({ entries }) => entries.length > 0);
+  // Until the questions are answered, most rows would be listed as problems.
+  const tabs = errors.some(isAmbiguity) ? [] : allTabs.filter(({ entries }) => entries.length > 0);
   const tab = tabs.find(({ id }) => id === selectedTabId) ?? tabs[0];
 
   const header = (

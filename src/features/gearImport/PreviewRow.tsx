@@ -32,10 +32,12 @@ function ItemRow({ row }: { row: GearRow }): ReactNode {
   const dateText = row.lastInspectedAt
     ? `Inspected ${formatDate(row.lastInspectedAt)}`
     : purchaseText;
+  const intervalText =
+    row.status === null && `Due every ${formatCount(row.inspectionIntervalDays, 'day')}`;
   return (
     <ListRow
       title={row.name}
-      subtitle={`${identityText}\n${dateText}\nDue every ${formatCount(row.inspectionIntervalDays, 'day')}`}
+      subtitle={[identityText, dateText, intervalText].filter(Boolean).join('\n')}
       leading={<IconTile glyph={GEAR_GLYPHS[row.category]} />}
       trailing={row.status && <GearStatusBadge status={row.status} />}
     />

@@ -27,6 +27,10 @@ export function createFileError(code: FileErrorCode): ImportError {
   return { code, row: null, column: null, message: MESSAGE_BY_FILE_ERROR_CODE[code] };
 }
 
+export function isAmbiguity({ code }: ImportError): boolean {
+  return code === 'ambiguous_date' || code === 'ambiguous_interval';
+}
+
 /** What a cell parser returns instead of a value. */
 export class CellError {
   readonly message: string;
