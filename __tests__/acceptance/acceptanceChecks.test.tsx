@@ -21,7 +21,7 @@ import { renderApp } from '../helpers/renderApp';
 import { signUpOwner, signUpUser } from '../helpers/testAccounts';
 import { createTestServer } from '../helpers/testServer';
 import { expectServerRecords, fillField, pressButton, pressControl } from '../helpers/userActions';
-import { expectRowText, expectTexts, openJob, openTab } from './steps';
+import { addInvoiceLine, expectRowText, expectTexts, openJob, openTab } from './steps';
 
 const CURRENT_DATE = '2026-03-10';
 const OFFLINE_BAR_TEXT = 'Offline – changes will sync';
@@ -177,16 +177,8 @@ it('9. Invoice totals: they read 400.00 / 80.00 / 480.00, and the number is PF-0
   await pressButton(/^Client:/);
   await pressButton(/^Mill House/);
   await fillField('Tax rate', '20');
-  for (const [description, qty, unitPrice] of [
-    ['Reduce crown', '2', '150'],
-    ['Chip and take away', '1', '100'],
-  ]) {
-    await pressButton('Add line');
-    await fillField('Description', description);
-    await fillField('Quantity', qty);
-    await fillField('Unit price', unitPrice);
-    await pressButton('Save line');
-  }
+  await addInvoiceLine('Reduce crown', '2', '150');
+  await addInvoiceLine('Chip and take away', '1', '100');
   await pressButton('Save invoice');
 
   await expectTexts('PF-0001', '£400.00', '£80.00', '£480.00');

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
-import { expectText, pressButton } from '../helpers/userActions';
+import { expectText, fillField, pressButton } from '../helpers/userActions';
 
 export async function openTab(label) {
   await fireEventAsync.press(await screen.findByLabelText(label));
@@ -19,4 +19,12 @@ export async function expectTexts(...texts) {
 export async function expectRowText(rowName, expectedText) {
   const row = await screen.findByRole('button', { name: rowName });
   expect(await within(row).findByText(expectedText)).toBeOnTheScreen();
+}
+
+export async function addInvoiceLine(description, qty, unitPrice) {
+  await pressButton('Add line');
+  await fillField('Description', description);
+  await fillField('Quantity', qty);
+  await fillField('Unit price', unitPrice);
+  await pressButton('Save line');
 }
