@@ -42,7 +42,12 @@ async function editDeletedClient(page: Page, team: SampleTeam): Promise<void> {
 /** The verification code exists only in the mail, so the responses are supplied here. */
 async function redeemFirstLink(page: Page, team: SampleTeam): Promise<void> {
   const session = { ...team.owner, isPasswordCleared: true };
-  const account = { ...team.owner, displayName: null, isCurrentPasswordRequired: false };
+  const account = {
+    ...team.owner,
+    displayName: null,
+    isCurrentPasswordRequired: false,
+    databaseEpoch: crypto.randomUUID(),
+  };
   await page.route('**/auth/link/redeem', (route) => route.fulfill({ json: session }));
   await page.route('**/account', (route) => route.fulfill({ json: account }));
   await page.getByLabel('Six-digit code').fill('123456');

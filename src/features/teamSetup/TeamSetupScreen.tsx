@@ -29,7 +29,7 @@ function RemovalNotice(): ReactNode {
     <Notice
       tone="warning"
       title="You’re no longer in your team"
-      message="Its jobs and gear have been removed from this phone. To go back, ask the owner for a new invite code."
+      message="You can’t open its jobs and gear any more. To go back, ask the owner for a new invite code."
       action={
         hasUnsavedWork && {
           label: 'See what wasn’t saved',
