@@ -13,7 +13,7 @@ import { listHazardGroups } from './hazardGroups';
 import { HazardReportNotices } from './HazardReportNotices';
 import { RiskSummaryCard } from './RiskSummaryCard';
 import { SignOffButton } from './SignOffButton';
-import { useDraftEditor } from './useDraftEditor';
+import { useAssessmentEditor } from './useAssessmentEditor';
 
 interface DraftAssessmentProps {
   assessment: Assessment;
@@ -22,7 +22,7 @@ interface DraftAssessmentProps {
 
 export function DraftAssessment({ assessment, hazards }: DraftAssessmentProps): ReactNode {
   const member = useCurrentMember();
-  const editor = useDraftEditor(assessment);
+  const editor = useAssessmentEditor(assessment);
   const groups = listHazardGroups(editor.draft, hazards);
 
   const footer = canSignAssessments(member) ? (

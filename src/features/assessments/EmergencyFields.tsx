@@ -14,14 +14,14 @@ import type { Assessment } from '../../domain/records/assessment';
 import { EMERGENCY_LABELS } from './emergencyLabels';
 import { selectMissingDetails } from './emergencySuggestion';
 import { EmergencySuggestionCard } from './EmergencySuggestionCard';
-import type { DraftEditor } from './useDraftEditor';
+import type { AssessmentEditor } from './useAssessmentEditor';
 
 const WEATHER_OPTIONS = ['Dry', 'Rain', 'Calm', 'Breezy', 'Windy', 'Hot', 'Cold', 'Icy'].map(
   (label) => ({ value: label, label }),
 );
 
 interface DraftTextFieldProps extends InputBoxProps {
-  editor: DraftEditor;
+  editor: AssessmentEditor;
   name: 'emergencyPlan' | 'hospital' | 'weather';
 }
 
@@ -46,7 +46,7 @@ function DraftTextField({ editor, name, children, ...inputProps }: DraftTextFiel
 function RescueClimberField({
   editor: { draft, commitEdits },
 }: {
-  editor: DraftEditor;
+  editor: AssessmentEditor;
 }): ReactNode {
   const options = useMemberOptions();
   return (
@@ -61,7 +61,7 @@ function RescueClimberField({
   );
 }
 
-export function EmergencyFields({ editor }: { editor: DraftEditor }): ReactNode {
+export function EmergencyFields({ editor }: { editor: AssessmentEditor }): ReactNode {
   const { draft, commitEdits } = editor;
   // The card keeps its height while an input has focus, so that typing does not move the input.
   const [draftAtFocus, setDraftAtFocus] = useState<Assessment | null>(null);

@@ -8,10 +8,10 @@ import { useServices } from '../../services/servicesContext';
 import { HazardGroupRow } from './HazardGroupRow';
 import type { HazardGroup } from './hazardGroups';
 import { HazardGroupSheet } from './HazardGroupSheet';
-import type { DraftEditor } from './useDraftEditor';
+import type { AssessmentEditor } from './useAssessmentEditor';
 
 interface HazardChecklistProps {
-  editor: DraftEditor;
+  editor: AssessmentEditor;
   groups: readonly HazardGroup[];
 }
 

@@ -11,10 +11,10 @@ import { useServices } from '../../services/servicesContext';
 import { useCurrentMember, useRecordsWhere } from '../../sync/workspaceHooks';
 import { openHazardForm } from './openHazardForm';
 import { createSignMutation, describeMissingControls, summarizeSignOff } from './signOff';
-import type { DraftEditor } from './useDraftEditor';
+import type { AssessmentEditor } from './useAssessmentEditor';
 
 interface SignOffButtonProps {
-  editor: DraftEditor;
+  editor: AssessmentEditor;
   hazards: Hazard[];
 }
 

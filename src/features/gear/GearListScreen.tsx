@@ -26,7 +26,7 @@ import {
   type StatusFilter,
 } from './gearFilters';
 import { GearListActions } from './GearListActions';
-import { GearRow } from './GearRow';
+import { GearItemRow } from './GearItemRow';
 import { listGearScopes, REGISTER_SCOPE_KEY } from './gearScopes';
 import { ScopePicker } from './ScopePicker';
 import { useBatchDraft } from './useBatchDraft';
@@ -166,7 +166,7 @@ export function GearListScreen(): ReactNode {
         groups={groupByCategory(filterByStatus(matches, statusFilter))}
         filterKey={`${scope.key}/${statusFilter}/${query}`}
         getKey={({ gearItem }) => gearItem.id}
-        renderItem={(entry) => <GearRow entry={entry} />}
+        renderItem={(entry) => <GearItemRow entry={entry} />}
         emptyState={renderEmptyState()}
         refreshControl={refreshControl}
       />

@@ -17,7 +17,7 @@ import type { GearItem } from '../../domain/records/gear';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import { GearSummaryRow } from './GearRow';
+import { GearSummaryRow } from './GearItemRow';
 import { InspectionDetailsFields } from './InspectionDetailsFields';
 import { createInspectionFormSchema, type InspectionValues } from './inspectionFormSchemas';
 import { planQuarantineRelease } from './quarantineRelease';

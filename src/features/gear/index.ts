@@ -4,7 +4,7 @@ export { GearEditScreen } from './GearEditScreen';
 export { isDue, type GearEntry } from './gearEntries';
 export { groupByCategory, searchGear } from './gearFilters';
 export { GearListScreen } from './GearListScreen';
-export { GearRow, GearSummaryRow } from './GearRow';
+export { GearItemRow, GearSummaryRow } from './GearItemRow';
 export { listGearScopes, MEMBER_SCOPE_KEY, REGISTER_SCOPE_KEY, type GearScope } from './gearScopes';
 export { InspectionDetailsFields } from './InspectionDetailsFields';
 export { InspectionEditScreen } from './InspectionEditScreen';

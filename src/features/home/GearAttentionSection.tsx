@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../components/Section';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import { GearRow, type GearEntry } from '../gear';
+import { GearItemRow, type GearEntry } from '../gear';
 import { CappedRows } from './CappedRows';
 import { sortGearForMember } from './homeContent';
 
@@ -22,7 +22,7 @@ export function GearAttentionSection({ entries }: { entries: readonly GearEntry[
       <CappedRows
         items={sortGearForMember(entries, member)}
         pluralNoun="gear to check"
-        renderItem={(entry) => <GearRow key={entry.gearItem.id} entry={entry} />}
+        renderItem={(entry) => <GearItemRow key={entry.gearItem.id} entry={entry} />}
       />
     </Section>
   );

@@ -43,7 +43,7 @@ export function GearSummaryRow({ entry }: { entry: GearEntry }): ReactNode {
 }
 
 /** A row that opens the item. */
-export function GearRow({ entry }: { entry: GearEntry }): ReactNode {
+export function GearItemRow({ entry }: { entry: GearEntry }): ReactNode {
   return (
     <Touchable onPress={() => router.navigate(`/gear/${entry.gearItem.id}`)}>
       <GearSummaryRow entry={entry} />

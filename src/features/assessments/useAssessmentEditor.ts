@@ -11,7 +11,7 @@ import { useServices } from '../../services/servicesContext';
 import { useRecord } from '../../sync/workspaceHooks';
 import { createDraftEditStore, type DraftEditState } from './draftEditStore';
 
-export interface DraftEditor extends Pick<
+export interface AssessmentEditor extends Pick<
   DraftEditState,
   'stageEdits' | 'flushEdits' | 'commitEdits'
 > {
@@ -20,7 +20,7 @@ export interface DraftEditor extends Pick<
 }
 
 /** Saves a draft's fields as they are filled in, and before the screen closes or the app is left. */
-export function useDraftEditor(assessment: Assessment): DraftEditor {
+export function useAssessmentEditor(assessment: Assessment): AssessmentEditor {
   const { appStateMonitor } = useServices();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
