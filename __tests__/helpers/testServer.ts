@@ -42,6 +42,16 @@ export async function createTestServer({
   };
 }
 
+/** Runs one server for the calling file. The result is populated before its first test. */
+export function setUpTestServer() {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await createTestServer());
+  });
+  afterAll(() => server.close());
+  return server;
+}
+
 export function parseSignInMail({ text }) {
   return {
     linkToken: text.match(/\?token=([\w-]+)/)[1],

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -12,8 +12,17 @@ export async function pressButtons(...names) {
   for (const name of names) await pressButton(name);
 }
 
+/** `pressControl` would await the handler, which only resolves once its dialog is answered. */
+export async function openConfirmation(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
 }
 
 /** `date` is YYYY-MM-DD, and `time` is HH:mm for a date and time field. */
@@ -26,6 +35,10 @@ export async function pickDate(label, date, time = undefined) {
 
 export async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+export async function expectTexts(...texts) {
+  for (const text of texts) await expectText(text);
 }
 
 export async function expectHomeScreen() {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { rateHazard, startHazard } from '../../helpers/hazardActions';
@@ -16,25 +15,23 @@ import {
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
+  expectText,
   fillField,
   pressButton,
+  pressButtons,
   pressControl,
 } from '../../helpers/userActions';
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
   await owner.pushMutations({ type: 'saveClient', payload: buildClient() });
-  await seedDraft(buildJob({ siteLat: 52.3676, siteLng: -2.7139 }));
+  await seedDraft(buildJob());
 });
 
 function seedDraft(job) {
@@ -76,14 +73,14 @@ describe('draft assessment', () => {
       for (const control of controls) await pressControl('checkbox', control);
       await pressButton('Save hazard');
     }
-    for (const groupLabel of ['Overhead power lines', 'Weather', 'Wildlife'])
+    for (const groupLabel of ['Overhead power lines', 'Weather', 'Wildlife']) {
       await pressButton(`None here: ${groupLabel}`);
+    }
     await pressButton('Use these details');
     await pressControl('checkbox', 'Dry');
-    await pressButton('Sign off');
-    await pressButton('Sign and lock');
+    await pressButtons('Sign off', 'Sign and lock');
 
-    expect(await screen.findByText('Signed off and locked')).toBeOnTheScreen();
+    await expectText('Signed off and locked');
     expect(screen.getByText('7 of 7 groups checked')).toBeOnTheScreen();
     expect(pressSpy).toHaveBeenCalled();
     expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(40);
@@ -118,15 +115,20 @@ describe('draft assessment', () => {
     await openAssessment();
     await fillField('Nearest hospital', 'Hereford');
 
-    await pressButton('Sign off');
-    await pressButton('Sign and lock');
+    await pressButtons('Sign off', 'Sign and lock');
 
     await expectServerRecords(owner, 'assessment', [{ status: 'signed', hospital: 'Hereford' }]);
   });
 
-  it('saves a member’s text on leaving, and offers them no sign-off', async () => {
+  it('offers a member no sign-off', async () => {
     await openAssessment(await signUpMember(server, owner));
+
+    await expectText('The owner or a crew leader signs this off.');
     expect(screen.queryByRole('button', { name: 'Sign off' })).not.toBeOnTheScreen();
+  });
+
+  it('saves a member’s text on leaving', async () => {
+    await openAssessment(await signUpMember(server, owner));
     await fillField('Emergency plan', 'Meet at the gate');
 
     await pressButton('Done');
@@ -140,8 +142,7 @@ describe('draft assessment', () => {
     services.keyValueStorage.setWritesFailing(true);
     await fillField('Nearest hospital', 'Hereford');
 
-    await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressButtons('Back', 'Keep editing');
 
     expect(screen.getByLabelText('Nearest hospital')).toHaveDisplayValue('Hereford');
   });
@@ -155,7 +156,7 @@ describe('draft assessment', () => {
     await app.setConnected(true);
     await pressButton(/not saved/i);
 
-    expect(await screen.findByText(/Hereford/)).toBeOnTheScreen();
+    await expectText(/Hereford/);
   });
 
   it('saves a hazard as a report when another phone signs during the edit', async () => {
@@ -180,12 +181,11 @@ describe('draft assessment', () => {
     await openAssessment();
     await startHazard('Tree condition', 'Split limb');
 
-    await pressButton('More actions');
-    await pressButton('Delete hazard');
+    await pressButtons('More actions', 'Delete hazard');
     await screen.findByText('Delete this hazard?');
     await pressButton('Delete hazard');
 
-    expect(await screen.findByText('0 of 7 groups checked')).toBeOnTheScreen();
+    await expectText('0 of 7 groups checked');
   });
 
   it('saves a hazard that another phone deletes during the edit', async () => {
@@ -204,7 +204,7 @@ describe('draft assessment', () => {
 });
 
 describe('signed assessment', () => {
-  it('lets a member report a hazard but not revise', async () => {
+  it('lets a member report a hazard', async () => {
     await signOnServer();
     await openAssessment(await signUpMember(server, owner));
 
@@ -214,7 +214,15 @@ describe('signed assessment', () => {
     await rateHazard(3, 3);
     await pressButton('Report hazard');
 
-    expect(await screen.findByText('Hazard reported: Wasp nest')).toBeOnTheScreen();
+    await expectText('Hazard reported: Wasp nest');
+  });
+
+  it('offers a member no revision', async () => {
+    await signOnServer();
+
+    await openAssessment(await signUpMember(server, owner));
+
+    await expectText('Signed off and locked');
     expect(screen.queryByRole('button', { name: 'Revise' })).not.toBeOnTheScreen();
   });
 
@@ -224,8 +232,7 @@ describe('signed assessment', () => {
     await owner.pushMutations({ type: 'setMemberPermissions', payload });
     await signOnServer();
     const app = await openAssessment(leader);
-    await pressButton('Revise');
-    await pressButton('Start revision');
+    await pressButtons('Revise', 'Start revision');
     await expectServerRecords(owner, 'assessment', [{ revision: 1 }, { revision: 2 }]);
 
     await owner.pushMutations({ type: 'reportHazard', payload: buildHazardReport() });
@@ -234,96 +241,5 @@ describe('signed assessment', () => {
 
     await expectServerRecords(owner, 'hazard', [{ assessmentId: getAssessmentId(JOB_ID, 2) }]);
     expect(screen.getByRole('button', { name: 'Revision 1' })).toBeOnTheScreen();
-  });
-});
-
-describe('crew briefing', () => {
-  async function openBriefing() {
-    await signOnServer();
-    return renderApp({ server, account: owner, url: `/briefing/${ASSESSMENT_ID}` });
-  }
-
-  it('keeps the time of an acknowledgement that was made offline', async () => {
-    const app = await openBriefing();
-    await app.setConnected(false);
-    app.services.clock.setCurrentTime('2027-01-02T07:45:00.000Z');
-
-    await pressButton('I’ve been briefed');
-    app.services.clock.setCurrentTime('2027-01-02T16:00:00.000Z');
-    await app.setConnected(true);
-
-    await expectServerRecords(owner, 'briefingAcknowledgement', [
-      { memberId: owner.memberId, acknowledgedAt: '2027-01-02T07:45:00.000Z' },
-    ]);
-  });
-
-  it('requires a subcontractor’s name and signature, then records them', async () => {
-    await openBriefing();
-    await pressButton('Collect a signature');
-    await pressControl('radio', 'Someone else');
-    await pressButton('Save signature');
-    expect(screen.getAllByText(/^(Enter your name|Sign in the box)$/)).toHaveLength(2);
-
-    await fillField('Your name', 'Dan Rees');
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('signature-pad'), [
-        { x: 10, y: 20 },
-        { x: 90, y: 80 },
-      ]),
-    );
-    await pressButton('Save signature');
-
-    await expectServerRecords(owner, 'briefingAcknowledgement', [
-      { memberId: null, name: 'Dan Rees', signaturePath: 'M10 20L10 20L90 80' },
-    ]);
-  });
-});
-
-describe('emergency card', () => {
-  const url = `/emergency/${JOB_ID}`;
-
-  it.each([
-    [null, '999'],
-    ['112', '112'],
-  ])(
-    'with the team number %s on a British phone, calls %s',
-    async (emergencyNumber, expectedNumber) => {
-      await owner.pushMutations({ type: 'saveTeam', payload: { emergencyNumber } });
-      const { services } = await renderApp({ server, account: owner, url });
-
-      await pressButton(`Call ${expectedNumber}`);
-
-      expect(services.linkOpener.openedUrls).toEqual([`tel:${expectedNumber}`]);
-    },
-  );
-
-  it('shows the device’s coordinates for a job without a site pin', async () => {
-    await owner.pushMutations({
-      type: 'saveJob',
-      payload: { id: JOB_ID, siteLat: null, siteLng: null },
-    });
-    const { services } = await renderApp({ server, account: owner, url });
-    const coordinates = { latitude: 51.5, longitude: -2.25 };
-    services.locationProvider.setNextResult({ kind: 'located', coordinates });
-
-    await pressButton('Show my location');
-
-    expect(await screen.findByText('51.50000, -2.25000')).toBeOnTheScreen();
-  });
-
-  it('shows the site and the signed details, not those of a newer draft', async () => {
-    await signOnServer({ hospital: 'Hereford' });
-    await owner.pushMutations(
-      { type: 'reviseAssessment', payload: { id: ASSESSMENT_ID } },
-      {
-        type: 'updateAssessment',
-        payload: { id: getAssessmentId(JOB_ID, 2), hospital: 'Telford' },
-      },
-    );
-
-    await renderApp({ server, account: owner, url });
-
-    expect(screen.getByText('52.36760, -2.71390')).toBeOnTheScreen();
-    expect(screen.getByText('Hereford')).toBeOnTheScreen();
   });
 });

@@ -8,7 +8,7 @@ import {
   signUpOwner,
   signUpUser,
 } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectUnsentChangeOnServer,
   renderWithUnsentChange,
@@ -26,13 +26,9 @@ import {
 
 const NEW_PASSWORD = 'a new password';
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
 });

@@ -3,18 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { buildClient, buildJob, CLIENT_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
-import { expectServerRecords, fillField, pressButton } from '../../helpers/userActions';
+import { setUpTestServer } from '../../helpers/testServer';
+import {
+  expectServerRecords,
+  expectText,
+  fillField,
+  pressButton,
+  pressButtons,
+} from '../../helpers/userActions';
 
 const CLIENT_URL = `/clients/${CLIENT_ID}`;
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
 });
@@ -89,8 +91,7 @@ describe('client detail', () => {
     await seedClient();
     await renderApp({ server, account: owner, url: CLIENT_URL });
 
-    await pressButton('More actions');
-    await pressButton('Delete client');
+    await pressButtons('More actions', 'Delete client');
     await screen.findByText('Delete this client?');
     await pressButton('Delete client');
 
@@ -102,8 +103,7 @@ describe('client detail', () => {
     await owner.pushMutations({ type: 'saveJob', payload: buildJob() });
     await renderApp({ server, account: owner, url: CLIENT_URL });
 
-    await pressButton('More actions');
-    await pressButton('Delete client');
+    await pressButtons('More actions', 'Delete client');
 
     expect(screen.getByText('This client can’t be deleted')).toBeOnTheScreen();
   });
@@ -124,6 +124,6 @@ describe('client detail', () => {
     await owner.pushMutations({ type: 'deleteClient', payload: { id: CLIENT_ID } });
     await app.resumeApp();
 
-    expect(await screen.findByText('This client is gone')).toBeOnTheScreen();
+    await expectText('This client is gone');
   });
 });

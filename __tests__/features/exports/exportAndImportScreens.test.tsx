@@ -3,16 +3,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildClient, buildJob, JOB_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
-import { expectServerRecords, pressButton, pressControl } from '../../helpers/userActions';
+import { setUpTestServer } from '../../helpers/testServer';
+import {
+  expectServerRecords,
+  expectText,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../helpers/userActions';
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
 });
@@ -32,8 +34,7 @@ describe('exports', () => {
   }
 
   async function chooseExport(name) {
-    await pressButton(/^Export/);
-    await pressButton(name);
+    await pressButtons(/^Export/, name);
   }
 
   function waitForSharedFileCount({ fileSharer }, expectedCount) {
@@ -65,7 +66,7 @@ describe('exports', () => {
 
     await pressButton(/^Export/);
 
-    expect(await screen.findByText('Job summary PDF')).toBeOnTheScreen();
+    await expectText('Job summary PDF');
     expect(screen.queryByText('Quote PDF')).toBeNull();
   });
 
@@ -74,7 +75,7 @@ describe('exports', () => {
     jest.spyOn(services.fileStorage, 'writeExportFile').mockRejectedValueOnce(new Error('ENOSPC'));
 
     await chooseExport(/Job CSV/);
-    expect(await screen.findByText('Couldn’t export the file')).toBeOnTheScreen();
+    await expectText('Couldn’t export the file');
     await pressButton('Try again');
 
     await waitForSharedFileCount(services, 1);
@@ -115,7 +116,7 @@ describe('exports', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: /^Share/ }));
 
-    expect(await screen.findByText('Sharing needs a connection')).toBeOnTheScreen();
+    await expectText('Sharing needs a connection');
     expect(fileSharer.sharedFiles).toEqual([]);
   });
 });
@@ -128,17 +129,25 @@ describe('gear import', () => {
     return app;
   }
 
-  it('saves on confirmation, and has nothing to add from the same file again', async () => {
-    const text = 'Name,Category\nHMS,Karabiner\nHMS,Karabiner';
-    const app = await chooseFile(text);
+  it('saves the rows only on confirmation', async () => {
+    await chooseFile('Name,Category\nHMS,Karabiner\nHMS,Karabiner');
     await expectServerRecords(owner, 'gearItem', []);
 
     await pressButton('Add 2 items');
+
     await expectServerRecords(owner, 'gearItem', [{ name: 'HMS' }, { name: 'HMS' }]);
+  });
+
+  it('has nothing to add from a file that was imported before', async () => {
+    const text = 'Name,Category\nHMS,Karabiner';
+    const app = await chooseFile(text);
+    await pressButton('Add 1 item');
+    await expectServerRecords(owner, 'gearItem', [{ name: 'HMS' }]);
     await app.closeApp();
+
     await chooseFile(text);
 
-    expect(await screen.findByText('Nothing to add from this file')).toBeOnTheScreen();
+    await expectText('Nothing to add from this file');
   });
 
   it('asks whether the day or the month comes first', async () => {
@@ -153,11 +162,7 @@ describe('gear import', () => {
   it('imports a column that the owner matches by hand', async () => {
     await chooseFile('Name,Stamp\nRope,R-0412');
 
-    await pressButton(/1 column matched/);
-    await pressButton(/^Stamp/);
-    await pressButton('Serial');
-    await pressButton('Done');
-    await pressButton('Add 1 item');
+    await pressButtons(/1 column matched/, /^Stamp/, 'Serial', 'Done', 'Add 1 item');
 
     await expectServerRecords(owner, 'gearItem', [{ serial: 'R-0412' }]);
   });
@@ -167,19 +172,19 @@ describe('gear import', () => {
 
     await pressControl('radio', 'Problems (1)');
 
-    expect(await screen.findByText('Row 3 · Bought')).toBeOnTheScreen();
+    await expectText('Row 3 · Bought');
   });
 
   it('says how to save a workbook as CSV', async () => {
     await chooseFile(Uint8Array.of(0x50, 0x4b, 3, 4, 0x14, 0, 0xff));
 
-    expect(await screen.findByText(/choose Save As or Export/)).toBeOnTheScreen();
+    await expectText(/choose Save As or Export/);
   });
 
   it('redirects a member', async () => {
     await renderApp({ server, account: await signUpMember(server, owner), url: '/gear-import' });
 
-    expect(await screen.findByText('Toolkit')).toBeOnTheScreen();
+    await expectText('Toolkit');
     expect(screen.queryByText('Choose a CSV file')).toBeNull();
   });
 });

@@ -1,30 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { addDaysToDate, toLocalDate } from '../../../src/domain/dates';
 import { listGearEntries } from '../../../src/features/gear/gearEntries';
 import { buildGearItem, buildInspection, GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
+  expectText,
   fillField,
   pressButton,
+  pressButtons,
   pressControl,
 } from '../../helpers/userActions';
 
 const GEAR_URL = `/gear/${GEAR_ID}`;
 const CURRENT_DATE = toLocalDate(new Date());
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
   await seedGear({});
@@ -54,27 +52,6 @@ function expectServerEntries(expectedEntries) {
   });
 }
 
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
-}
-
-/** `pressControl` would await the handler, which only resolves once its dialog is answered. */
-async function openConfirmation(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function startBatch() {
-  const app = await renderApp({ server, account: owner, url: '/batch-inspection' });
-  await pressButtons(/^All gear/, 'Start inspection');
-  return app;
-}
-
-async function failItem() {
-  await pressControl('radio', /^Fail:/);
-  await fillField('What did you find?', 'Core exposed');
-  await pressButton('Fail and quarantine');
-}
-
 describe('gear register', () => {
   it('adds an item to an existing kit', async () => {
     await seedGear({ kitName: 'Rescue kit' });
@@ -86,7 +63,7 @@ describe('gear register', () => {
     await pressControl('radio', 'Rescue kit');
     await pressButton('Save gear');
 
-    expect(await screen.findByText('Carabiners · 1')).toBeOnTheScreen();
+    await expectText('Carabiners · 1');
     await expectServerRecords(owner, 'gearItem', [{}, { name: 'Oval', kitName: 'Rescue kit' }]);
   });
 
@@ -113,12 +90,18 @@ describe('gear register', () => {
     await expectServerEntries(expectedEntries);
   });
 
-  it('lets a member log a service but not change the item', async () => {
+  it('offers a member no action that changes the item', async () => {
     await renderApp({ server, account: await signUpMember(server, owner), url: GEAR_URL });
-    await pressButton('More actions');
-    expect(screen.queryByText(/(Edit|Retire|Delete) gear|Add another/)).not.toBeOnTheScreen();
 
-    await pressButton('Log a service');
+    await pressButton('More actions');
+
+    expect(screen.queryByText(/(Edit|Retire|Delete) gear|Add another/)).not.toBeOnTheScreen();
+  });
+
+  it('lets a member log a service', async () => {
+    await renderApp({ server, account: await signUpMember(server, owner), url: GEAR_URL });
+
+    await pressButtons('More actions', 'Log a service');
     await fillField('What was done', 'Washed');
     await pressButton('Save service');
 
@@ -152,7 +135,7 @@ describe('gear register', () => {
 
     await pressButton('Do not use: 2 quarantined items');
 
-    expect(await screen.findByText('Ropes · 2')).toBeOnTheScreen();
+    await expectText('Ropes · 2');
   });
 
   it('shares the inspection record of one kit', async () => {
@@ -166,6 +149,29 @@ describe('gear register', () => {
   });
 });
 
+describe('gear photo', () => {
+  it('blocks Save until it is resized', async () => {
+    const { services } = await renderApp({ server, account: owner, url: GEAR_URL });
+    jest.spyOn(services.photoPicker, 'pickPhoto').mockReturnValue(new Promise(() => {}));
+
+    await pressButtons('Edit details', 'Add photo', /^Take a photo/, 'Save gear');
+
+    await expectText(/The photo isn’t ready yet/);
+    expect(screen.getByRole('button', { name: 'Save gear' })).toBeOnTheScreen();
+  });
+
+  it('is marked as waiting to upload while offline', async () => {
+    const app = await renderApp({ server, account: owner, url: GEAR_URL });
+    await app.setConnected(false);
+    await pressButtons('Edit details', 'Add photo', /^Take a photo/);
+    await screen.findByText('Change photo');
+
+    await pressButton('Save gear');
+
+    await expectText('Waiting to upload');
+  });
+});
+
 describe('inspection form', () => {
   it('releases the failure that it shows', async () => {
     await seedFailure('Gate sticks');
@@ -176,7 +182,7 @@ describe('inspection form', () => {
     expect(screen.getByText(/This pass clears:.*Gate sticks/s)).toBeOnTheScreen();
     await pressButton('Save inspection');
 
-    expect(await screen.findByText(/Cleared 1 fail/)).toBeOnTheScreen();
+    await expectText(/Cleared 1 fail/);
     await expectServerEntries([{ status: 'ok' }]);
   });
 
@@ -195,137 +201,5 @@ describe('inspection form', () => {
     await pressButton('Save inspection');
 
     await expectServerEntries([{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
-  });
-});
-
-describe('batch inspection', () => {
-  it('queues a fail before Finish', async () => {
-    await startBatch();
-
-    await failItem();
-
-    await expectServerEntries([{ status: 'quarantined' }]);
-  });
-
-  it('resumes an unsent draft from the Gear list after a restart', async () => {
-    const { services, closeApp } = await startBatch();
-    await pressControl('radio', /^Pass:/);
-    await closeApp();
-    await renderApp({ server, services, url: '/gear' });
-    await expectServerRecords(owner, 'gearInspection', []);
-
-    await pressButtons('Carry on inspecting', 'Finish');
-
-    await expectServerEntries([{ status: 'ok' }]);
-    expect(screen.queryByText('Batch inspection not finished')).not.toBeOnTheScreen();
-  });
-
-  it('records nothing for a pass that was undone', async () => {
-    await seedGear({ id: randomUUID(), name: 'Lanyard' });
-    await startBatch();
-    for (const name of [/^Pass: Climbing/, 'Pass: Lanyard', 'Pass: Lanyard']) {
-      await pressControl('radio', name);
-    }
-
-    await openConfirmation('button', 'Finish');
-    await pressButton('Finish anyway');
-
-    await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID }]);
-  });
-
-  it('keeps a Monitor note when Pass is tapped by mistake', async () => {
-    await startBatch();
-    await pressControl('radio', /^Monitor:/);
-    await fillField('What did you find?', 'Glazing');
-    await pressButton('Save note');
-
-    await openConfirmation('radio', /^Pass:/);
-    await pressButtons('Keep Monitor', 'Finish');
-
-    await expectServerRecords(owner, 'gearInspection', [{ result: 'monitor', notes: 'Glazing' }]);
-  });
-
-  it('releases only the failures that the confirmation showed', async () => {
-    await seedFailure('Gate sticks');
-    const app = await startBatch();
-    await openConfirmation('radio', /^Pass:/);
-    await pressButton('Pass and release');
-
-    await seedFailure('Cracked');
-    await app.resumeApp();
-    await screen.findByText('Stays quarantined');
-    await pressButton('Finish');
-
-    await expectServerEntries([{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
-  });
-
-  it('inspects 80 items offline in at most 90 taps, and a second device agrees', async () => {
-    const names = Array.from({ length: 79 }, (_, index) => `Sling ${index + 1}`);
-    await seedGear(...names.map((name) => ({ id: randomUUID(), name })));
-    const app = await renderApp({ server, account: owner, url: '/gear' });
-    await app.setConnected(false);
-    let tapCount = 0;
-
-    async function tapElement(query) {
-      tapCount += 1;
-      await fireEventAsync.press(await query);
-    }
-
-    async function expectListStatuses() {
-      expect(await screen.findByText('OK 79')).toBeOnTheScreen();
-      expect(screen.getByText('Quarantined 1')).toBeOnTheScreen();
-      expect(screen.getByText('Core exposed')).toBeOnTheScreen();
-    }
-
-    await tapElement(screen.findByLabelText('Inspect gear'));
-    for (const text of ['Batch inspection', 'Everything due', 'Start inspection']) {
-      await tapElement(screen.findByText(text));
-    }
-    await tapElement(screen.findByLabelText('Fail: Climbing line 45 m'));
-    await tapElement(screen.findByLabelText('What did you find?'));
-    await fillField('What did you find?', 'Core exposed');
-    await tapElement(screen.findByText('Fail and quarantine'));
-    for (const [index, name] of names.entries()) {
-      const passButton = await screen.findByLabelText(`Pass: ${name}`);
-      await tapElement(passButton);
-      // Under Jest, FlashList measures each row as 60 dp and renders only those near the offset.
-      if (index % 16 === 15) {
-        await fireEventAsync.scroll(passButton, {
-          nativeEvent: { contentOffset: { x: 0, y: index * 60 } },
-        });
-      }
-    }
-    await tapElement(screen.findByText('Finish'));
-
-    expect(tapCount).toBeLessThanOrEqual(90);
-    await expectListStatuses();
-    await app.setConnected(true);
-    await expectServerEntries([{ status: 'quarantined' }, ...names.map(() => ({ status: 'ok' }))]);
-    await app.closeApp();
-    await renderApp({ server, account: await signUpMember(server, owner), url: '/gear' });
-    await expectListStatuses();
-  });
-});
-
-describe('pre-use check', () => {
-  beforeEach(async () => {
-    const member = await signUpMember(server, owner);
-    await seedGear({ issuedToId: member.memberId }, { id: randomUUID(), name: 'Spare line' });
-    await renderApp({ server, account: member, url: '/gear' });
-    await pressButton('Pre-use check');
-  });
-
-  it('records a pass on the member’s own gear without moving its due date', async () => {
-    await pressControl('radio', /^Pass:/);
-    await pressButton('Finish');
-
-    await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID, kind: 'pre_use' }]);
-    expect(await screen.findByText('Due soon 2')).toBeOnTheScreen();
-  });
-
-  it('quarantines a failed item at once', async () => {
-    await failItem();
-
-    await expectServerEntries([{ status: 'quarantined' }, { status: 'due_soon' }]);
   });
 });

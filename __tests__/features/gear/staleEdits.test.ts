@@ -7,16 +7,11 @@ import {
 } from '../../helpers/recordBuilders';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { startDevice } from '../../helpers/testDevice';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 
 const CURRENT_DATE = '2027-01-12';
 
-let server;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 function buildInspectionMutation(fields) {
   const payload = buildInspection({ inspectorId: null, date: CURRENT_DATE, ...fields });

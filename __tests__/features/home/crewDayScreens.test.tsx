@@ -1,39 +1,34 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { MAX_SITE_PHOTO_COUNT } from '../../../src/domain/limits';
+import { listSignOffMutations } from '../../helpers/jobTeam';
 import {
-  ASSESSMENT_ID,
   buildAppointment,
   buildClient,
   buildGearItem,
   buildJob,
-  buildSitePhoto,
   buildTask,
-  CREATION_TIME,
   GEAR_ID,
   JOB_ID,
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
-  fillField,
+  expectText,
+  openConfirmation,
   pressButton,
+  pressButtons,
   pressControl,
 } from '../../helpers/userActions';
 
-const JOB_URL = `/jobs/${JOB_ID}`;
-
-let server;
+const server = setUpTestServer();
 let owner;
 let services;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
   await seedRecords('saveClient', buildClient());
@@ -60,7 +55,7 @@ describe('Home', () => {
   }
 
   async function expectNextDayContent() {
-    expect(await screen.findByText('Next · Work · 08:00–14:00')).toBeOnTheScreen();
+    await expectText('Next · Work · 08:00–14:00');
     expect(screen.getByText(/^Tuesday,? 12 January$/)).toBeOnTheScreen();
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
   }
@@ -114,18 +109,26 @@ describe('Home', () => {
 
   it('offers the emergency card once the featured job is started', async () => {
     await seedRecords('saveAppointment', buildAppointment());
-    await seedRecords('startAssessment', { jobId: JOB_ID });
-    await seedRecords('signAssessment', {
-      id: ASSESSMENT_ID,
-      signedAt: CREATION_TIME,
-      hazards: [],
-    });
+    await owner.pushMutations(...listSignOffMutations());
     await openApp();
     expect(screen.queryByRole('button', { name: 'Emergency card' })).not.toBeOnTheScreen();
 
     await pressButton('Start work');
 
     expect(await screen.findByRole('button', { name: 'Emergency card' })).toBeOnTheScreen();
+  });
+
+  it('offers the emergency card of every job in progress', async () => {
+    const jobIds = Array.from({ length: 5 }, () => randomUUID());
+    for (const id of jobIds) {
+      await seedRecords('saveJob', buildJob({ id, status: 'scheduled' }));
+      await owner.pushMutations(...listSignOffMutations(id));
+      await seedRecords('setJobStatus', { id, status: 'in_progress' });
+    }
+
+    await openApp();
+
+    expect(screen.getAllByRole('button', { name: 'Emergency card' })).toHaveLength(5);
   });
 
   it('offers a member of an empty team no create button', async () => {
@@ -154,8 +157,7 @@ describe('reminders', () => {
     await openApp(`/appointment-edit?jobId=${JOB_ID}`);
 
     await pressControl('radio', '1 day');
-    await pressButton('Turn on alerts');
-    await pressButton('Open Settings');
+    await pressButtons('Turn on alerts', 'Open Settings');
 
     expect(screen.getByRole('radio', { name: '1 day' })).toBeChecked();
     expect(services.linkOpener.openedUrls).toEqual(['app-settings:']);
@@ -190,8 +192,7 @@ describe('reminders', () => {
     await openApp('/settings');
     await expectScheduledCount(1);
 
-    // `pressButton` would wait for the handler, which settles only after the dialog is answered.
-    fireEvent.press(screen.getByRole('button', { name: /^Sign out/ }));
+    await openConfirmation('button', /^Sign out/);
     await screen.findByText('Sign out?');
     await pressButton('Sign out');
 
@@ -245,90 +246,5 @@ describe('Schedule', () => {
     await pressButton('Add appointment');
 
     expect(await screen.findByRole('button', { name: /^Start.*17 Feb/ })).toBeOnTheScreen();
-  });
-});
-
-describe('site photos', () => {
-  function getViewerUrl({ id }) {
-    return `/site-photos?jobId=${JOB_ID}&id=${id}`;
-  }
-
-  it('uploads a member’s photo and caption after reconnecting', async () => {
-    const app = await openApp(JOB_URL, await signUpMember(server, owner));
-    await app.setConnected(false);
-    await pressButton('Add photo');
-    await pressButton(/^Take a photo/);
-    await pressButton(/Waiting to upload/);
-    await pressButton('Add caption');
-    await fillField('Caption', 'Cavity at 4 m');
-    await pressButton('Save caption');
-
-    await app.setConnected(true);
-
-    await expectServerRecords(owner, 'sitePhoto', [{ caption: 'Cavity at 4 m' }]);
-    await waitFor(() => expect(screen.queryAllByText('Waiting to upload').length).toBe(0));
-  });
-
-  it('links to Settings when camera permission is denied', async () => {
-    services.photoPicker.setNextResult({ kind: 'denied' });
-    await openApp(JOB_URL);
-
-    await pressButton('Add photo');
-    await pressButton(/^Take a photo/);
-    await pressButton('Open Settings');
-
-    expect(services.linkOpener.openedUrls).toEqual(['app-settings:']);
-  });
-
-  it('states the limit instead of offering another photo', async () => {
-    await seedRecords(
-      'saveSitePhoto',
-      ...Array.from({ length: MAX_SITE_PHOTO_COUNT }, () => buildSitePhoto()),
-    );
-
-    await openApp(JOB_URL);
-
-    expect(screen.getByText(/up to 20 photos/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add photo' })).not.toBeOnTheScreen();
-  });
-
-  it('downloads a closed job’s photo on demand once the server has it', async () => {
-    const sitePhoto = buildSitePhoto();
-    await seedRecords('saveSitePhoto', sitePhoto);
-    await seedRecords('setJobStatus', { id: JOB_ID, status: 'cancelled' });
-    const app = await openApp(getViewerUrl(sitePhoto));
-    expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
-
-    const { jpegBytes } = await services.photoPicker.pickPhoto('camera');
-    await services.apiClient.uploadPhoto(owner, sitePhoto.photoId, jpegBytes);
-    services.clock.setCurrentTime('2027-01-12T07:42:00Z');
-    await app.resumeApp();
-
-    await waitFor(() => expect(screen.queryAllByText('Not on this phone yet').length).toBe(0));
-  });
-
-  it('deletes the visible photo after a page change', async () => {
-    const newestPhoto = buildSitePhoto({ takenAt: '2027-01-02T09:00:00Z' });
-    await seedRecords('saveSitePhoto', newestPhoto, buildSitePhoto());
-    await openApp(getViewerUrl(newestPhoto));
-
-    await pressButton('Next photo');
-    await screen.findByText('Photo 2 of 2');
-    await pressButton('More actions');
-    await pressButton('Delete photo');
-    await screen.findByText('Delete this photo?');
-    await pressButton('Delete photo');
-
-    await expectServerRecords(owner, 'sitePhoto', [{ id: newestPhoto.id }]);
-  });
-
-  it('offers a member no edit or delete of a teammate’s photo', async () => {
-    const sitePhoto = buildSitePhoto();
-    await seedRecords('saveSitePhoto', sitePhoto);
-
-    await openApp(getViewerUrl(sitePhoto), await signUpMember(server, owner));
-
-    expect(screen.getByText('Photo 1 of 1')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /caption|More actions/ })).not.toBeOnTheScreen();
   });
 });

@@ -4,18 +4,14 @@ import { createReminderStore } from '../../../src/features/reminders/reminderSto
 import { buildClient, buildJob, buildTask, JOB_ID } from '../../helpers/recordBuilders';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { startDevice, waitUntil } from '../../helpers/testDevice';
-import { createTestServer } from '../../helpers/testServer';
+import { setUpTestServer } from '../../helpers/testServer';
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 let task;
 let stopScheduling;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
   member = await signUpMember(server, owner);

@@ -4,18 +4,16 @@ import { router } from 'expo-router';
 import { ARTICLES } from '../../../src/features/safety/articleCatalog';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpOwner } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
-import { fillField, pressButton, pressControl } from '../../helpers/userActions';
+import { setUpTestServer } from '../../helpers/testServer';
+import { expectText, fillField, pressButton, pressControl } from '../../helpers/userActions';
 
-let server;
+const server = setUpTestServer();
 let account;
 
 beforeAll(async () => {
-  server = await createTestServer();
   account = await signUpOwner(server);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.close());
 
 describe('Safety tab', () => {
   it('says once that guidance does not replace training', async () => {
@@ -30,7 +28,7 @@ describe('Safety tab', () => {
 
     await pressButton(/Severe bleeding/);
 
-    expect(await screen.findByText('Once a tourniquet is on, leave it on.')).toBeOnTheScreen();
+    await expectText('Once a tourniquet is on, leave it on.');
   });
 
   it('filters by category', async () => {
@@ -49,7 +47,7 @@ describe('Safety tab', () => {
 
     await pressButton('Search all guidance');
 
-    expect(await screen.findByText('Severe bleeding')).toBeOnTheScreen();
+    await expectText('Severe bleeding');
     expect(screen.queryByText('Aerial rescue')).not.toBeOnTheScreen();
   });
 });

@@ -2,7 +2,6 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { openPhotoStore } from '../../../src/stores/photoStore';
-import { openUnsavedWorkStore } from '../../../src/stores/unsavedWorkStore';
 import { signUpTeamWithJob } from '../../helpers/jobTeam';
 import {
   ASSESSMENT_ID,
@@ -14,8 +13,8 @@ import {
   JOB_ID,
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
-import { signUpMember, signUpOwner, signUpUser } from '../../helpers/testAccounts';
-import { createTestServer } from '../../helpers/testServer';
+import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { setUpTestServer } from '../../helpers/testServer';
 import { renderWithUnsentChange, UNSENT_DISPLAY_NAME } from '../../helpers/unsentChange';
 import {
   expectServerRecords,
@@ -28,13 +27,9 @@ import {
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0]);
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
 });
@@ -205,50 +200,5 @@ describe('account', () => {
     await pressButton('Save password');
 
     await expectText('You’ve been signed out');
-  });
-});
-
-describe('Not saved', () => {
-  /** Opens the list without a team, holding a client and a site photo that a restore lost. */
-  async function renderLostRecords() {
-    const user = await signUpUser(server);
-    const services = createFakeServices({ apiUrl: server.url });
-    const photoStore = await openPhotoStore(services, user.userId);
-    const photoId = await photoStore.getState().addPhoto(JPEG_BYTES);
-    const recordByEntity = { client: buildClient(), sitePhoto: buildSitePhoto({ photoId }) };
-    const entries = Object.entries(recordByEntity).map(([entity, record]) => ({
-      id: record.id,
-      occurredAt: CREATION_TIME,
-      reasonCode: 'server_restored',
-      content: { kind: 'record', change: { entity, id: record.id, record } },
-      nameById: {},
-    }));
-    const store = await openUnsavedWorkStore(services.keyValueStorage, user.userId);
-    await store.getState().addEntries(entries);
-    return renderApp({ server, account: user, services, url: '/not-saved' });
-  }
-
-  it('explains a server restore and shows what it lost', async () => {
-    await renderLostRecords();
-
-    await expectText('The server was restored from a backup');
-    await expectText('Mill House');
-  });
-
-  it('shares the photo of an entry', async () => {
-    const { services } = await renderLostRecords();
-    const shareSpy = jest.spyOn(services.fileSharer, 'shareFile').mockResolvedValue();
-
-    await pressButton('Share photo');
-
-    expect(shareSpy).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.jpg$/), 'image/jpeg');
-  });
-
-  it('dismisses every entry after confirmation', async () => {
-    await renderLostRecords();
-
-    await pressButtons('Dismiss all', 'Dismiss for good');
-
-    await expectText('Nothing to sort out');
   });
 });

@@ -1,6 +1,9 @@
 import { BRITISH_LOCALE } from '../../../dev/fakes/britishLocale';
 import { createFormatter } from '../../../src/core/formatter';
-import { describeLogEstimate } from '../../../src/features/toolkit/logEstimate';
+import {
+  describeInputProblem,
+  describeLogEstimate,
+} from '../../../src/features/toolkit/logEstimate';
 import { createMeasurementParser } from '../../../src/features/toolkit/measurements';
 
 const locale = BRITISH_LOCALE;
@@ -55,14 +58,33 @@ describe('measurement parser', () => {
   });
 });
 
+function parseLog([length, smallEnd, largeEnd, density]) {
+  const dimensions = {
+    length: parser.parseMetricLength(length),
+    smallEnd: parser.parseEndDiameter(smallEnd, 'cm'),
+    largeEnd: parser.parseEndDiameter(largeEnd, 'cm'),
+  };
+  return { dimensions, density: parser.parseDensity(density) };
+}
+
+describe('describeInputProblem', () => {
+  it.each([
+    [['2', '40', '50', ''], 'Needs a species or density'],
+    [['2', '40', '50', '5000'], 'Check the density'],
+    [['31', '', '', ''], 'Check the length'],
+    [['2', '40', '301', '1000'], 'Check the large end'],
+    [['2', '40', '', '1000'], 'Needs both ends'],
+  ])('describes %j as "%s"', (texts, expectedText) => {
+    const { dimensions, density } = parseLog(texts);
+
+    expect(describeInputProblem(dimensions, density)).toBe(expectedText);
+  });
+});
+
 describe('describeLogEstimate', () => {
-  function describeTypedLog([length, smallEnd, largeEnd, density]) {
-    const dimensions = {
-      length: parser.parseMetricLength(length),
-      smallEnd: parser.parseEndDiameter(smallEnd, 'cm'),
-      largeEnd: parser.parseEndDiameter(largeEnd, 'cm'),
-    };
-    return describeLogEstimate(dimensions, parser.parseDensity(density).value, formatter);
+  function describeTypedLog(texts) {
+    const { dimensions, density } = parseLog(texts);
+    return describeLogEstimate(dimensions, density.value, formatter);
   }
 
   it.each([

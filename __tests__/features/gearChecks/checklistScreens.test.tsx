@@ -1,0 +1,197 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { addDaysToDate, toLocalDate } from '../../../src/domain/dates';
+import { listGearEntries } from '../../../src/features/gear/gearEntries';
+import { buildGearItem, buildInspection, GEAR_ID } from '../../helpers/recordBuilders';
+import { renderApp } from '../../helpers/renderApp';
+import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { setUpTestServer } from '../../helpers/testServer';
+import {
+  expectServerRecords,
+  expectText,
+  fillField,
+  openConfirmation,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../helpers/userActions';
+
+const CURRENT_DATE = toLocalDate(new Date());
+
+const server = setUpTestServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await signUpOwner(server);
+  await seedGear({});
+});
+
+/** Each item is due in 10 days. */
+function seedGear(...fieldsOfItems) {
+  const firstUseDate = addDaysToDate(CURRENT_DATE, -170);
+  const payloads = fieldsOfItems.map((fields) => buildGearItem({ firstUseDate, ...fields }));
+  return owner.pushMutations(...payloads.map((payload) => ({ type: 'saveGearItem', payload })));
+}
+
+async function seedFailure(notes, gearId = GEAR_ID) {
+  const payload = buildInspection({
+    gearId,
+    result: 'fail',
+    notes,
+    date: CURRENT_DATE,
+    inspectorId: null,
+  });
+  await owner.pushMutations({ type: 'addGearInspection', payload });
+}
+
+function expectServerEntries(expectedEntries) {
+  return waitFor(async () => {
+    expect(listGearEntries(await owner.pullRecords(), CURRENT_DATE)).toMatchObject(expectedEntries);
+  });
+}
+
+async function startBatch() {
+  const app = await renderApp({ server, account: owner, url: '/batch-inspection' });
+  await pressButtons(/^All gear/, 'Start inspection');
+  return app;
+}
+
+async function failItem() {
+  await pressControl('radio', /^Fail:/);
+  await fillField('What did you find?', 'Core exposed');
+  await pressButton('Fail and quarantine');
+}
+
+describe('batch inspection', () => {
+  it('queues a fail before Finish', async () => {
+    await startBatch();
+
+    await failItem();
+
+    await expectServerEntries([{ status: 'quarantined' }]);
+  });
+
+  it('resumes an unsent draft from the Gear list after a restart', async () => {
+    const { services, closeApp } = await startBatch();
+    await pressControl('radio', /^Pass:/);
+    await closeApp();
+    await renderApp({ server, services, url: '/gear' });
+    await expectServerRecords(owner, 'gearInspection', []);
+
+    await pressButtons('Carry on inspecting', 'Finish');
+
+    await expectServerEntries([{ status: 'ok' }]);
+    expect(screen.queryByText('Batch inspection not finished')).not.toBeOnTheScreen();
+  });
+
+  it('records nothing for a pass that was undone', async () => {
+    await seedGear({ id: randomUUID(), name: 'Lanyard' });
+    await startBatch();
+    for (const name of [/^Pass: Climbing/, 'Pass: Lanyard', 'Pass: Lanyard']) {
+      await pressControl('radio', name);
+    }
+
+    await openConfirmation('button', 'Finish');
+    await pressButton('Finish anyway');
+
+    await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID }]);
+  });
+
+  it('keeps a Monitor note when Pass is tapped by mistake', async () => {
+    await startBatch();
+    await pressControl('radio', /^Monitor:/);
+    await fillField('What did you find?', 'Glazing');
+    await pressButton('Save note');
+
+    await openConfirmation('radio', /^Pass:/);
+    await pressButtons('Keep Monitor', 'Finish');
+
+    await expectServerRecords(owner, 'gearInspection', [{ result: 'monitor', notes: 'Glazing' }]);
+  });
+
+  it('releases only the failures that the confirmation showed', async () => {
+    await seedFailure('Gate sticks');
+    const app = await startBatch();
+    await openConfirmation('radio', /^Pass:/);
+    await pressButton('Pass and release');
+
+    await seedFailure('Cracked');
+    await app.resumeApp();
+    await screen.findByText('Stays quarantined');
+    await pressButton('Finish');
+
+    await expectServerEntries([{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
+  });
+
+  it('inspects 80 items offline in at most 90 taps, and a second device agrees', async () => {
+    const names = Array.from({ length: 79 }, (_, index) => `Sling ${index + 1}`);
+    await seedGear(...names.map((name) => ({ id: randomUUID(), name })));
+    const app = await renderApp({ server, account: owner, url: '/gear' });
+    await app.setConnected(false);
+    let tapCount = 0;
+
+    async function tapElement(query) {
+      tapCount += 1;
+      await fireEventAsync.press(await query);
+    }
+
+    async function expectListStatuses() {
+      await expectText('OK 79');
+      expect(screen.getByText('Quarantined 1')).toBeOnTheScreen();
+      expect(screen.getByText('Core exposed')).toBeOnTheScreen();
+    }
+
+    await tapElement(screen.findByLabelText('Inspect gear'));
+    for (const text of ['Batch inspection', 'Everything due', 'Start inspection']) {
+      await tapElement(screen.findByText(text));
+    }
+    await tapElement(screen.findByLabelText('Fail: Climbing line 45 m'));
+    await tapElement(screen.findByLabelText('What did you find?'));
+    await fillField('What did you find?', 'Core exposed');
+    await tapElement(screen.findByText('Fail and quarantine'));
+    for (const [index, name] of names.entries()) {
+      const passButton = await screen.findByLabelText(`Pass: ${name}`);
+      await tapElement(passButton);
+      // Under Jest, FlashList measures each row as 60 dp and renders only those near the offset.
+      if (index % 16 === 15) {
+        await fireEventAsync.scroll(passButton, {
+          nativeEvent: { contentOffset: { x: 0, y: index * 60 } },
+        });
+      }
+    }
+    await tapElement(screen.findByText('Finish'));
+
+    expect(tapCount).toBeLessThanOrEqual(90);
+    await expectListStatuses();
+    await app.setConnected(true);
+    await expectServerEntries([{ status: 'quarantined' }, ...names.map(() => ({ status: 'ok' }))]);
+    await app.closeApp();
+    await renderApp({ server, account: await signUpMember(server, owner), url: '/gear' });
+    await expectListStatuses();
+  });
+});
+
+describe('pre-use check', () => {
+  beforeEach(async () => {
+    const member = await signUpMember(server, owner);
+    await seedGear({ issuedToId: member.memberId }, { id: randomUUID(), name: 'Spare line' });
+    await renderApp({ server, account: member, url: '/gear' });
+    await pressButton('Pre-use check');
+  });
+
+  it('records a pass on the member’s own gear without moving its due date', async () => {
+    await pressControl('radio', /^Pass:/);
+    await pressButton('Finish');
+
+    await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID, kind: 'pre_use' }]);
+    await expectText('Due soon 2');
+  });
+
+  it('quarantines a failed item at once', async () => {
+    await failItem();
+
+    await expectServerEntries([{ status: 'quarantined' }, { status: 'due_soon' }]);
+  });
+});
