@@ -1,5 +1,5 @@
 import { getAssessmentId } from '../../src/domain/rules/assessmentRevisions';
-import { buildClient, buildJob, CREATION_TIME, JOB_ID } from './recordBuilders';
+import { ASSESSMENT_ID, buildClient, buildJob, CREATION_TIME, JOB_ID } from './recordBuilders';
 import { signUpMember, signUpOwner } from './testAccounts';
 
 /** Signs up an owner and a member whose team has the default client and a scheduled job. */
@@ -20,4 +20,20 @@ export function listSignOffMutations(jobId = JOB_ID) {
     { type: 'startAssessment', payload: { jobId } },
     { type: 'signAssessment', payload: { id, signedAt: CREATION_TIME, hazards: [] } },
   ];
+}
+
+export function seedDraft(owner, job) {
+  return owner.pushMutations(
+    { type: 'saveJob', payload: job },
+    { type: 'startAssessment', payload: { jobId: job.id } },
+  );
+}
+
+export function signOnServer(owner, fields = {}) {
+  const payload = { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [], ...fields };
+  return owner.pushMutations({ type: 'signAssessment', payload });
+}
+
+export function seedRecords(owner, type, ...payloads) {
+  return owner.pushMutations(...payloads.map((payload) => ({ type, payload })));
 }

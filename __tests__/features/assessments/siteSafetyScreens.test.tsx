@@ -4,13 +4,13 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { rateHazard, startHazard } from '../../helpers/hazardActions';
+import { seedDraft, signOnServer } from '../../helpers/jobTeam';
 import {
   ASSESSMENT_ID,
   buildClient,
   buildHazard,
   buildHazardReport,
   buildJob,
-  CREATION_TIME,
   JOB_ID,
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
@@ -31,20 +31,8 @@ let owner;
 beforeEach(async () => {
   owner = await signUpOwner(server);
   await owner.pushMutations({ type: 'saveClient', payload: buildClient() });
-  await seedDraft(buildJob());
+  await seedDraft(owner, buildJob());
 });
-
-function seedDraft(job) {
-  return owner.pushMutations(
-    { type: 'saveJob', payload: job },
-    { type: 'startAssessment', payload: { jobId: job.id } },
-  );
-}
-
-function signOnServer(fields = {}) {
-  const payload = { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [], ...fields };
-  return owner.pushMutations({ type: 'signAssessment', payload });
-}
 
 function openAssessment(account = owner) {
   return renderApp({ server, account, url: `/assessments/${ASSESSMENT_ID}` });
@@ -58,8 +46,8 @@ describe('draft assessment', () => {
       rescueClimberId: owner.memberId,
     };
     const earlierJob = buildJob({ id: randomUUID() });
-    await seedDraft(earlierJob);
-    await signOnServer({ id: getAssessmentId(earlierJob.id, 1), ...details });
+    await seedDraft(owner, earlierJob);
+    await signOnServer(owner, { id: getAssessmentId(earlierJob.id, 1), ...details });
     const { services } = await openAssessment();
     const pressSpy = jest.spyOn(fireEventAsync, 'press');
 
@@ -150,7 +138,7 @@ describe('draft assessment', () => {
   it('lists typed text as not saved when another phone signs first', async () => {
     const app = await openAssessment();
     await app.setConnected(false);
-    await signOnServer();
+    await signOnServer(owner);
     await fillField('Nearest hospital', 'Hereford');
 
     await app.setConnected(true);
@@ -164,7 +152,7 @@ describe('draft assessment', () => {
     await startHazard('Equipment', 'Chipper');
     await fillField('Your own controls', 'Tom feeds');
 
-    await signOnServer();
+    await signOnServer(owner);
     await app.resumeApp();
     await pressButton('Report hazard');
 
@@ -205,7 +193,7 @@ describe('draft assessment', () => {
 
 describe('signed assessment', () => {
   it('lets a member report a hazard', async () => {
-    await signOnServer();
+    await signOnServer(owner);
     await openAssessment(await signUpMember(server, owner));
 
     await pressButton('Report a hazard');
@@ -218,7 +206,7 @@ describe('signed assessment', () => {
   });
 
   it('offers a member no revision', async () => {
-    await signOnServer();
+    await signOnServer(owner);
 
     await openAssessment(await signUpMember(server, owner));
 
@@ -230,7 +218,7 @@ describe('signed assessment', () => {
     const leader = await signUpMember(server, owner);
     const payload = { id: leader.memberId, canSignAssessments: true };
     await owner.pushMutations({ type: 'setMemberPermissions', payload });
-    await signOnServer();
+    await signOnServer(owner);
     const app = await openAssessment(leader);
     await pressButtons('Revise', 'Start revision');
     await expectServerRecords(owner, 'assessment', [{ revision: 1 }, { revision: 2 }]);

@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { drawSignature } from '../../helpers/drawSignature';
-import {
-  ASSESSMENT_ID,
-  buildClient,
-  buildJob,
-  CREATION_TIME,
-  JOB_ID,
-} from '../../helpers/recordBuilders';
+import { seedDraft, signOnServer } from '../../helpers/jobTeam';
+import { ASSESSMENT_ID, buildClient, buildJob, JOB_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -26,24 +21,12 @@ let owner;
 beforeEach(async () => {
   owner = await signUpOwner(server);
   await owner.pushMutations({ type: 'saveClient', payload: buildClient() });
-  await seedDraft(buildJob({ siteLat: 52.3676, siteLng: -2.7139 }));
+  await seedDraft(owner, buildJob({ siteLat: 52.3676, siteLng: -2.7139 }));
 });
-
-function seedDraft(job) {
-  return owner.pushMutations(
-    { type: 'saveJob', payload: job },
-    { type: 'startAssessment', payload: { jobId: job.id } },
-  );
-}
-
-function signOnServer(fields = {}) {
-  const payload = { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [], ...fields };
-  return owner.pushMutations({ type: 'signAssessment', payload });
-}
 
 describe('crew briefing', () => {
   async function openBriefing() {
-    await signOnServer();
+    await signOnServer(owner);
     return renderApp({ server, account: owner, url: `/briefing/${ASSESSMENT_ID}` });
   }
 
@@ -117,7 +100,7 @@ describe('emergency card', () => {
   });
 
   it('shows the site and the signed details, not those of a newer draft', async () => {
-    await signOnServer({ hospital: 'Hereford' });
+    await signOnServer(owner, { hospital: 'Hereford' });
     await owner.pushMutations(
       { type: 'reviseAssessment', payload: { id: ASSESSMENT_ID } },
       {

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { addDaysToDate, toLocalDate } from '../../../src/domain/dates';
-import { listGearEntries } from '../../../src/features/gear/gearEntries';
-import { buildGearItem, buildInspection, GEAR_ID } from '../../helpers/recordBuilders';
+import { expectServerEntries, seedFailure, seedGear } from '../../helpers/gearRecords';
+import { GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -18,43 +17,18 @@ import {
 } from '../../helpers/userActions';
 
 const GEAR_URL = `/gear/${GEAR_ID}`;
-const CURRENT_DATE = toLocalDate(new Date());
 
 const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {
   owner = await signUpOwner(server);
-  await seedGear({});
+  await seedGear(owner, {});
 });
-
-/** Each item is due in 10 days. */
-function seedGear(...fieldsOfItems) {
-  const firstUseDate = addDaysToDate(CURRENT_DATE, -170);
-  const payloads = fieldsOfItems.map((fields) => buildGearItem({ firstUseDate, ...fields }));
-  return owner.pushMutations(...payloads.map((payload) => ({ type: 'saveGearItem', payload })));
-}
-
-async function seedFailure(notes, gearId = GEAR_ID) {
-  const payload = buildInspection({
-    gearId,
-    result: 'fail',
-    notes,
-    date: CURRENT_DATE,
-    inspectorId: null,
-  });
-  await owner.pushMutations({ type: 'addGearInspection', payload });
-}
-
-function expectServerEntries(expectedEntries) {
-  return waitFor(async () => {
-    expect(listGearEntries(await owner.pullRecords(), CURRENT_DATE)).toMatchObject(expectedEntries);
-  });
-}
 
 describe('gear register', () => {
   it('adds an item to an existing kit', async () => {
-    await seedGear({ kitName: 'Rescue kit' });
+    await seedGear(owner, { kitName: 'Rescue kit' });
     await renderApp({ server, account: owner, url: '/gear' });
 
     await pressButton('Add gear');
@@ -87,7 +61,7 @@ describe('gear register', () => {
 
     await pressButtons('More actions', action, action);
 
-    await expectServerEntries(expectedEntries);
+    await expectServerEntries(owner, expectedEntries);
   });
 
   it('offers a member no action that changes the item', async () => {
@@ -126,9 +100,13 @@ describe('gear register', () => {
 
   it('replaces its filters when opened from the quarantine warning on Home', async () => {
     const lanyardId = randomUUID();
-    await seedGear({ id: lanyardId, name: 'Lanyard' }, { id: randomUUID(), name: 'Spare line' });
-    await seedFailure('Core exposed');
-    await seedFailure('Stitching cut', lanyardId);
+    await seedGear(
+      owner,
+      { id: lanyardId, name: 'Lanyard' },
+      { id: randomUUID(), name: 'Spare line' },
+    );
+    await seedFailure(owner, 'Core exposed');
+    await seedFailure(owner, 'Stitching cut', lanyardId);
     await renderApp({ server, account: owner, url: '/gear' });
     await pressButtons('Kit: All gear', /^Mine/);
     await fireEventAsync.press(screen.getByLabelText('Home'));
@@ -139,7 +117,7 @@ describe('gear register', () => {
   });
 
   it('shares the inspection record of one kit', async () => {
-    await seedGear({ id: randomUUID(), name: 'Descender', kitName: 'Rescue kit' });
+    await seedGear(owner, { id: randomUUID(), name: 'Descender', kitName: 'Rescue kit' });
     const { services } = await renderApp({ server, account: owner, url: '/gear' });
 
     await pressButtons('Export or import', /^Kit inspection record/, /^Rescue kit/);
@@ -174,7 +152,7 @@ describe('gear photo', () => {
 
 describe('inspection form', () => {
   it('releases the failure that it shows', async () => {
-    await seedFailure('Gate sticks');
+    await seedFailure(owner, 'Gate sticks');
     await renderApp({ server, account: owner, url: GEAR_URL });
     await pressButton('Add inspection');
 
@@ -183,11 +161,11 @@ describe('inspection form', () => {
     await pressButton('Save inspection');
 
     await expectText(/Cleared 1 fail/);
-    await expectServerEntries([{ status: 'ok' }]);
+    await expectServerEntries(owner, [{ status: 'ok' }]);
   });
 
   it('does not release a failure that arrives while it is open', async () => {
-    await seedFailure('Gate sticks');
+    await seedFailure(owner, 'Gate sticks');
     const app = await renderApp({
       server,
       account: owner,
@@ -195,11 +173,11 @@ describe('inspection form', () => {
     });
     await pressControl('radio', 'Pass');
 
-    await seedFailure('Cracked');
+    await seedFailure(owner, 'Cracked');
     await app.resumeApp();
     await screen.findByText('It stays quarantined');
     await pressButton('Save inspection');
 
-    await expectServerEntries([{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
+    await expectServerEntries(owner, [{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
   });
 });

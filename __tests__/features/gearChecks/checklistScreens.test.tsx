@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { addDaysToDate, toLocalDate } from '../../../src/domain/dates';
-import { listGearEntries } from '../../../src/features/gear/gearEntries';
-import { buildGearItem, buildInspection, GEAR_ID } from '../../helpers/recordBuilders';
+import { expectServerEntries, seedFailure, seedGear } from '../../helpers/gearRecords';
+import { GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -18,39 +17,13 @@ import {
   pressControl,
 } from '../../helpers/userActions';
 
-const CURRENT_DATE = toLocalDate(new Date());
-
 const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {
   owner = await signUpOwner(server);
-  await seedGear({});
+  await seedGear(owner, {});
 });
-
-/** Each item is due in 10 days. */
-function seedGear(...fieldsOfItems) {
-  const firstUseDate = addDaysToDate(CURRENT_DATE, -170);
-  const payloads = fieldsOfItems.map((fields) => buildGearItem({ firstUseDate, ...fields }));
-  return owner.pushMutations(...payloads.map((payload) => ({ type: 'saveGearItem', payload })));
-}
-
-async function seedFailure(notes, gearId = GEAR_ID) {
-  const payload = buildInspection({
-    gearId,
-    result: 'fail',
-    notes,
-    date: CURRENT_DATE,
-    inspectorId: null,
-  });
-  await owner.pushMutations({ type: 'addGearInspection', payload });
-}
-
-function expectServerEntries(expectedEntries) {
-  return waitFor(async () => {
-    expect(listGearEntries(await owner.pullRecords(), CURRENT_DATE)).toMatchObject(expectedEntries);
-  });
-}
 
 async function startBatch() {
   const app = await renderApp({ server, account: owner, url: '/batch-inspection' });
@@ -70,7 +43,7 @@ describe('batch inspection', () => {
 
     await failItem();
 
-    await expectServerEntries([{ status: 'quarantined' }]);
+    await expectServerEntries(owner, [{ status: 'quarantined' }]);
   });
 
   it('resumes an unsent draft from the Gear list after a restart', async () => {
@@ -82,12 +55,12 @@ describe('batch inspection', () => {
 
     await pressButtons('Carry on inspecting', 'Finish');
 
-    await expectServerEntries([{ status: 'ok' }]);
+    await expectServerEntries(owner, [{ status: 'ok' }]);
     expect(screen.queryByText('Batch inspection not finished')).not.toBeOnTheScreen();
   });
 
   it('records nothing for a pass that was undone', async () => {
-    await seedGear({ id: randomUUID(), name: 'Lanyard' });
+    await seedGear(owner, { id: randomUUID(), name: 'Lanyard' });
     await startBatch();
     for (const name of [/^Pass: Climbing/, 'Pass: Lanyard', 'Pass: Lanyard']) {
       await pressControl('radio', name);
@@ -112,22 +85,22 @@ describe('batch inspection', () => {
   });
 
   it('releases only the failures that the confirmation showed', async () => {
-    await seedFailure('Gate sticks');
+    await seedFailure(owner, 'Gate sticks');
     const app = await startBatch();
     await openConfirmation('radio', /^Pass:/);
     await pressButton('Pass and release');
 
-    await seedFailure('Cracked');
+    await seedFailure(owner, 'Cracked');
     await app.resumeApp();
     await screen.findByText('Stays quarantined');
     await pressButton('Finish');
 
-    await expectServerEntries([{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
+    await expectServerEntries(owner, [{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
   });
 
   it('inspects 80 items offline in at most 90 taps, and a second device agrees', async () => {
     const names = Array.from({ length: 79 }, (_, index) => `Sling ${index + 1}`);
-    await seedGear(...names.map((name) => ({ id: randomUUID(), name })));
+    await seedGear(owner, ...names.map((name) => ({ id: randomUUID(), name })));
     const app = await renderApp({ server, account: owner, url: '/gear' });
     await app.setConnected(false);
     let tapCount = 0;
@@ -166,7 +139,10 @@ describe('batch inspection', () => {
     expect(tapCount).toBeLessThanOrEqual(90);
     await expectListStatuses();
     await app.setConnected(true);
-    await expectServerEntries([{ status: 'quarantined' }, ...names.map(() => ({ status: 'ok' }))]);
+    await expectServerEntries(owner, [
+      { status: 'quarantined' },
+      ...names.map(() => ({ status: 'ok' })),
+    ]);
     await app.closeApp();
     await renderApp({ server, account: await signUpMember(server, owner), url: '/gear' });
     await expectListStatuses();
@@ -176,7 +152,11 @@ describe('batch inspection', () => {
 describe('pre-use check', () => {
   beforeEach(async () => {
     const member = await signUpMember(server, owner);
-    await seedGear({ issuedToId: member.memberId }, { id: randomUUID(), name: 'Spare line' });
+    await seedGear(
+      owner,
+      { issuedToId: member.memberId },
+      { id: randomUUID(), name: 'Spare line' },
+    );
     await renderApp({ server, account: member, url: '/gear' });
     await pressButton('Pre-use check');
   });
@@ -192,6 +172,6 @@ describe('pre-use check', () => {
   it('quarantines a failed item at once', async () => {
     await failItem();
 
-    await expectServerEntries([{ status: 'quarantined' }, { status: 'due_soon' }]);
+    await expectServerEntries(owner, [{ status: 'quarantined' }, { status: 'due_soon' }]);
   });
 });

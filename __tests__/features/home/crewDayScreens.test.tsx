@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { listSignOffMutations } from '../../helpers/jobTeam';
+import { listSignOffMutations, seedRecords } from '../../helpers/jobTeam';
 import {
   buildAppointment,
   buildClient,
@@ -31,15 +31,11 @@ let services;
 
 beforeEach(async () => {
   owner = await signUpOwner(server);
-  await seedRecords('saveClient', buildClient());
-  await seedRecords('saveJob', buildJob({ status: 'scheduled' }));
+  await seedRecords(owner, 'saveClient', buildClient());
+  await seedRecords(owner, 'saveJob', buildJob({ status: 'scheduled' }));
   services = createFakeServices({ apiUrl: server.url });
   services.clock.setCurrentTime('2027-01-12T07:41:00Z');
 });
-
-function seedRecords(type, ...payloads) {
-  return owner.pushMutations(...payloads.map((payload) => ({ type, payload })));
-}
 
 function openApp(url = '/', account = owner) {
   return renderApp({ server, account, url, services });
@@ -47,8 +43,9 @@ function openApp(url = '/', account = owner) {
 
 describe('Home', () => {
   async function seedDateDependentRecords() {
-    await seedRecords('saveAppointment', buildAppointment());
+    await seedRecords(owner, 'saveAppointment', buildAppointment());
     await seedRecords(
+      owner,
       'saveGearItem',
       buildGearItem({ firstUseDate: '2027-01-01', inspectionIntervalDays: 10 }),
     );
@@ -87,7 +84,7 @@ describe('Home', () => {
     const tasks = [1, 2, 3, 4, 5].map((day) =>
       buildTask({ title: `Task ${day}`, dueAt: `2027-01-0${day}T16:00:00Z` }),
     );
-    await seedRecords('saveTask', ...tasks);
+    await seedRecords(owner, 'saveTask', ...tasks);
     await openApp();
 
     await pressButton('Show more overdue tasks');
@@ -99,7 +96,7 @@ describe('Home', () => {
   });
 
   it('starts the risk assessment that the featured job lacks', async () => {
-    await seedRecords('saveAppointment', buildAppointment());
+    await seedRecords(owner, 'saveAppointment', buildAppointment());
     await openApp();
 
     await pressButton('Start risk assessment');
@@ -108,7 +105,7 @@ describe('Home', () => {
   });
 
   it('offers the emergency card once the featured job is started', async () => {
-    await seedRecords('saveAppointment', buildAppointment());
+    await seedRecords(owner, 'saveAppointment', buildAppointment());
     await owner.pushMutations(...listSignOffMutations());
     await openApp();
     expect(screen.queryByRole('button', { name: 'Emergency card' })).not.toBeOnTheScreen();
@@ -121,9 +118,9 @@ describe('Home', () => {
   it('offers the emergency card of every job in progress', async () => {
     const jobIds = Array.from({ length: 5 }, () => randomUUID());
     for (const id of jobIds) {
-      await seedRecords('saveJob', buildJob({ id, status: 'scheduled' }));
+      await seedRecords(owner, 'saveJob', buildJob({ id, status: 'scheduled' }));
       await owner.pushMutations(...listSignOffMutations(id));
-      await seedRecords('setJobStatus', { id, status: 'in_progress' });
+      await seedRecords(owner, 'setJobStatus', { id, status: 'in_progress' });
     }
 
     await openApp();
@@ -132,7 +129,7 @@ describe('Home', () => {
   });
 
   it('offers a member of an empty team no create button', async () => {
-    await seedRecords('deleteJob', { id: JOB_ID });
+    await seedRecords(owner, 'deleteJob', { id: JOB_ID });
 
     await openApp('/', await signUpMember(server, owner));
 
@@ -142,7 +139,9 @@ describe('Home', () => {
 });
 
 describe('reminders', () => {
-  beforeEach(() => seedRecords('saveAppointment', buildAppointment({ reminderMinutes: 15 })));
+  beforeEach(() =>
+    seedRecords(owner, 'saveAppointment', buildAppointment({ reminderMinutes: 15 })),
+  );
 
   function expectScheduledCount(expectedCount) {
     return waitFor(() =>
@@ -211,7 +210,7 @@ describe('reminders', () => {
   });
 
   it('opens the gear item of a notification tapped while the app runs', async () => {
-    await seedRecords('saveGearItem', buildGearItem());
+    await seedRecords(owner, 'saveGearItem', buildGearItem());
     await openApp();
 
     await act(async () =>
@@ -226,7 +225,7 @@ describe('Schedule', () => {
   it('exports only the member’s appointments under Mine', async () => {
     const member = await signUpMember(server, owner);
     const ownAppointment = buildAppointment({ crewMemberIds: [member.memberId] });
-    await seedRecords('saveAppointment', buildAppointment(), ownAppointment);
+    await seedRecords(owner, 'saveAppointment', buildAppointment(), ownAppointment);
     await openApp('/schedule', member);
 
     await pressControl('radio', 'Mine');

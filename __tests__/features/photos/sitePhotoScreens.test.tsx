@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { MAX_SITE_PHOTO_COUNT } from '../../../src/domain/limits';
+import { seedRecords } from '../../helpers/jobTeam';
 import { buildClient, buildJob, buildSitePhoto, JOB_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
@@ -21,15 +22,11 @@ let services;
 
 beforeEach(async () => {
   owner = await signUpOwner(server);
-  await seedRecords('saveClient', buildClient());
-  await seedRecords('saveJob', buildJob({ status: 'scheduled' }));
+  await seedRecords(owner, 'saveClient', buildClient());
+  await seedRecords(owner, 'saveJob', buildJob({ status: 'scheduled' }));
   services = createFakeServices({ apiUrl: server.url });
   services.clock.setCurrentTime('2027-01-12T07:41:00Z');
 });
-
-function seedRecords(type, ...payloads) {
-  return owner.pushMutations(...payloads.map((payload) => ({ type, payload })));
-}
 
 function openApp(url = '/', account = owner) {
   return renderApp({ server, account, url, services });
@@ -64,6 +61,7 @@ describe('site photos', () => {
 
   it('states the limit instead of offering another photo', async () => {
     await seedRecords(
+      owner,
       'saveSitePhoto',
       ...Array.from({ length: MAX_SITE_PHOTO_COUNT }, () => buildSitePhoto()),
     );
@@ -76,8 +74,8 @@ describe('site photos', () => {
 
   it('downloads a closed job’s photo on demand once the server has it', async () => {
     const sitePhoto = buildSitePhoto();
-    await seedRecords('saveSitePhoto', sitePhoto);
-    await seedRecords('setJobStatus', { id: JOB_ID, status: 'cancelled' });
+    await seedRecords(owner, 'saveSitePhoto', sitePhoto);
+    await seedRecords(owner, 'setJobStatus', { id: JOB_ID, status: 'cancelled' });
     const app = await openApp(getViewerUrl(sitePhoto));
     expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
 
@@ -91,7 +89,7 @@ describe('site photos', () => {
 
   it('deletes the visible photo after a page change', async () => {
     const newestPhoto = buildSitePhoto({ takenAt: '2027-01-02T09:00:00Z' });
-    await seedRecords('saveSitePhoto', newestPhoto, buildSitePhoto());
+    await seedRecords(owner, 'saveSitePhoto', newestPhoto, buildSitePhoto());
     await openApp(getViewerUrl(newestPhoto));
 
     await pressButton('Next photo');
@@ -105,7 +103,7 @@ describe('site photos', () => {
 
   it('offers a member no edit or delete of a teammate’s photo', async () => {
     const sitePhoto = buildSitePhoto();
-    await seedRecords('saveSitePhoto', sitePhoto);
+    await seedRecords(owner, 'saveSitePhoto', sitePhoto);
 
     await openApp(getViewerUrl(sitePhoto), await signUpMember(server, owner));
 
