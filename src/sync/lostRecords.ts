@@ -49,7 +49,7 @@ function isFinalStateLost(
 
 /**
  * Returns each held record that a restored server lacks or has an older copy of. `laterEdits` are
- * the changes after the held cursor, which win over the held copy as any later edit does.
+ * the changes after the held cursor, which win over the held copy because they are later.
  */
 export function listLostRecords(
   heldRecords: RecordSet,

@@ -32,11 +32,16 @@ export const REMOVED_MEMBER = buildMember({
   removedAt: CREATION_TIME,
 });
 
+/** The phone and the server both parse a mutation's JSON, which has no undefined field. */
+function parseAsJson(mutation) {
+  return parseMutation(JSON.parse(JSON.stringify(mutation)));
+}
+
 /** Returns `{ changes }`, with `errorCode` when a rule rejects the mutation. */
 export function attemptMutation(records, mutation, actor) {
   try {
     return {
-      changes: runMutation(records, parseMutation(mutation), { actor, currentTime: CURRENT_TIME }),
+      changes: runMutation(records, parseAsJson(mutation), { actor, currentTime: CURRENT_TIME }),
     };
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
@@ -69,7 +74,7 @@ export function indexResult({ changes, errorCode }) {
 function attemptOnPhoneAndServer(records, mutation, actor) {
   const result = attemptMutation(records, mutation, actor);
   if (result.errorCode === 'invalid_request') return result;
-  const queriedRecords = selectRecords(records, [parseMutation(mutation)]);
+  const queriedRecords = selectRecords(records, [parseAsJson(mutation)]);
   expect(indexResult(attemptMutation(queriedRecords, mutation, actor))).toEqual(
     indexResult(result),
   );
