@@ -219,6 +219,14 @@ describe('reminders', () => {
 
     expect(await screen.findByRole('button', { name: 'Add inspection' })).toBeOnTheScreen();
   });
+
+  it('opens the Gear tab when a gear notification is tapped over another screen', async () => {
+    await openApp(`/jobs/${JOB_ID}`);
+
+    await act(async () => services.notificationScheduler.simulateTap({ screen: 'gearList' }));
+
+    expect(await screen.findByRole('heading', { name: 'Gear' })).toBeOnTheScreen();
+  });
 });
 
 describe('Schedule', () => {
