@@ -55,7 +55,11 @@ export function createFormatter(locale: LocaleSettings): Formatter {
   // Local values are formatted as if in UTC, so a cached format survives a change of time zone.
   const getDateFormat = cacheByOptions(
     (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(locale.languageTag, {
+        ...options,
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      }),
   );
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale.languageTag, options),
