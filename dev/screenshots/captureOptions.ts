@@ -30,7 +30,7 @@ export function parseCaptureOptions(): CaptureOptions {
     options: {
       url: { type: 'string' },
       filter: { type: 'string', default: '' },
-      variants: { type: 'string', default: 'light' },
+      variants: { type: 'string', default: 'light,dark,narrow,wide' },
       scale: { type: 'string', default: '1' },
       sheet: { type: 'string' },
       axe: { type: 'boolean', default: false },
