@@ -145,10 +145,10 @@ describe('importGearItem', () => {
     isRetired: false,
     inspections: [],
   };
-  const failure = buildInspection({ result: 'fail' });
+  const failure = buildInspection({ kind: 'imported', result: 'fail' });
 
   it.each([
-    ['ok', { inspections: [buildInspection()] }],
+    ['ok', { inspections: [buildInspection({ kind: 'imported' })] }],
     ['quarantined', { inspections: [failure] }],
     ['retired', { isRetired: true }],
   ])('adds an item that is %s', (expectedStatus, fields) => {
