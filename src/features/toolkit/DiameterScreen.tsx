@@ -70,7 +70,7 @@ export function DiameterScreen(): ReactNode {
 
   return (
     <Screen
-      title="Tree diameter"
+      title="Diameter calculator"
       pinnedContent={
         <DiameterResult
           circumference={circumference}

@@ -47,7 +47,7 @@ export function LogWeightScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Log weight" pinnedContent={result}>
+    <Screen title="Log weight estimator" pinnedContent={result}>
       <SpeciesField species={species} onChange={setSpecies} />
       {species === undefined && (
         <MeasurementField
