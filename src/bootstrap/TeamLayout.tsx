@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { useReminderTaps } from '../features/reminders';
+import { findMemberOfUser } from '../stores/replayMutations';
 import { ActiveSessionContext, useSessionState } from '../sync/sessionHooks';
-import { useTeamState } from '../sync/workspaceHooks';
+import { useTeamState, useWorkspace } from '../sync/workspaceHooks';
 import { FirstDownloadScreen } from './FirstDownloadScreen';
 import { RouteStack } from './RouteStack';
 
 function TeamRoutes(): ReactNode {
-  const hasRecords = useTeamState((state) => state.snapshot !== null);
-  useReminderTaps(hasRecords);
-  return hasRecords ? <RouteStack /> : <FirstDownloadScreen />;
+  const { userId } = useWorkspace().scope;
+  // A pull that races the user's removal ends with records but without their member.
+  const hasMember = useTeamState((state) => findMemberOfUser(state.records, userId) !== undefined);
+  useReminderTaps(hasMember);
+  return hasMember ? <RouteStack /> : <FirstDownloadScreen />;
 }
 
 export function TeamLayout(): ReactNode {
