@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import {
   appointmentFormSchema,
   createAppointmentInput,
-  findStatusAfterBooking,
   isNewWorkBooking,
+  listStatusesAfterBooking,
 } from '../../../src/features/appointments/appointmentForm';
 import { buildAppointment, buildJob } from '../../helpers/recordBuilders';
 
@@ -29,12 +29,14 @@ it('ignores an invalid type and date in the URL', () => {
 });
 
 it.each([
-  ['enquiry', 'consultation', 'consultation'],
-  ['quoted', 'work', 'scheduled'],
-  ['enquiry', 'work', null],
-  ['scheduled', 'work', null],
-])('at status %s, booking type %s leads to status %s', (status, type, expectedStatus) => {
-  expect(findStatusAfterBooking(status, type)).toBe(expectedStatus);
+  ['enquiry', 'consultation', ['consultation']],
+  ['quoted', 'work', ['scheduled']],
+  ['enquiry', 'work', ['consultation', 'quoted', 'scheduled']],
+  ['scheduled', 'work', []],
+  ['completed', 'work', []],
+  ['cancelled', 'work', []],
+])('at status %s, booking type %s advances through %j', (status, type, expectedStatuses) => {
+  expect(listStatusesAfterBooking(status, type)).toEqual(expectedStatuses);
 });
 
 it.each([

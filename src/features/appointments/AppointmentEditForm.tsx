@@ -20,8 +20,8 @@ import { useConsentConfirmation } from '../treeProtection';
 import { AppointmentFields } from './AppointmentFields';
 import {
   appointmentFormSchema,
-  findStatusAfterBooking,
   isNewWorkBooking,
+  listStatusesAfterBooking,
   type AppointmentInput,
   type AppointmentValues,
 } from './appointmentForm';
@@ -56,7 +56,8 @@ export function AppointmentEditForm({
   const [isStatusChangeEnabled, setIsStatusChangeEnabled] = useState(true);
 
   const hasJobField = initialInput.jobId === null;
-  const nextStatus = job && !appointment ? findStatusAfterBooking(job.status, type) : null;
+  const nextStatuses = job && !appointment ? listStatusesAfterBooking(job.status, type) : [];
+  const finalStatus = nextStatuses.at(-1);
 
   async function confirmCrew(): Promise<boolean> {
     if (conflictMessage === null) return true;
@@ -76,8 +77,8 @@ export function AppointmentEditForm({
   async function saveAppointment(values: AppointmentValues): Promise<boolean> {
     if (!(await confirmCrew()) || !(await confirmWorkDates(values))) return false;
     const mutations: Mutation[] = [{ type: 'saveAppointment', payload: { id, ...values } }];
-    if (nextStatus !== null && isStatusChangeEnabled) {
-      mutations.push({ type: 'setJobStatus', payload: { id: values.jobId, status: nextStatus } });
+    for (const status of isStatusChangeEnabled ? nextStatuses : []) {
+      mutations.push({ type: 'setJobStatus', payload: { id: values.jobId, status } });
     }
     return saveInput(mutations);
   }
@@ -107,10 +108,10 @@ export function AppointmentEditForm({
       <AppointmentFields form={form} hasJobField={hasJobField} />
       {conflictMessage !== null && <Notice tone="warning" message={conflictMessage} />}
       <ReminderField control={form.control} name="reminderMinutes" />
-      {nextStatus !== null && (
+      {finalStatus !== undefined && (
         <RowGroup>
           <CheckRow
-            label={`Move the job to ${JOB_STATUS_LABELS[nextStatus]}`}
+            label={`Move the job to ${JOB_STATUS_LABELS[finalStatus]}`}
             isChecked={isStatusChangeEnabled}
             onChange={setIsStatusChangeEnabled}
           />

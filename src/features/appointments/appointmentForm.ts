@@ -10,6 +10,7 @@ import {
   type Job,
   type JobStatus,
 } from '../../domain/records/job';
+import { JOB_STATUS_SEQUENCE } from '../../domain/rules/jobStatus';
 import { getDefaultEnd, getDefaultStart } from './appointmentTimes';
 
 export const appointmentFormSchema = v.pipe(
@@ -50,11 +51,12 @@ export function createAppointmentInput(
   return { jobId: job?.id ?? null, type, start, end, reminderMinutes: null, crewMemberIds: [] };
 }
 
-/** Returns the status that a new appointment of `type` advances the job to, if any. */
-export function findStatusAfterBooking(status: JobStatus, type: AppointmentType): JobStatus | null {
-  if (status === 'enquiry' && type === 'consultation') return 'consultation';
-  if (status === 'quoted' && type === 'work') return 'scheduled';
-  return null;
+/** Returns each status that a new appointment of `type` advances the job through, in order. */
+export function listStatusesAfterBooking(status: JobStatus, type: AppointmentType): JobStatus[] {
+  if (type === 'consultation' && status === 'enquiry') return ['consultation'];
+  if (type !== 'work' || status === 'cancelled') return [];
+  const startIndex = JOB_STATUS_SEQUENCE.indexOf(status) + 1;
+  return JOB_STATUS_SEQUENCE.slice(startIndex, JOB_STATUS_SEQUENCE.indexOf('scheduled') + 1);
 }
 
 /** Returns whether `values` books work at a time that `storedAppointment` did not. */
