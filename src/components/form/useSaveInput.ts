@@ -30,7 +30,8 @@ export function useSaveInput(
       return createMutationEntry(teamStore.getState(), rejectedMutation, error.code);
     });
     await addUnsavedEntries(entries);
-    showErrorToast(`${describeErrorCode(error.code)} What you entered is kept under Not saved.`);
+    const message = `${describeErrorCode(error.code)} What you entered is kept under Not saved.`;
+    showErrorToast(message, 'unsavedWork');
   }
 
   return function saveInput(mutations, onEnqueued) {

@@ -17,6 +17,11 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1 = '', isVisible }) => (
     <View style={styles.toast}>{isVisible && <Notice tone="critical" message={text1} />}</View>
   ),
+  unsavedWork: ({ text1 = '', isVisible }) => (
+    <View style={[styles.toast, styles.belowUnsavedWorkBar]}>
+      {isVisible && <Notice tone="critical" message={text1} />}
+    </View>
+  ),
 };
 
 /** Toasts show under the header, clear of the main button and the keyboard, and take no taps. */
@@ -40,12 +45,14 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: 6_000 });
+/** `type` `unsavedWork` leaves the "not saved" bar uncovered, for a `message` that refers to it. */
+export function showErrorToast(message: string, type: 'error' | 'unsavedWork' = 'error'): void {
+  Toast.show({ type, text1: message, visibilityTime: 6_000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   toast: { alignSelf: 'stretch', paddingHorizontal: SPACE.lg, pointerEvents: 'none' },
+  belowUnsavedWorkBar: { marginTop: TOUCH_TARGET.standard },
 });
