@@ -55,7 +55,7 @@ test('a solo owner goes from sign-up to a shared invoice', async ({ openDevice }
   });
 
   await test.step('creates the invoice from the quote', async () => {
-    await pressButton(page, 'Create the invoice');
+    await pressButton(page, 'Create invoice');
     await pressButton(page, 'Save invoice');
     await expectText(page, 'PF-0001');
   });

@@ -129,7 +129,7 @@ describe('job detail', () => {
       'Mark as completed',
     );
 
-    expect(await screen.findByRole('button', { name: 'Create the invoice' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
     await expectServerRecords(owner, 'job', [{ status: 'completed', quotedAmount: 85.5 }]);
   });
 

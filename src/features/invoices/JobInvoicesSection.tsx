@@ -5,14 +5,18 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Section } from '../../components/Section';
+import type { Job } from '../../domain/records/job';
 import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
 import { sortInvoices } from './invoiceList';
 import { InvoiceRow } from './InvoiceRow';
 
-export function JobInvoicesSection({ jobId }: { jobId: string }): ReactNode {
+export function JobInvoicesSection({ job }: { job: Job }): ReactNode {
+  const { id: jobId, status } = job;
   const isOwner = useIsOwner();
   const invoices = useRecordsWhere('invoice', 'jobId', jobId);
-  if (!isOwner) return null;
+  // The job's main button is then "Create invoice".
+  const isAwaitingInvoice = status === 'completed' && invoices.length === 0;
+  if (!isOwner || isAwaitingInvoice) return null;
   return (
     <Section title="Invoices">
       <RowGroup>

@@ -91,7 +91,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
         </Section>
       )}
       <SitePhotosSection jobId={job.id} />
-      <JobInvoicesSection jobId={job.id} />
+      <JobInvoicesSection job={job} />
       <TreeProtectionSection job={job} />
       {client && <ClientSection client={client} />}
     </Screen>

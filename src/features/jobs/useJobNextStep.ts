@@ -59,7 +59,7 @@ export function useJobNextStep(job: Job): NextStep | null {
     startWork: { label: 'Start work', glyph: Play, onPress: () => changeStatus('in_progress') },
     completeJob: { label: 'Complete job', glyph: Check, onPress: () => changeStatus('completed') },
     createInvoice: {
-      label: 'Create the invoice',
+      label: 'Create invoice',
       glyph: ReceiptText,
       onPress: () => router.navigate({ pathname: '/invoice-edit', params: { jobId } }),
     },
