@@ -273,7 +273,8 @@ describe('inspection record', () => {
     'Items 2 OK 0 Due soon 0 Overdue 1 Quarantined 1',
     'Serial R-0412 Working load limit 140 kg',
     '1 Jan 2027 Pass Jo Hale · Outside examiner Previous 1 Jul 2026',
-    '30 Jun 2027 Every 180 days Quarantined',
+    'Before any use Quarantined',
+    'Every 180 days Overdue',
     'Pre-use check: Cut sheath',
     'Lead harness No serial None recorded',
   ])('prints "%s" for a register', (expectedText) => {

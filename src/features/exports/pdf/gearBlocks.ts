@@ -34,6 +34,7 @@ export function renderLatestInspection(
 }
 
 export function renderNextDue({ formatDate }: Formatter, entry: ExportedGear): HtmlContent {
+  if (entry.status === 'quarantined') return 'Before any use';
   const intervalText = `Every ${formatCount(entry.inspectionIntervalDays, 'day')}`;
   return entry.nextDueAt && [formatDate(entry.nextDueAt), renderDetails(intervalText)];
 }
