@@ -52,9 +52,9 @@ describe('exports', () => {
   it('shares the same PDF twice under a valid file name', async () => {
     const services = await openJob();
 
-    await chooseExport(/Job summary PDF/);
+    await chooseExport(/Job summary \(PDF\)/);
     await waitForSharedFileCount(services, 1);
-    await chooseExport(/Job summary PDF/);
+    await chooseExport(/Job summary \(PDF\)/);
     await waitForSharedFileCount(services, 2);
 
     const expectedFile = { fileName: 'Job summary - Oak ash b.pdf', mimeType: 'application/pdf' };
@@ -66,15 +66,15 @@ describe('exports', () => {
 
     await pressButton(/^Export/);
 
-    await expectText('Job summary PDF');
-    expect(screen.queryByText('Quote PDF')).toBeNull();
+    await expectText('Job summary (PDF)');
+    expect(screen.queryByText('Quote (PDF)')).toBeNull();
   });
 
   it('explains a failure and retries on request', async () => {
     const services = await openJob();
     jest.spyOn(services.fileStorage, 'writeExportFile').mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await chooseExport(/Job CSV/);
+    await chooseExport(/Job \(CSV\)/);
     await expectText('Couldn’t export the file');
     await pressButton('Try again');
 
@@ -89,7 +89,7 @@ describe('exports', () => {
     services.pdfPrinter.createPdfFile = (request) =>
       pendingPrint.then(() => createPdfFile(request));
 
-    await chooseExport(/Quote PDF/);
+    await chooseExport(/Quote \(PDF\)/);
     await pressButton('Cancel');
     resolvePrint();
     await chooseExport(/^Calendar/);

@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
         window.originalSetTimeout = setTimeout;
         void (setTimeout = (task, delayMs) => delayMs !== undefined && originalSetTimeout(task, delayMs));
       `);
-      await pressButtons(page, 'Job summary PDF');
+      await pressButtons(page, 'Job summary (PDF)');
       await page.evaluate('void (setTimeout = originalSetTimeout)');
       await page.getByText('Preparing your file').waitFor();
     },
@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
       await pressButtons(page, /^Export/);
       // The preview shares a file by downloading it from an object URL.
       await page.evaluate('URL.createObjectURL = undefined');
-      await pressButtons(page, 'Job CSV');
+      await pressButtons(page, 'Job (CSV)');
     },
   },
 ];

@@ -40,13 +40,13 @@ export function JobExportSheet({ jobId, onDismiss }: JobExportSheetProps): React
 
   const actions: (SheetAction | false)[] = [
     {
-      label: 'Job summary PDF',
+      label: 'Job summary (PDF)',
       description: 'The work, visits and tasks',
       glyph: FileText,
       onPress: () => exportFile((context) => buildJobSummaryPdf(context, jobId)),
     },
     isOwner && {
-      label: 'Quote PDF',
+      label: 'Quote (PDF)',
       description: hasPrice ? 'For the client to accept' : 'Add a quoted amount first',
       glyph: ReceiptText,
       onPress: hasPrice
@@ -54,13 +54,13 @@ export function JobExportSheet({ jobId, onDismiss }: JobExportSheetProps): React
         : () => router.navigate({ pathname: '/job-edit', params: { id: jobId } }),
     },
     signedAssessment !== undefined && {
-      label: 'Risk assessment PDF',
+      label: 'Risk assessment (PDF)',
       description: `Revision ${signedAssessment.revision}, signed off`,
       glyph: ShieldCheck,
       onPress: () => shareAssessmentPdf(signedAssessment.id),
     },
     latestAssessment?.status === 'draft' && {
-      label: 'Draft risk assessment PDF',
+      label: 'Draft risk assessment (PDF)',
       description: `Revision ${latestAssessment.revision}, not signed off`,
       glyph: ShieldEllipsis,
       onPress: () => shareAssessmentPdf(latestAssessment.id),
@@ -75,13 +75,13 @@ export function JobExportSheet({ jobId, onDismiss }: JobExportSheetProps): React
       onPress: () => shareCalendar(appointmentIds, job.title),
     },
     {
-      label: 'Job CSV',
+      label: 'Job (CSV)',
       description: 'Its details, for a spreadsheet',
       glyph: Table,
       onPress: () => shareJobsCsv([jobId]),
     },
     {
-      label: 'Tasks CSV',
+      label: 'Tasks (CSV)',
       description: 'Its tasks, for a spreadsheet',
       glyph: ListChecks,
       onPress: () => shareTasksCsv([jobId]),

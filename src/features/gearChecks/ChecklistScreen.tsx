@@ -99,7 +99,7 @@ export function ChecklistScreen({
       <GroupedList
         toolbar={
           isLongList && (
-            <SearchField label="Find by name or serial" query={query} onChange={setQuery} />
+            <SearchField label="Search name or serial" query={query} onChange={setQuery} />
           )
         }
         header={query === '' && header}

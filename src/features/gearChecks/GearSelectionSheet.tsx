@@ -48,7 +48,7 @@ export function GearSelectionSheet({
   return (
     <Sheet title="Choose items" isFullHeight footer={footer} onDismiss={onDismiss}>
       <GroupedList
-        toolbar={<SearchField label="Find by name or serial" query={query} onChange={setQuery} />}
+        toolbar={<SearchField label="Search name or serial" query={query} onChange={setQuery} />}
         groups={groupByCategory(searchGear(entries, query))}
         filterKey={query}
         getKey={({ gearItem }) => gearItem.id}
