@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { PullResponse } from '../../../src/domain/api/syncSchemas';
 import { createApiClient } from '../../../src/services/api/apiClient';
 import { createHttpTransport } from '../../../src/services/api/httpTransport';
 import type { SampleTeam } from '../../fixtures/seedSampleTeam';
@@ -37,6 +38,18 @@ async function editDeletedClient(page: Page, team: SampleTeam): Promise<void> {
   ]);
   await setOffline(page, false);
   await pressButtons(page, 'not saved');
+}
+
+/** Answers each pull as a server would whose backup predates one job and one task. */
+async function syncWithRestoredServer(page: Page, team: SampleTeam): Promise<void> {
+  const lostIds = [team.jobIds.stumpGrinding, team.taskIds.dueToday];
+  await page.route(/\/sync\?/, async (route) => {
+    const pullResponse: PullResponse = await (await route.fetch()).json();
+    const changes = pullResponse.changes.filter(({ id }) => !lostIds.includes(id));
+    await route.fulfill({ json: { ...pullResponse, changes, databaseEpoch: 'restored' } });
+  });
+  await triggerSync(page);
+  await page.getByText('The server was restored').waitFor();
 }
 
 /** The verification code exists only in the mail, so the responses are supplied here. */
@@ -181,5 +194,11 @@ export const scenarios: Scenario[] = [
     path: (team) => `/client-edit?id=${team.clientIds.withoutJobs}`,
     isOffline: true,
     prepare: editDeletedClient,
+  },
+  {
+    name: 'not-saved-server-restored',
+    account: 'owner',
+    path: '/not-saved',
+    prepare: syncWithRestoredServer,
   },
 ];

@@ -1,3 +1,4 @@
+import { setPreviewOptions, triggerSync } from '../../preview/automation/previewControls';
 import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
@@ -36,6 +37,28 @@ export const scenarios: Scenario[] = [
     async prepare(page) {
       await page.getByLabel('Client name').fill('Corve Farm');
       await pressButtons(page, 'Close');
+    },
+  },
+  {
+    name: 'clients-edit-save-failure',
+    account: 'owner',
+    path: '/client-edit',
+    async prepare(page) {
+      await page.getByRole('textbox').first().fill('Teme Valley Nursery');
+      await setPreviewOptions(page, { storageFailure: 'write' });
+      await pressButtons(page, 'Save client');
+    },
+  },
+  { name: 'clients-detail-member', account: 'member', path: getClientPath },
+  {
+    name: 'clients-detail-deleted',
+    account: 'member',
+    path: (team) => `/clients/${team.clientIds.withoutJobs}`,
+    async prepare(page, team) {
+      const id = team.clientIds.withoutJobs;
+      await team.pushAs('owner', [{ type: 'deleteClient', payload: { id } }]);
+      await triggerSync(page);
+      await page.getByText('This client is gone').waitFor();
     },
   },
 ];

@@ -38,6 +38,17 @@ const detailScenarios: Scenario[] = [
   { name: 'jobs-detail-enquiry', account: 'owner', path: createJobPath('stumpGrinding') },
   { name: 'jobs-detail-protected', account: 'owner', path: createJobPath('protectedBeech') },
   { name: 'jobs-detail-cancelled', account: 'owner', path: createJobPath('cancelledConifer') },
+  {
+    name: 'jobs-detail-completed',
+    account: 'owner',
+    path: createJobPath('willowDismantle'),
+    async prepare(page, team) {
+      const id = team.invoiceIds.willowDismantle;
+      await team.pushAs('owner', [{ type: 'deleteInvoice', payload: { id } }]);
+      await triggerSync(page);
+      await page.getByRole('heading', { name: 'Invoices' }).waitFor({ state: 'detached' });
+    },
+  },
   { name: 'jobs-detail-long', account: 'longContent', path: createJobPath('crownReduction') },
   {
     name: 'jobs-detail-member',
@@ -120,6 +131,17 @@ const formScenarios: Scenario[] = [
     name: 'jobs-quote',
     account: 'owner',
     path: createJobPath('stormDamagedAsh', '/job-quote?jobId='),
+  },
+  {
+    name: 'jobs-appointment-call-out',
+    account: 'owner',
+    path: createJobPath('stumpGrinding'),
+    async prepare(page) {
+      await pressButtons(page, 'Add appointment');
+      await page.getByRole('radio', { name: 'Work' }).click();
+      await pressButtons(page, 'Save appointment');
+      await page.getByRole('button', { name: 'Start work' }).waitFor();
+    },
   },
   {
     name: 'jobs-appointment-conflict',
