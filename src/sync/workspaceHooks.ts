@@ -40,13 +40,30 @@ export function useRecord<E extends EntityName>(
   return useTeamState((state) => (id ? state.records[entity].get(id) : undefined));
 }
 
+/** A selector runs on every render and store change. This one scans only a changed table. */
+function createRowsSelector<E extends EntityName, Field extends keyof RowByTable[E]>(
+  entity: E,
+  field: Field,
+  value: RowByTable[E][Field],
+): (state: TeamState) => RowByTable[E][] {
+  let scannedTable: RecordSet[E] | undefined;
+  let rows: RowByTable[E][] = [];
+  return ({ records }) => {
+    if (records[entity] !== scannedTable) {
+      scannedTable = records[entity];
+      rows = listWhere(records[entity], field, value);
+    }
+    return rows;
+  };
+}
+
 /** Returns the records whose `field` equals `value`, unordered. Only their changes render again. */
 export function useRecordsWhere<E extends EntityName, Field extends keyof RowByTable[E]>(
   entity: E,
   field: Field,
   value: RowByTable[E][Field],
 ): RowByTable[E][] {
-  return useTeamState(useShallow((state) => listWhere(state.records[entity], field, value)));
+  return useTeamState(useShallow(createRowsSelector(entity, field, value)));
 }
 
 export function useTeam(): Team {
