@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  collectAssignedJobIds,
   groupByAssignment,
   listJobEntries,
   searchJobEntries,
@@ -31,8 +32,13 @@ function createAppointment(job, date, fields = {}) {
   });
 }
 
-function listEntries(records, member = buildOwner()) {
-  return listJobEntries(buildRecordSet(records), member, CURRENT_TIME);
+function listEntries(records) {
+  return listJobEntries(buildRecordSet(records), CURRENT_TIME);
+}
+
+function listGroups(records, member) {
+  const assignedJobIds = collectAssignedJobIds(buildRecordSet(records), member);
+  return groupByAssignment(listEntries(records), assignedJobIds);
 }
 
 function listTitles(entries) {
@@ -107,7 +113,7 @@ describe('groupByAssignment', () => {
     const task = [buildTask({ jobId: job[1].id, assigneeId: member.id })];
     const appointment = [createAppointment(job[2], '2027-01-20', { crewMemberIds: [member.id] })];
 
-    const groups = groupByAssignment(listEntries({ job, task, appointment }, member));
+    const groups = listGroups({ job, task, appointment }, member);
 
     expect(groups.map(({ title, items }) => [title, listTitles(items)])).toEqual([
       ['Your jobs', ['crew', 'task']],
@@ -116,8 +122,8 @@ describe('groupByAssignment', () => {
   });
 
   it('does not split the list of the owner', () => {
-    const entries = listEntries({ job: [buildJob()], task: [buildTask({ assigneeId: OWNER_ID })] });
+    const records = { job: [buildJob()], task: [buildTask({ assigneeId: OWNER_ID })] };
 
-    expect(groupByAssignment(entries)).toEqual([{ items: entries }]);
+    expect(listGroups(records, buildOwner())).toEqual([{ items: listEntries(records) }]);
   });
 });

@@ -17,6 +17,7 @@ import { useCurrentTime } from '../../stores/clockStore';
 import { useCurrentMember, useIsOwner, useTable } from '../../sync/workspaceHooks';
 import { JobCard } from './JobCard';
 import {
+  collectAssignedJobIds,
   groupByAssignment,
   listJobEntries,
   searchJobEntries,
@@ -32,15 +33,21 @@ function useJobEntries(): JobEntry[] {
   const job = useTable('job');
   const client = useTable('client');
   const appointment = useTable('appointment');
-  const task = useTable('task');
-  const member = useCurrentMember();
   const currentTime = useCurrentTime();
-  return listJobEntries({ job, client, appointment, task }, member, currentTime);
+  return listJobEntries({ job, client, appointment }, currentTime);
+}
+
+function useAssignedJobIds(): Set<string> {
+  const task = useTable('task');
+  const appointment = useTable('appointment');
+  const member = useCurrentMember();
+  return collectAssignedJobIds({ task, appointment }, member);
 }
 
 export function JobListScreen(): ReactNode {
   const isOwner = useIsOwner();
   const entries = useJobEntries();
+  const assignedJobIds = useAssignedJobIds();
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('open');
@@ -104,7 +111,7 @@ export function JobListScreen(): ReactNode {
       <GroupedList
         appearance="cards"
         toolbar={toolbar}
-        groups={groupByAssignment(matchesByFilter.get(filter) ?? [])}
+        groups={groupByAssignment(matchesByFilter.get(filter) ?? [], assignedJobIds)}
         filterKey={`${filter}/${query}`}
         getKey={({ job }) => job.id}
         renderItem={(entry) => <JobCard {...entry} />}

@@ -13,22 +13,6 @@ export interface JobEntry {
   clientName: string | undefined;
   /** The earliest appointment that has not ended. */
   nextAppointment: Appointment | undefined;
-  /** Always false for the owner, whose list is not split. */
-  isAssigned: boolean;
-}
-
-type JobListRecords = Pick<RecordSet, 'job' | 'client' | 'appointment' | 'task'>;
-
-function collectAssignedJobIds(records: JobListRecords, member: Member): Set<string> {
-  const jobIds = new Set<string>();
-  if (member.role === 'owner') return jobIds;
-  records.task.forEach((task) => {
-    if (task.assigneeId === member.id) jobIds.add(task.jobId);
-  });
-  records.appointment.forEach((appointment) => {
-    if (appointment.crewMemberIds.includes(member.id)) jobIds.add(appointment.jobId);
-  });
-  return jobIds;
 }
 
 function getSortTimeMs({ job, nextAppointment }: JobEntry): number {
@@ -41,11 +25,9 @@ function getSortTimeMs({ job, nextAppointment }: JobEntry): number {
  * the rest by their last update.
  */
 export function listJobEntries(
-  records: JobListRecords,
-  member: Member,
+  records: Pick<RecordSet, 'job' | 'client' | 'appointment'>,
   currentTime: IsoInstant,
 ): JobEntry[] {
-  const assignedJobIds = collectAssignedJobIds(records, member);
   const upcomingAppointments = Array.from(records.appointment.values()).filter(
     ({ end }) => end > currentTime,
   );
@@ -57,7 +39,6 @@ export function listJobEntries(
     job,
     clientName: records.client.get(job.clientId)?.name,
     nextAppointment: job.status === 'cancelled' ? undefined : appointmentsByJobId.get(job.id)?.[0],
-    isAssigned: assignedJobIds.has(job.id),
   }));
   return sortBy(entries, getSortTimeMs);
 }
@@ -79,13 +60,30 @@ export function searchJobEntries(
   ]);
 }
 
+/** Returns an empty set for the owner, whose list is not split. */
+export function collectAssignedJobIds(
+  records: Pick<RecordSet, 'task' | 'appointment'>,
+  member: Member,
+): Set<string> {
+  const jobIds = new Set<string>();
+  if (member.role === 'owner') return jobIds;
+  records.task.forEach((task) => {
+    if (task.assigneeId === member.id) jobIds.add(task.jobId);
+  });
+  records.appointment.forEach((appointment) => {
+    if (appointment.crewMemberIds.includes(member.id)) jobIds.add(appointment.jobId);
+  });
+  return jobIds;
+}
+
 export function groupByAssignment(
   entries: readonly JobEntry[],
+  assignedJobIds: ReadonlySet<string>,
 ): { title?: string; items: readonly JobEntry[] }[] {
-  const assignedEntries = entries.filter((entry) => entry.isAssigned);
+  const assignedEntries = entries.filter(({ job }) => assignedJobIds.has(job.id));
   if (assignedEntries.length === 0) return [{ items: entries }];
   return [
     { title: 'Your jobs', items: assignedEntries },
-    { title: 'Other jobs', items: entries.filter((entry) => !entry.isAssigned) },
+    { title: 'Other jobs', items: entries.filter(({ job }) => !assignedJobIds.has(job.id)) },
   ];
 }
