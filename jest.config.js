@@ -2,28 +2,48 @@
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Europe/London';
 
-const UNCOMPILED_PACKAGES = [
-  '(jest-)?react-native',
-  '@react-native',
+// With an empty cache Babel takes minutes, so it compiles only what esbuild cannot.
+const ESBUILD_TRANSFORMER = '<rootDir>/dev/jest/esbuildTransformer.js';
+const BABEL_TRANSFORMER = '<rootDir>/dev/jest/sharedBabelTransformer.js';
+
+// It names no platform, because both share the output. The app reads `Platform.OS` at run time.
+const BABEL_CALLER = { name: 'metro', bundler: 'jest', engine: 'hermes' };
+
+const FLOW_PACKAGES = ['react-native/', '@react-native'];
+const ESBUILD_PACKAGES = [
+  'react-native-',
   'expo',
   '@expo',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
 ];
 
 function createPhoneProject(platform, testMatch) {
-  // With this caller, tests run the components as React Compiler emits them for a phone.
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const define = { 'process.env.EXPO_OS': JSON.stringify(platform) };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    // The first matching pattern applies.
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller }],
-      '\\.mjs$': ['babel-jest', { caller }],
+      [`node_modules/(${ESBUILD_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: [
+        ESBUILD_TRANSFORMER,
+        { define },
+      ],
+      'node_modules/.*\\.[jt]sx?$': [
+        BABEL_TRANSFORMER,
+        { caller: { ...BABEL_CALLER, isNodeModule: true } },
+      ],
+      '/(server/src|dev/server|src/domain)/.*\\.ts$': [ESBUILD_TRANSFORMER, { sourcemap: true }],
+      // Tests run the components as React Compiler emits them for a phone.
+      '\\.[jt]sx?$': [
+        BABEL_TRANSFORMER,
+        { caller: { ...BABEL_CALLER, supportsReactCompiler: true } },
+      ],
     },
-    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `node_modules/(?!${[...FLOW_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
+    ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/setUpPhoneEnvironment.ts'],
   };
 }
@@ -31,13 +51,17 @@ function createPhoneProject(platform, testMatch) {
 const DEVICE_ADAPTER_TESTS = '<rootDir>/__tests__/services/device/**/*.test.{ts,tsx}';
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default on two cores is one worker.
+  maxWorkers: 2,
+  testSequencer: './dev/jest/testSequencer.js',
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/services/device/'],
+      transform: { '\\.tsx?$': [ESBUILD_TRANSFORMER, { sourcemap: true }] },
     },
     createPhoneProject('ios', ['<rootDir>/__tests__/**/*.test.tsx', DEVICE_ADAPTER_TESTS]),
     createPhoneProject('android', [

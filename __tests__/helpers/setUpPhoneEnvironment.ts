@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // The mocks that these libraries ship, because their native modules do not exist under Jest.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -6,14 +6,21 @@ import path from 'node:path';
 import { startServerProcess } from '../../dev/server/serverProcess';
 
 const BUILD_DIRECTORY = path.resolve(__dirname, '../../dist/server');
+export const ENTRY_FILE = 'bin/main.cjs';
 
-/** Builds the real server and runs a copy outside the checkout, where it has no node_modules. */
+/** Returns the directory of a new copy outside the checkout, where it has no node_modules. */
+export function copyServerBundle() {
+  const bundleDirectory = mkdtempSync(path.join(tmpdir(), 'throwline-server-'));
+  cpSync(BUILD_DIRECTORY, bundleDirectory, { recursive: true });
+  return bundleDirectory;
+}
+
+/** Builds the real server and runs a copy of it. */
 export async function startBuiltServer(databaseUrl: string, smtpUrl: string) {
   execSync('npm run build:server', { stdio: 'pipe' });
-  const workingDirectory = mkdtempSync(path.join(tmpdir(), 'throwline-server-'));
-  cpSync(BUILD_DIRECTORY, workingDirectory, { recursive: true });
+  const workingDirectory = copyServerBundle();
   const serverProcess = await startServerProcess({
-    nodeArguments: ['bin/main.cjs'],
+    nodeArguments: [ENTRY_FILE],
     workingDirectory,
     databaseUrl,
     smtpUrl,

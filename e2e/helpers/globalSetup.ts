@@ -8,7 +8,8 @@ const teardownSteps: (() => Promise<unknown>)[] = [];
 async function startServices() {
   const database = await createTemporaryDatabase();
   teardownSteps.unshift(database.drop);
-  exportPreview();
+  // Minifying takes a third of the export's time.
+  exportPreview(['--no-minify']);
   const smtpListener = await startSmtpListener();
   teardownSteps.unshift(smtpListener.close);
   const apiServer = await startBuiltServer(database.url, smtpListener.url);

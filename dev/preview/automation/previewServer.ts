@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import fastifyHttpProxy from '@fastify/http-proxy';
@@ -14,8 +14,9 @@ interface PreviewServer {
   close: () => Promise<void>;
 }
 
-export function exportPreview(): void {
-  execSync('npm run export:preview', {
+/** `exportFlags` go to `expo export`. */
+export function exportPreview(exportFlags: string[] = []): void {
+  execFileSync('npm', ['run', 'export:preview', '--', ...exportFlags], {
     env: { ...process.env, ...HEADLESS_EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -1,35 +1,40 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import http from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
-import { startServerProcess } from '../../dev/server/serverProcess';
-import { createTemporaryDatabase } from '../helpers/postgresDatabase';
-import { buildAppointment, buildHazard, buildTask, JOB_ID } from '../helpers/recordBuilders';
-import { startSmtpListener } from '../helpers/smtpListener';
-import { createTestClient, signUpMember, signUpOwner } from '../helpers/testAccounts';
-import { buildJobMutations, buildMutation, buildSignMutation } from './mutationBuilders';
+import { expect, test } from '@playwright/test';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
-const ENTRY_FILE = 'bin/main.cjs';
+import {
+  buildAppointment,
+  buildHazard,
+  buildTask,
+  JOB_ID,
+} from '../__tests__/helpers/recordBuilders';
+import { startSmtpListener } from '../__tests__/helpers/smtpListener';
+import { createTestClient, signUpMember, signUpOwner } from '../__tests__/helpers/testAccounts';
+import {
+  buildJobMutations,
+  buildMutation,
+  buildSignMutation,
+} from '../__tests__/server/mutationBuilders';
+import { startServerProcess } from '../dev/server/serverProcess';
+import { createTemporaryDatabase } from '../dev/server/temporaryDatabase';
+import { copyServerBundle, ENTRY_FILE } from './helpers/builtServer';
 
-describe('the server bundle, outside the checkout', () => {
+test.describe('the server bundle, outside the checkout', () => {
   let bundleDirectory;
   let database;
   let smtpListener;
   let serverProcess;
 
-  beforeAll(async () => {
-    bundleDirectory = mkdtempSync(path.join(tmpdir(), 'throwline-server-'));
+  test.beforeAll(async () => {
+    bundleDirectory = copyServerBundle();
     smtpListener = await startSmtpListener();
     database = await createTemporaryDatabase();
-    execFileSync('npm', ['run', 'build:server'], { cwd: PROJECT_DIRECTORY, stdio: 'pipe' });
-    cpSync(path.join(PROJECT_DIRECTORY, 'dist/server'), bundleDirectory, { recursive: true });
   });
-  afterEach(() => serverProcess?.kill());
-  afterAll(async () => {
+  test.afterEach(() => serverProcess?.kill());
+  test.afterAll(async () => {
     rmSync(bundleDirectory, { recursive: true });
     await smtpListener.close();
     await database?.drop();
@@ -45,7 +50,7 @@ describe('the server bundle, outside the checkout', () => {
     return serverProcess;
   }
 
-  it('exits with the name of a missing setting', () => {
+  test('exits with the name of a missing setting', () => {
     const result = spawnSync(process.execPath, [ENTRY_FILE], {
       cwd: bundleDirectory,
       env: {},
@@ -58,7 +63,7 @@ describe('the server bundle, outside the checkout', () => {
     });
   });
 
-  it('takes a job to completed', async () => {
+  test('takes a job to completed', async () => {
     const server = await startServer();
     const owner = await signUpOwner(server);
     const member = await signUpMember(server, owner);
@@ -84,7 +89,7 @@ describe('the server bundle, outside the checkout', () => {
     expect((await owner.pullRecords()).job.get(JOB_ID).status).toBe('completed');
   });
 
-  it('sends mail through SMTP_URL', async () => {
+  test('sends mail through SMTP_URL', async () => {
     const client = createTestClient(await startServer());
 
     await client.request('POST', '/auth/link', { email: 'ash@example.com' });
@@ -92,7 +97,7 @@ describe('the server bundle, outside the checkout', () => {
     expect(await smtpListener.receiveMail()).toMatchObject({ to: { text: 'ash@example.com' } });
   });
 
-  it('finishes a running request after SIGTERM and exits with 0', async () => {
+  test('finishes a running request after SIGTERM and exits with 0', async () => {
     const server = await startServer();
     const exitEvent = once(server.childProcess, 'exit');
     const request = http.request(`${server.url}/auth/signup`, {
