@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { TEST_START_TIME } from '../../dev/fakes/fakeClock';
 import { addDaysToDate, toLocalDate } from '../../src/domain/dates';
 import { listGearEntries } from '../../src/features/gear/gearEntries';
 import { buildGearItem, buildInspection, GEAR_ID } from './recordBuilders';
 
-const CURRENT_DATE = toLocalDate(new Date());
+const CURRENT_DATE = toLocalDate(new Date(TEST_START_TIME));
 
 export function expectServerEntries(owner, expectedEntries) {
   return waitFor(async () => {

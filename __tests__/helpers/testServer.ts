@@ -1,3 +1,4 @@
+import { createFakeClock, TEST_START_TIME } from '../../dev/fakes/fakeClock';
 import { createInMemoryDatabase } from '../../dev/server/createInMemoryDatabase';
 import { createServer } from '../../server/src/createServer';
 
@@ -11,10 +12,11 @@ async function openDatabase(databaseType) {
 
 /**
  * Starts the real routes on a free loopback port, over a new `memory` or `postgres` database.
- * `serverOptions` override those of `createServer`, such as `getCurrentTime`.
+ * `serverOptions` override those of `createServer`.
  */
 export async function createTestServer({
   database: databaseType = 'memory',
+  getCurrentTime = createFakeClock(TEST_START_TIME).getCurrentTime,
   ...serverOptions
 } = {}) {
   const sentMails = [];
@@ -22,7 +24,7 @@ export async function createTestServer({
   const server = await createServer({
     database,
     mailer: { sendMail: async (mail) => sentMails.push({ ...mail, ...parseSignInMail(mail) }) },
-    getCurrentTime: () => new Date(),
+    getCurrentTime,
     publicUrl: PUBLIC_URL,
     rateLimitPerMinute: 100_000,
     trustedProxies: [],
@@ -35,6 +37,7 @@ export async function createTestServer({
     /** `{ to, subject, text, html, linkToken, verificationCode }` of each mail, oldest first. */
     sentMails,
     database,
+    getCurrentTime,
     async close() {
       server.server.closeAllConnections();
       await server.close();

@@ -20,7 +20,7 @@ export async function insertUser(server) {
     passwordHash: PASSWORD_HASH,
     isEmailVerified: true,
   });
-  const session = await createSession(server.database, id, new Date());
+  const session = await createSession(server.database, id, server.getCurrentTime());
   return { ...session, ...createTestClient(server, session.token) };
 }
 

@@ -1,5 +1,6 @@
 import { add } from 'date-fns/add';
 
+import { createFakeClock, TEST_START_TIME } from '../../dev/fakes/fakeClock';
 import { createTestClient } from '../helpers/testAccounts';
 import { createTestServer } from '../helpers/testServer';
 
@@ -7,12 +8,12 @@ export const DATABASE_TYPES = ['memory', 'postgres'];
 
 /** Runs one server for the enclosing `describe` block. Its clock is reset before each test. */
 export function setUpServer(database, serverOptions = {}) {
-  let clockOffsetMs = 0;
-  const getCurrentTime = () => new Date(Date.now() + clockOffsetMs);
+  const initialClock = createFakeClock(TEST_START_TIME);
+  let clock = initialClock;
+  const getCurrentTime = () => clock.getCurrentTime();
   const server = {
-    getCurrentTime,
     advanceClock(duration) {
-      clockOffsetMs = add(getCurrentTime(), duration).getTime() - Date.now();
+      clock = createFakeClock(add(getCurrentTime(), duration).toISOString());
     },
     /** Sends a request without a session. */
     request: (...requestArguments) => createTestClient(server).request(...requestArguments),
@@ -22,7 +23,7 @@ export function setUpServer(database, serverOptions = {}) {
     Object.assign(server, await createTestServer({ database, getCurrentTime, ...serverOptions }));
   });
   beforeEach(() => {
-    clockOffsetMs = 0;
+    clock = initialClock;
   });
   afterAll(() => server.close?.());
   return server;

@@ -29,7 +29,7 @@ describe.each(DATABASE_TYPES)('photos on %s', (database) => {
   const uploadPhoto = (user, bytes = buildJpeg()) => apiClient.uploadPhoto(user, photoId, bytes);
   const downloadPhoto = async (user) => (await apiClient.downloadPhoto(user, photoId)).data;
   const pruneAfterDays = (dayCount) =>
-    pruneExpiredData(server.database, addDays(new Date(), dayCount));
+    pruneExpiredData(server.database, addDays(server.getCurrentTime(), dayCount));
 
   beforeEach(async () => {
     apiClient = createApiClient(createHttpTransport(server.url));

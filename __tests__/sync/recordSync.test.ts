@@ -50,7 +50,7 @@ describe('queue', () => {
   it('lets the later edit win over one from a phone whose clock is a year ahead', async () => {
     const skewedDevice = await startDevice(server, owner);
     const otherDevice = await startDevice(server, owner);
-    skewedDevice.services.clock.setCurrentTime(new Date(Date.now() + 365 * 86_400_000));
+    skewedDevice.services.clock.setCurrentTime('2030-01-01T09:00:00.000Z');
     await skewedDevice.enqueueMutations(buildRenameJob('First edit'));
     await skewedDevice.syncNow();
 

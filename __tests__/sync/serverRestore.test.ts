@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { TEST_START_TIME } from '../../dev/fakes/fakeClock';
 import { getGearStatus } from '../../src/domain/rules/gearStatus';
 import { createHttpTransport } from '../../src/services/api/httpTransport';
 import { signUpTeamWithJob } from '../helpers/jobTeam';
@@ -22,7 +23,7 @@ import { listLostRecords, takeBackup } from './backups';
 let server;
 let owner;
 let member;
-let serverTimeMs = Date.now();
+let serverTimeMs = Date.parse(TEST_START_TIME);
 
 beforeAll(async () => {
   // A real restore outlasts the few milliseconds by which a version can run ahead of the clock.

@@ -3,7 +3,7 @@ import { createHttpTransport, type HttpTransport } from '../../src/services/api/
 import type { AppServices } from '../../src/services/appServices';
 import { BRITISH_LOCALE } from './britishLocale';
 import { createFakeAppStateMonitor, type FakeAppStateMonitor } from './fakeAppStateMonitor';
-import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeClock, TEST_START_TIME, type FakeClock } from './fakeClock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeFileSharer, type FakeFileSharer } from './fakeFileSharer';
 import { createFakeFileStorage } from './fakeFileStorage';
@@ -50,7 +50,7 @@ export function createHeadlessFakeServices({
   apiUrl,
   httpTransport = apiUrl === undefined ? async () => null : createHttpTransport(apiUrl),
   networkMonitor = createFakeNetworkMonitor(),
-  clock = createFakeClock(),
+  clock = createFakeClock(TEST_START_TIME),
   loggedErrors = [],
   systemUi = { isSplashScreenVisible: true, appearance: 'system' },
   ...overrides
