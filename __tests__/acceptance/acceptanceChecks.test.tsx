@@ -20,8 +20,14 @@ import {
 import { renderApp } from '../helpers/renderApp';
 import { signUpOwner, signUpUser } from '../helpers/testAccounts';
 import { createTestServer } from '../helpers/testServer';
-import { expectServerRecords, fillField, pressButton, pressControl } from '../helpers/userActions';
-import { addInvoiceLine, expectRowText, expectTexts, openJob, openTab } from './steps';
+import {
+  expectServerRecords,
+  expectTexts,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../helpers/userActions';
+import { addInvoiceLine, expectRowText, openJob, openTab } from './steps';
 
 const CURRENT_DATE = '2026-03-10';
 const OFFLINE_BAR_TEXT = 'Offline – changes will sync';

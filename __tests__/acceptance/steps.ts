@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
-import { expectText, fillField, pressButton } from '../helpers/userActions';
+import { fillField, pressButton } from '../helpers/userActions';
 
 export async function openTab(label) {
   await fireEventAsync.press(await screen.findByLabelText(label));
@@ -10,10 +10,6 @@ export async function openJob() {
   await openTab('Jobs');
   await pressButton(/^Crown reduction/);
   await screen.findByRole('heading', { name: 'Crown reduction' });
-}
-
-export async function expectTexts(...texts) {
-  for (const text of texts) await expectText(text);
 }
 
 export async function expectRowText(rowName, expectedText) {

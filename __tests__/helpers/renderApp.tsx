@@ -5,8 +5,9 @@ import { getMockContext } from 'expo-router/testing-library';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { AppProviders } from '../../src/bootstrap/AppProviders';
 import { saveSession } from '../../src/db/sessionStorage';
+import { WAIT_TIMEOUT_MS } from './waitUntil';
 
-configure({ asyncUtilTimeout: 5_000 });
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 // Loaded at import, because compiling the app with an empty Babel cache can exceed `testTimeout`.
 const routeContext = getMockContext('./app');

@@ -55,11 +55,3 @@ export async function startDevice(server, account, serviceOptions = {}) {
     listUnsavedEntries: () => getSessionState().activeSession.unsavedWorkStore.getState().entries,
   };
 }
-
-export async function waitUntil(isDone, timeoutMs = 5_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!(await isDone())) {
-    if (Date.now() > deadline) throw new Error(`${isDone} was still false after ${timeoutMs} ms`);
-    await new Promise((resolve) => setTimeout(resolve, 5));
-  }
-}

@@ -7,13 +7,12 @@ import { createTemporaryDatabase } from '../helpers/postgresDatabase';
 import { buildClient, buildInvoice } from '../helpers/recordBuilders';
 import { startSmtpListener } from '../helpers/smtpListener';
 import { createTestClient, signUpMember, signUpOwner } from '../helpers/testAccounts';
+import { POLL_INTERVAL_MS, WAIT_TIMEOUT_MS, waitUntil } from '../helpers/waitUntil';
 import { buildJobMutations, buildMutation } from './mutationBuilders';
 
 const WRITER_COUNT = 6;
 const READER_COUNT = 2;
 const PUSH_COUNT_BETWEEN_FAULTS = 15;
-const POLL_INTERVAL_MS = 10;
-const WAIT_TIMEOUT_MS = 30_000;
 
 let database;
 let smtpListener;
@@ -25,14 +24,6 @@ async function startReplica(index) {
     databaseUrl: database.url,
     smtpUrl: smtpListener.url,
   });
-}
-
-async function waitUntil(predicate) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!predicate()) {
-    if (Date.now() > deadlineMs) throw new Error(`Timed out waiting for ${predicate}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
 }
 
 /** Runs writers and readers that alternate between the replicas and retry as a phone does. */

@@ -1,8 +1,9 @@
 import { signUpTeamWithJob } from '../helpers/jobTeam';
 import { buildGearItem, buildInspection, buildTask, GEAR_ID } from '../helpers/recordBuilders';
 import { signUpMember, signUpUser } from '../helpers/testAccounts';
-import { startDevice, waitUntil } from '../helpers/testDevice';
+import { startDevice } from '../helpers/testDevice';
 import { createTestServer } from '../helpers/testServer';
+import { waitUntil } from '../helpers/waitUntil';
 import { listLostRecords, takeBackup } from './backups';
 
 const SAVE_TASK = { type: 'saveTask', payload: buildTask({ title: 'Book the chipper' }) };

@@ -1,8 +1,9 @@
 import { signUpTeamWithJob } from '../helpers/jobTeam';
 import { JOB_ID } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
-import { startDevice, waitUntil } from '../helpers/testDevice';
+import { startDevice } from '../helpers/testDevice';
 import { createTestServer } from '../helpers/testServer';
+import { waitUntil } from '../helpers/waitUntil';
 
 const START_ASSESSMENT = { type: 'startAssessment', payload: { jobId: JOB_ID } };
 

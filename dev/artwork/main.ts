@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from '../chromium';
+import { runScript } from '../runScript';
 import { drawMark, type MarkColors } from './drawMark';
 
 interface ImageSpecification {
@@ -49,4 +50,4 @@ async function renderImages(): Promise<void> {
   }
 }
 
-void renderImages();
+runScript(renderImages);

@@ -3,8 +3,9 @@ import { createFormatter } from '../../../src/core/formatter';
 import { createReminderStore } from '../../../src/features/reminders/reminderStore';
 import { buildClient, buildJob, buildTask, JOB_ID } from '../../helpers/recordBuilders';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
-import { startDevice, waitUntil } from '../../helpers/testDevice';
+import { startDevice } from '../../helpers/testDevice';
 import { setUpTestServer } from '../../helpers/testServer';
+import { waitUntil } from '../../helpers/waitUntil';
 
 const server = setUpTestServer();
 let owner;
