@@ -11,11 +11,26 @@ import { sendRawRequest } from './sendRawRequest';
 const ROUTES = Object.keys(STATUSES_BY_ROUTE);
 // Fastify does not read the body of a GET request.
 const BODY_ROUTES = ROUTES.filter((route) => !route.startsWith('GET'));
+const JSON_ROUTES = [
+  'POST /auth/signup',
+  'POST /auth/login',
+  'POST /auth/link',
+  'POST /auth/link/redeem',
+  'PUT /account/password',
+  'POST /teams',
+  'POST /teams/join',
+  'PUT /teams/owner',
+  'POST /sync',
+];
+const NON_JSON_ROUTES = ROUTES.filter((route) => !JSON_ROUTES.includes(route));
 // A success on these paths changes the caller's session, password or team.
 const ACCOUNT_PATHS = ['/auth/logout', '/account', '/account/password', '/teams', '/teams/join'];
 const DEFAULT_BODY_LIMIT = 16_384;
 const BODY_LIMIT_BY_ROUTE = { 'POST /sync': MAX_PUSH_BYTES, 'PUT /photos/:id': MAX_PHOTO_BYTES };
 const CONTENT_TYPES = ['application/json', 'text/plain', 'image/jpeg', 'multipart/form-data', ';'];
+const INVALID_REQUEST = { status: 400, body: expect.stringContaining('invalid_request') };
+// The server runs in this process. Unlike elapsed time, CPU time barely depends on machine load.
+const MAX_REQUEST_CPU_TIME_MS = 2_000;
 
 const getBodyLimit = (route) => BODY_LIMIT_BY_ROUTE[route] ?? DEFAULT_BODY_LIMIT;
 const generateValues = (arbitrary) => fc.sample(arbitrary, { seed: 1, numRuns: 5 });
@@ -46,6 +61,8 @@ function listNestedJsonTexts(bodyLimit) {
   });
 }
 
+const [, NESTED_OBJECT] = listNestedJsonTexts(DEFAULT_BODY_LIMIT);
+
 describe('bad requests on PostgreSQL', () => {
   const server = setUpServer('postgres');
   let actors;
@@ -55,12 +72,15 @@ describe('bad requests on PostgreSQL', () => {
     teamlessUser = await insertUser(server);
   });
 
+  /** Also asserts that the response took less than `MAX_REQUEST_CPU_TIME_MS`. */
   async function sendRequest(request) {
-    if (!ACCOUNT_PATHS.includes(request.path)) {
-      return sendRawRequest(server, actors.owner.token, request);
-    }
-    const response = await sendRawRequest(server, teamlessUser.token, request);
-    if (response.status < 300) teamlessUser = await insertUser(server);
+    const isAccountPath = ACCOUNT_PATHS.includes(request.path);
+    const { token } = isAccountPath ? teamlessUser : actors.owner;
+    const initialCpuUsage = process.cpuUsage();
+    const response = await sendRawRequest(server, token, request);
+
+    expect(process.cpuUsage(initialCpuUsage).user / 1_000).toBeLessThan(MAX_REQUEST_CPU_TIME_MS);
+    if (isAccountPath && response.status < 300) teamlessUser = await insertUser(server);
     return response;
   }
 
@@ -76,10 +96,7 @@ describe('bad requests on PostgreSQL', () => {
     const request = await createSampleRequest(route, server, actors);
 
     for (const body of MALFORMED_BODIES) {
-      expect(await sendRequest({ ...request, body })).toMatchObject({
-        status: 400,
-        body: expect.stringContaining('invalid_request'),
-      });
+      expect(await sendRequest({ ...request, body })).toMatchObject(INVALID_REQUEST);
     }
   });
 
@@ -93,30 +110,60 @@ describe('bad requests on PostgreSQL', () => {
     });
   });
 
-  it.each(ROUTES)('%s answers arbitrary and deeply nested bodies without a 500', async (route) => {
+  it.each(JSON_ROUTES)('%s rejects a deeply nested body', async (route) => {
     const request = await createSampleRequest(route, server, actors);
-    const nestedRequests = listNestedJsonTexts(getBodyLimit(route)).map((body) => ({ body }));
 
-    for (const overrides of [...ARBITRARY_REQUESTS, ...nestedRequests]) {
+    for (const body of listNestedJsonTexts(getBodyLimit(route))) {
+      expect(await sendRequest({ ...request, body })).toMatchObject(INVALID_REQUEST);
+    }
+  });
+
+  it.each(JSON_ROUTES)('%s rejects a deeply nested value in any field', async (route) => {
+    const request = await createSampleRequest(route, server, actors);
+    // The server ignores `linkToken` in a body that has a verification code.
+    const paths = listFieldPaths(request.body).filter(([key]) => key !== 'linkToken');
+
+    for (const path of paths) {
+      const json = JSON.stringify(replaceField(request.body, path, '<nested>'));
+      const body = json.replace('"<nested>"', NESTED_OBJECT);
+
+      expect(await sendRequest({ ...request, body })).toMatchObject(INVALID_REQUEST);
+    }
+  });
+
+  it('rejects a deeply nested linkToken', async () => {
+    const body = `{"linkToken":${NESTED_OBJECT}}`;
+
+    const response = await sendRequest({ method: 'POST', path: '/auth/link/redeem', body });
+
+    expect(response).toMatchObject(INVALID_REQUEST);
+  });
+
+  it.each(NON_JSON_ROUTES)('%s answers a deeply nested body without a 500', async (route) => {
+    const request = await createSampleRequest(route, server, actors);
+
+    for (const body of listNestedJsonTexts(getBodyLimit(route))) {
+      await expectNoServerError({ ...request, body });
+    }
+  });
+
+  it.each(ROUTES)('%s answers arbitrary bodies without a 500', async (route) => {
+    const request = await createSampleRequest(route, server, actors);
+
+    for (const overrides of ARBITRARY_REQUESTS) {
       await expectNoServerError({ ...request, ...overrides });
     }
   });
 
-  it('answers each corrupted or deeply nested field of every JSON body without a 500', async () => {
-    const [, nestedObject] = listNestedJsonTexts(DEFAULT_BODY_LIMIT);
+  it.each(JSON_ROUTES)('%s answers each corrupted field without a 500', async (route) => {
+    let request = await createSampleRequest(route, server, actors);
 
-    for (const route of BODY_ROUTES) {
-      let request = await createSampleRequest(route, server, actors);
-      if (Buffer.isBuffer(request.body)) continue;
-
-      for (const path of listFieldPaths(request.body)) {
-        for (const value of [...GENERAL_VALUES, '<nested>']) {
-          const json = JSON.stringify(replaceField(request.body, path, value));
-          const body = json.replace('"<nested>"', nestedObject);
-          const status = await expectNoServerError({ ...request, body });
-          // A success uses up the email address, link or mutation id of the sample.
-          if (status < 300) request = await createSampleRequest(route, server, actors);
-        }
+    for (const path of listFieldPaths(request.body)) {
+      for (const value of GENERAL_VALUES) {
+        const body = JSON.stringify(replaceField(request.body, path, value));
+        const status = await expectNoServerError({ ...request, body });
+        // A success uses up the email address, link or mutation id of the sample.
+        if (status < 300) request = await createSampleRequest(route, server, actors);
       }
     }
   });
