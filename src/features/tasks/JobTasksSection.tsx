@@ -7,6 +7,7 @@ import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../core/text';
+import type { Task } from '../../domain/records/job';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useIsOwner, useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
 import { sortTasks } from './taskList';
@@ -14,6 +15,14 @@ import { TaskRow } from './TaskRow';
 
 function openTaskForm(params: { id: string } | { jobId: string }): void {
   router.navigate({ pathname: '/task-edit', params });
+}
+
+/** A component of its own, so that `onPress` keeps its identity when another task changes. */
+function JobTaskRow({ task }: { task: Task }): ReactNode {
+  const isOwner = useIsOwner();
+  return (
+    <TaskRow task={task} onPress={isOwner ? () => openTaskForm({ id: task.id }) : undefined} />
+  );
 }
 
 export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
@@ -35,11 +44,7 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
     <Section title={title} action={isOwner && !isCancelled && addAction}>
       <RowGroup>
         {sortTasks(tasks, currentDate).map((task) => (
-          <TaskRow
-            key={task.id}
-            task={task}
-            onPress={isOwner ? () => openTaskForm({ id: task.id }) : undefined}
-          />
+          <JobTaskRow key={task.id} task={task} />
         ))}
         {tasks.length === 0 && (
           <ListRow
