@@ -31,6 +31,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
     .replace(/,?\s*\n\s*/g, ', ');
 }
 
+/** Adds a word joiner after each hyphen, so that a line does not break inside "R-0412". */
+export function preventHyphenBreaks(text: string): string {
+  return text.replace(/-/g, '-\u2060');
+}
+
 /** Returns "Sam", "Sam and Tom" or "Sam, Tom and Priya". Hermes has no `Intl.ListFormat`. */
 export function joinWithAnd(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { GearStatusBadge } from '../../components/statusBadges';
 import { Touchable } from '../../components/Touchable';
 import { GEAR_CATEGORY_LABELS } from '../../core/labels';
-import { joinDetails } from '../../core/text';
+import { joinDetails, preventHyphenBreaks } from '../../core/text';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
 import { PhotoImage, PhotoSyncLabel } from '../photos';
 import { isOutOfUse, type GearEntry } from './gearEntries';
@@ -38,6 +38,7 @@ function GearPhoto({ photoId, name }: { photoId: string; name: string }): ReactN
 
 export function GearIdentity({ entry }: { entry: GearEntry }): ReactNode {
   const { id, name, category, serial, photoId } = entry.gearItem;
+  const serialText = serial && `Serial ${preventHyphenBreaks(serial)}`;
   return (
     <View style={styles.identity}>
       {photoId === null ? (
@@ -50,7 +51,7 @@ export function GearIdentity({ entry }: { entry: GearEntry }): ReactNode {
           {name}
         </AppText>
         <AppText variant="secondary" selectable>
-          {joinDetails(GEAR_CATEGORY_LABELS[category].singular, serial && `Serial ${serial}`)}
+          {joinDetails(GEAR_CATEGORY_LABELS[category].singular, serialText)}
         </AppText>
         {isOutOfUse(entry) && (
           <View style={styles.badge}>

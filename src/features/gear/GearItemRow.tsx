@@ -9,7 +9,7 @@ import { ListRow, rowStyles } from '../../components/ListRow';
 import { GearStatusBadge } from '../../components/statusBadges';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../components/useFormatter';
-import { joinDetails } from '../../core/text';
+import { joinDetails, preventHyphenBreaks } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
 import { GEAR_STATUS_TONES } from '../../core/theme/statusTones';
 import { useCurrentDate } from '../../stores/clockStore';
@@ -28,7 +28,7 @@ export function GearSummaryRow({ entry }: { entry: GearEntry }): ReactNode {
     <>
       <ListRow
         title={gearItem.name}
-        subtitle={joinDetails(statusText, gearItem.serial)}
+        subtitle={joinDetails(statusText, preventHyphenBreaks(gearItem.serial ?? ''))}
         subtitleTone={isQuarantined ? 'danger' : undefined}
         leading={<IconTile glyph={GEAR_GLYPHS[gearItem.category]} tone={tileTone} />}
         trailing={<GearStatusBadge status={status} />}

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/icons/Icon';
 import { Touchable } from '../../components/Touchable';
-import { joinDetails } from '../../core/text';
+import { joinDetails, preventHyphenBreaks } from '../../core/text';
 import { useAppTheme } from '../../core/theme/appTheme';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
 import type { GearEntry } from '../gear';
@@ -21,7 +21,7 @@ export function QuarantineBanner({ entries }: { entries: readonly GearEntry[] })
 
   const isSingleItem = quarantinedEntries.length === 1;
   const subject = isSingleItem
-    ? joinDetails(gearItem.name, gearItem.serial)
+    ? joinDetails(gearItem.name, preventHyphenBreaks(gearItem.serial ?? ''))
     : `${quarantinedEntries.length} quarantined items`;
   return (
     <Touchable
