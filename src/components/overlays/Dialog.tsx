@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../core/theme/appTheme';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
@@ -31,11 +32,13 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { palette } = useAppTheme();
+  const insets = useSafeAreaInsets();
   useAnnouncement(title);
+  const margins = { marginTop: insets.top, marginBottom: insets.bottom };
   const colors = { backgroundColor: palette.surface, borderColor: palette.border };
   return (
     <Overlay onDismiss={onDismiss} style={styles.overlay}>
-      <View role="alertdialog" aria-label={title} style={[styles.dialog, colors]}>
+      <View role="alertdialog" aria-label={title} style={[styles.dialog, margins, colors]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile glyph={glyph} tone={tone} />
           <AppText variant="dialogTitle" role="heading">
@@ -50,7 +53,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: SPACE.xl, paddingVertical: 64 },
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg },
   dialog: { flexShrink: 1, borderRadius: RADIUS.card, borderWidth: 1 },
   content: { padding: 20, gap: SPACE.md },
 });
