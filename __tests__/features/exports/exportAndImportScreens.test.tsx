@@ -170,7 +170,7 @@ describe('gear import', () => {
   it('names the row and column of a problem', async () => {
     await chooseFile('Name,Bought\nRope,2024-02-01\nHarness,spring');
 
-    await pressControl('radio', 'Problems (1)');
+    await pressControl('radio', 'Problems 1');
 
     await expectText('Row 3 · Bought');
   });

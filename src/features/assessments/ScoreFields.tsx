@@ -85,11 +85,11 @@ export function ResidualScoreFields({ form }: { form: HazardForm }): ReactNode {
 
   return (
     <Section
-      title="Residual risk · Optional"
+      title="Risk after controls · Optional"
       action={
         hasRating && {
           label: 'Clear',
-          accessibilityLabel: 'Clear residual risk',
+          accessibilityLabel: 'Clear risk after controls',
           onPress: clearRatings,
         }
       }

@@ -7,7 +7,7 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { hazardContentFields, ratingSchema, type Hazard } from '../../domain/records/assessment';
 import { listSuggestedControls } from './hazardLibrary';
 
-const PARTIAL_RESIDUAL_MESSAGE = 'Choose this too, or clear the residual risk';
+const PARTIAL_RESIDUAL_MESSAGE = 'Choose this too, or clear the risk after controls';
 
 interface ControlValues {
   selectedControls: string[];

@@ -32,7 +32,7 @@ export function SignUpScreen(): ReactNode {
 
   return (
     <RequestFormScreen
-      title="Sign up"
+      title="Create an account"
       form={form}
       submitLabel="Create account"
       onSubmit={submitForm}

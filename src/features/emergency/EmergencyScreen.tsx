@@ -27,7 +27,7 @@ export function EmergencyScreen(): ReactNode {
 
   const { siteAddress, siteLat, siteLng } = job;
   return (
-    <Screen title="Emergency" footer={<EmergencyCallButton />}>
+    <Screen title="Emergency card" footer={<EmergencyCallButton />}>
       <RowGroup>
         <LargeDetail label="Site address" value={siteAddress} variant="largeTitle" />
         {siteLat === null || siteLng === null ? (

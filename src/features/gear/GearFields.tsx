@@ -84,12 +84,7 @@ export function ScheduleFields({ control }: GearFieldProps): ReactNode {
   const intervalProps = { control, kind: 'integer', suffix: 'days' } as const;
   return (
     <>
-      <DateField
-        {...dateProps}
-        name="purchaseDate"
-        label="Purchase date"
-        maximumDate={currentDate}
-      />
+      <DateField {...dateProps} name="purchaseDate" label="Bought" maximumDate={currentDate} />
       <DateField {...dateProps} name="firstUseDate" label="First used" maximumDate={currentDate} />
       <TextField
         {...intervalProps}

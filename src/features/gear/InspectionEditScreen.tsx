@@ -65,7 +65,7 @@ function InspectionEditForm({ gearItem }: { gearItem: GearItem }): ReactNode {
 
   return (
     <FormScreen
-      title="Add inspection"
+      title="New inspection"
       form={form}
       saveLabel="Save inspection"
       onSave={saveInspection}

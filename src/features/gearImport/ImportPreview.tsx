@@ -111,7 +111,7 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
         accessibilityLabel="Rows to show"
         options={tabs.map(({ id, title, entries }) => ({
           value: id,
-          label: `${title} (${entries.length})`,
+          label: `${title} ${entries.length}`,
         }))}
         value={tab?.id}
         onChange={setSelectedTabId}
