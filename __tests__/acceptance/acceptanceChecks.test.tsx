@@ -19,7 +19,7 @@ import {
 } from '../helpers/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { signUpOwner, signUpUser } from '../helpers/testAccounts';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 import {
   expectServerRecords,
   expectTexts,
@@ -32,12 +32,7 @@ import { addInvoiceLine, expectRowText, openJob, openTab } from './steps';
 const CURRENT_DATE = '2026-03-10';
 const OFFLINE_BAR_TEXT = 'Offline – changes will sync';
 
-let server;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 /** Each call is a new device with empty storage. */
 function launchApp(account) {

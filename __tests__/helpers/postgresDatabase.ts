@@ -8,8 +8,6 @@ import {
 
 export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../server/migrations');
 
-export { createTemporaryDatabase };
-
 /** Returns a migrated `Database` that is dropped when it is closed. */
 export async function openTemporaryDatabase() {
   const { drop, ...temporaryDatabase } = await createTemporaryDatabase();

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startServerProcess } from '../../dev/server/serverProcess';
-import { createTemporaryDatabase } from '../helpers/postgresDatabase';
+import { createTemporaryDatabase } from '../../dev/server/temporaryDatabase';
 import { buildClient, buildInvoice } from '../helpers/recordBuilders';
 import { startSmtpListener } from '../helpers/smtpListener';
 import { createTestClient, signUpMember, signUpOwner } from '../helpers/testAccounts';
@@ -131,7 +131,7 @@ describe('two replicas, after SIGKILL and terminated database connections under 
     records = await owner.pullRecords();
   });
 
-  it('failed requests only in the ways that a phone retries', () => {
+  it('fail requests only in the ways that a phone retries', () => {
     expect(result.failures).toEqual(new Set(['no response', 500]));
   });
 
@@ -141,13 +141,13 @@ describe('two replicas, after SIGKILL and terminated database connections under 
     );
   });
 
-  it('gave each reader every record exactly once', () => {
+  it('give each reader every record exactly once', () => {
     const expectedIds = [owner.teamId, owner.memberId, ...result.acknowledgedIds].sort();
 
     expect(result.pulledIdLists).toEqual(Array(READER_COUNT).fill(expectedIds));
   });
 
-  it('numbered the invoices consecutively', () => {
+  it('number the invoices consecutively', () => {
     const numbers = Array.from(records.invoice.values(), ({ number }) => Number(number.slice(3)));
 
     expect(numbers).toEqual(numbers.map((_, index) => index + 1));

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
+import { createTemporaryDatabase } from '../../dev/server/temporaryDatabase';
 import {
   applyMigrations,
   createPostgresDatabase,
 } from '../../server/src/postgres/createPostgresDatabase';
-import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
+import { MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
 import { buildClient } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
 import { expectError, setUpServer } from './apiSuite';
