@@ -33,14 +33,22 @@ export function EmptyState({ title, message, drawing, children }: EmptyStateProp
   );
 }
 
-export function NoSearchResults({ query }: { query: string }): ReactNode {
+export function NoSearchResults({
+  query,
+  children,
+}: {
+  query: string;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <View>
       <EmptyState
         drawing={<IconTile glyph={SearchX} tone="neutral" size={64} />}
         title="Nothing found"
         message={`Nothing here matches “${query.trim()}”. Check the spelling or try fewer words.`}
-      />
+      >
+        {children}
+      </EmptyState>
     </View>
   );
 }

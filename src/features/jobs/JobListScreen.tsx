@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
@@ -6,7 +7,7 @@ import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/Chips';
 import { EmptyState, NoSearchResults } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
-import { TreeDrawing } from '../../components/icons/TreeDrawing';
+import { IconTile } from '../../components/icons/IconTile';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
@@ -70,13 +71,13 @@ export function JobListScreen(): ReactNode {
     if (matchCount === 0) return <NoSearchResults query={query} />;
     return (
       <EmptyState
-        drawing={<TreeDrawing width={140} />}
+        drawing={<IconTile glyph={ListFilter} tone="neutral" size={64} />}
         title={filter === 'open' ? 'No open jobs found' : 'None at this stage'}
         message={`Found ${formatCount(matchCount, 'job')} with another status.`}
       >
         <Button
           label="Show every status"
-          variant="tonal"
+          variant="outlined"
           size="standard"
           onPress={() => setFilter('all')}
         />

@@ -37,17 +37,16 @@ export function SafetyScreen(): ReactNode {
     <AppText variant="secondary">This guidance does not replace training.</AppText>
   );
   const emptyState = (
-    <>
-      <NoSearchResults query={query} />
+    <NoSearchResults query={query}>
       {category !== null && (
         <Button
           label="Search all guidance"
-          variant="card"
+          variant="outlined"
           size="standard"
           onPress={() => setCategory(null)}
         />
       )}
-    </>
+    </NoSearchResults>
   );
 
   return (

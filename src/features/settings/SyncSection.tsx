@@ -45,7 +45,7 @@ export function SyncSection(): ReactNode {
           value={lastSyncedAt ? formatDayAndTime(lastSyncedAt, currentDate) : 'Not yet'}
         />
         <DetailRow
-          label="Waiting to send"
+          label="Waiting to sync"
           value={unsentCount > 0 ? formatCount(unsentCount, 'change') : 'Nothing'}
           valueTone={unsentCount > 0 ? 'warning' : undefined}
         />
