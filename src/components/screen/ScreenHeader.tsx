@@ -36,7 +36,7 @@ export function ScreenHeader({
         isCentered={!hasLargeTitle}
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
-        style={styles.title}
+        style={[styles.title, hasLargeTitle && styles.largeTitle]}
       >
         {title}
       </AppText>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     borderBottomWidth: 1,
   },
-  title: { flex: 1, paddingHorizontal: SPACE.md },
+  title: { flex: 1 },
+  largeTitle: { paddingLeft: SPACE.md },
   actions: { flexDirection: 'row', minWidth: TOUCH_TARGET.standard },
 });
