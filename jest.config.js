@@ -54,6 +54,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default on two cores is one worker.
   maxWorkers: 2,
+  // A worker grows with each screen test, and Jest warns when one takes over 500 ms to exit.
+  workerIdleMemoryLimit: '800MB',
   testSequencer: './dev/jest/testSequencer.js',
   projects: [
     {

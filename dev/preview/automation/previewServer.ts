@@ -18,7 +18,8 @@ interface PreviewServer {
 export function exportPreview(exportFlags: string[] = []): void {
   execFileSync('npm', ['run', 'export:preview', '--', ...exportFlags], {
     env: { ...process.env, ...HEADLESS_EXPO_ENVIRONMENT },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    // After a failure, the error message holds the standard error output.
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
 }
 
