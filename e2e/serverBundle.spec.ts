@@ -92,7 +92,7 @@ test.describe('the server bundle, outside the checkout', () => {
   test('sends mail through SMTP_URL', async () => {
     const client = createTestClient(await startServer());
 
-    await client.request('POST', '/auth/link', { email: 'ash@example.com' });
+    await client.sendRequest('POST', '/auth/link', { email: 'ash@example.com' });
 
     expect(await smtpListener.receiveMail()).toMatchObject({ to: { text: 'ash@example.com' } });
   });

@@ -3,17 +3,13 @@ import { FORMAT_VERSION_KEY } from '../../src/db/storageKeys';
 import { createHttpTransport } from '../../src/services/api/httpTransport';
 import { renderApp } from '../helpers/renderApp';
 import { signUpOwner } from '../helpers/testAccounts';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 import { expectUnsentChangeOnServer, renderWithUnsentChange } from '../helpers/unsentChange';
 import { expectHomeScreen, expectText, pressButton } from '../helpers/userActions';
 
-let server;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   owner = await signUpOwner(server);
 });

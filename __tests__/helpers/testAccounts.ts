@@ -15,12 +15,12 @@ function requireSuccess(response) {
 
 /** Returns an HTTP client for `server` that sends `token`, or no session when it is omitted. */
 export function createTestClient(server, token = null) {
-  const sendRequest = createHttpTransport(server.url);
+  const httpTransport = createHttpTransport(server.url);
 
   /** Resolves with `{ status, body }` for any status. */
-  function request(method, path, body = undefined, { headers, ...options } = {}) {
+  function sendRequest(method, path, body = undefined, { headers, ...options } = {}) {
     const authorization = token === null ? {} : { Authorization: `Bearer ${token}` };
-    return sendRequest({
+    return httpTransport({
       method,
       path,
       body,
@@ -31,7 +31,7 @@ export function createTestClient(server, token = null) {
 
   /** Pushes `{ type, payload, id? }` values and resolves with `{ status, body }` for any status. */
   function tryPushMutations(...mutations) {
-    return request('POST', '/sync', {
+    return sendRequest('POST', '/sync', {
       mutations: mutations.map((mutation) => ({ id: randomUUID(), ...mutation })),
     });
   }
@@ -48,14 +48,14 @@ export function createTestClient(server, token = null) {
     let records = createEmptyRecordSet();
     let page = { cursor: 0, hasMore: true };
     while (page.hasMore) {
-      const response = await request('GET', `/sync?since=${page.cursor}`);
+      const response = await sendRequest('GET', `/sync?since=${page.cursor}`);
       page = v.parse(pullResponseSchema, requireSuccess(response));
       records = applyChanges(records, page.changes);
     }
     return records;
   }
 
-  return { request, tryPushMutations, pushMutations, pullRecords };
+  return { sendRequest, tryPushMutations, pushMutations, pullRecords };
 }
 
 /** Creates an account without a team. */
@@ -69,7 +69,7 @@ export async function signUpUser(
 ) {
   const body = { email, password, displayName };
   const session = requireSuccess(
-    await createTestClient(server).request('POST', '/auth/signup', body),
+    await createTestClient(server).sendRequest('POST', '/auth/signup', body),
   );
   return { ...session, password, ...createTestClient(server, session.token) };
 }
@@ -78,7 +78,7 @@ export async function signUpUser(
 export async function signUpOwner(server, overrides = {}) {
   const { name = 'Oak Crew', currency = 'GBP', taxRatePct = 20, ...userFields } = overrides;
   const user = await signUpUser(server, userFields);
-  const response = await user.request('POST', '/teams', { name, currency, taxRatePct });
+  const response = await user.sendRequest('POST', '/teams', { name, currency, taxRatePct });
   const { team, member } = requireSuccess(response);
   return { ...user, teamId: team.id, memberId: member.id, inviteCode: team.inviteCode };
 }
@@ -88,7 +88,7 @@ export async function signUpMember(server, owner, overrides = {}) {
   const { inviteCode = owner.inviteCode, ...userFields } = overrides;
   const user = await signUpUser(server, { displayName: 'Tom Reed', ...userFields });
   const { team, member } = requireSuccess(
-    await user.request('POST', '/teams/join', { inviteCode }),
+    await user.sendRequest('POST', '/teams/join', { inviteCode }),
   );
   return { ...user, teamId: team.id, memberId: member.id, inviteCode };
 }

@@ -50,7 +50,7 @@ describe('access control', () => {
       const { method, path, body } = await createRequest();
       const initialCounters = await readCounters();
 
-      const { status } = await actors[actorName].request(method, path, body);
+      const { status } = await actors[actorName].sendRequest(method, path, body);
 
       const canChangeTeam = ['member', 'owner'].includes(actorName) && status < 300;
       expect({ actorName, status, counters: await readCounters() }).toEqual({

@@ -4,13 +4,14 @@ import { buildAllEntityMutations, buildMutation } from './mutationBuilders';
 
 describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
   const server = setUpServer(database);
-  const logIn = ({ email, password }) => server.request('POST', '/auth/login', { email, password });
+  const logIn = ({ email, password }) =>
+    server.sendRequest('POST', '/auth/login', { email, password });
 
   describe('sign-up and login', () => {
     it('creates an account without a team', async () => {
       const body = { email: ' Ash@Example.com ', password: 'tall oak tree', displayName: 'Ash' };
 
-      expect(await server.request('POST', '/auth/signup', body)).toEqual({
+      expect(await server.sendRequest('POST', '/auth/signup', body)).toEqual({
         status: 201,
         body: {
           token: expect.any(String),
@@ -25,13 +26,13 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       const { email, password } = await signUpUser(server);
       const body = { email: email.toUpperCase(), password, displayName: 'Ash' };
 
-      expectError(await server.request('POST', '/auth/signup', body), 409, 'email_taken');
+      expectError(await server.sendRequest('POST', '/auth/signup', body), 409, 'email_taken');
     });
 
     it('names the field that fails the schema', async () => {
       const body = { email: 'elm@example.com', password: 'short', displayName: 'Elm' };
 
-      const response = await server.request('POST', '/auth/signup', body);
+      const response = await server.sendRequest('POST', '/auth/signup', body);
 
       expectError(response, 400, 'invalid_request');
       expect(response.body.error.message).toMatch(/^password/);
@@ -84,39 +85,39 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       const user = await signUpUser(server);
       const otherDevice = createTestClient(server, (await logIn(user)).body.token);
 
-      expect((await user.request('POST', '/auth/logout')).status).toBe(204);
+      expect((await user.sendRequest('POST', '/auth/logout')).status).toBe(204);
 
-      expectError(await user.request('GET', '/account'), 401, 'unauthenticated');
-      expect((await otherDevice.request('GET', '/account')).status).toBe(200);
+      expectError(await user.sendRequest('GET', '/account'), 401, 'unauthenticated');
+      expect((await otherDevice.sendRequest('GET', '/account')).status).toBe(200);
     });
 
     it('expires a session after 90 days without use', async () => {
       const user = await signUpUser(server);
       server.advanceClock({ days: 91 });
 
-      expectError(await user.request('GET', '/account'), 401, 'unauthenticated');
+      expectError(await user.sendRequest('GET', '/account'), 401, 'unauthenticated');
     });
 
     it('extends a session that is used', async () => {
       const user = await signUpUser(server);
       server.advanceClock({ days: 80 });
-      await user.request('GET', '/account');
+      await user.sendRequest('GET', '/account');
       server.advanceClock({ days: 80 });
 
-      expect((await user.request('GET', '/account')).status).toBe(200);
+      expect((await user.sendRequest('GET', '/account')).status).toBe(200);
     });
 
     it('describes the account with its current name in the team', async () => {
       const owner = await signUpOwner(server);
       await owner.pushMutations(buildMutation('saveMemberProfile', { displayName: 'Sam B' }));
 
-      expect((await owner.request('GET', '/account')).body).toEqual({
+      expect((await owner.sendRequest('GET', '/account')).body).toEqual({
         userId: owner.userId,
         teamId: owner.teamId,
         email: owner.email,
         displayName: 'Sam B',
         isCurrentPasswordRequired: true,
-        databaseEpoch: (await owner.request('GET', '/sync')).body.databaseEpoch,
+        databaseEpoch: (await owner.sendRequest('GET', '/sync')).body.databaseEpoch,
       });
     });
   });
@@ -124,7 +125,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
   describe('changing the password', () => {
     const password = 'new beech hedge';
     const changePassword = (user, currentPassword) =>
-      user.request('PUT', '/account/password', { password, currentPassword });
+      user.sendRequest('PUT', '/account/password', { password, currentPassword });
 
     it('replaces the password', async () => {
       const user = await signUpUser(server);
@@ -141,8 +142,8 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
 
       await changePassword(user, user.password);
 
-      expectError(await otherDevice.request('GET', '/account'), 401, 'unauthenticated');
-      expect((await user.request('GET', '/account')).status).toBe(200);
+      expectError(await otherDevice.sendRequest('GET', '/account'), 401, 'unauthenticated');
+      expect((await user.sendRequest('GET', '/account')).status).toBe(200);
     });
 
     it.each(['wrong', undefined])(
@@ -161,9 +162,9 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
     it('ends its sessions and frees its email', async () => {
       const user = await signUpUser(server);
 
-      expect((await user.request('DELETE', '/account')).status).toBe(204);
+      expect((await user.sendRequest('DELETE', '/account')).status).toBe(204);
 
-      expectError(await user.request('GET', '/account'), 401, 'unauthenticated');
+      expectError(await user.sendRequest('GET', '/account'), 401, 'unauthenticated');
       expect((await signUpUser(server, { email: user.email })).userId).not.toBe(user.userId);
     });
 
@@ -171,9 +172,9 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       const owner = await signUpOwner(server);
       const member = await signUpMember(server, owner);
       await owner.pushMutations(...buildAllEntityMutations(owner));
-      await member.request('DELETE', `/members/${member.memberId}`);
+      await member.sendRequest('DELETE', `/members/${member.memberId}`);
 
-      expect((await owner.request('DELETE', '/account')).status).toBe(204);
+      expect((await owner.sendRequest('DELETE', '/account')).status).toBe(204);
 
       expect(await server.database.teams.lockTeam(owner.teamId)).toBeUndefined();
     });
@@ -182,16 +183,16 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       const owner = await signUpOwner(server);
       const { memberId } = await signUpMember(server, owner);
 
-      expectError(await owner.request('DELETE', '/account'), 409, 'owner_has_members');
-      await owner.request('PUT', '/teams/owner', { memberId });
-      expect((await owner.request('DELETE', '/account')).status).toBe(204);
+      expectError(await owner.sendRequest('DELETE', '/account'), 409, 'owner_has_members');
+      await owner.sendRequest('PUT', '/teams/owner', { memberId });
+      expect((await owner.sendRequest('DELETE', '/account')).status).toBe(204);
     });
 
     it('removes a member from the team', async () => {
       const owner = await signUpOwner(server);
       const member = await signUpMember(server, owner);
 
-      await member.request('DELETE', '/account');
+      await member.sendRequest('DELETE', '/account');
 
       const records = await owner.pullRecords();
       expect(records.member.get(member.memberId)).toMatchObject({

@@ -26,7 +26,7 @@ export async function insertUser(server) {
 
 async function insertMember(server, path, body) {
   const user = await insertUser(server);
-  const { team, member } = (await user.request('POST', path, body)).body;
+  const { team, member } = (await user.sendRequest('POST', path, body)).body;
   return { ...user, teamId: team.id, memberId: member.id, inviteCode: team.inviteCode };
 }
 
@@ -41,6 +41,6 @@ export async function createTeamActors(server) {
   const [member, secondMember, removedMember] = await Promise.all(
     Array.from({ length: 3 }, joinTeam),
   );
-  await owner.request('DELETE', `/members/${removedMember.memberId}`);
+  await owner.sendRequest('DELETE', `/members/${removedMember.memberId}`);
   return { owner, member, secondMember, removedMember };
 }

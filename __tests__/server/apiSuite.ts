@@ -16,7 +16,7 @@ export function setUpServer(database, serverOptions = {}) {
       clock = createFakeClock(add(getCurrentTime(), duration).toISOString());
     },
     /** Sends a request without a session. */
-    request: (...requestArguments) => createTestClient(server).request(...requestArguments),
+    sendRequest: (...requestArguments) => createTestClient(server).sendRequest(...requestArguments),
   };
 
   beforeAll(async () => {

@@ -55,7 +55,7 @@ describe.each(DATABASE_TYPES)('assessment rules on %s', (database) => {
 
   it('copies the names of the signer and of a rescue climber who has been removed', async () => {
     const { memberId } = await signUpMember(server, owner);
-    await owner.request('DELETE', `/members/${memberId}`);
+    await owner.sendRequest('DELETE', `/members/${memberId}`);
 
     await owner.pushMutations(buildSignMutation([hazard], { rescueClimberId: memberId }));
     await owner.pushMutations(buildMutation('saveMemberProfile', { displayName: 'New name' }));
@@ -71,7 +71,7 @@ describe.each(DATABASE_TYPES)('assessment rules on %s', (database) => {
 
     await owner.pushMutations(buildSignMutation([hazard]));
 
-    const { body } = await owner.request('GET', '/sync');
+    const { body } = await owner.sendRequest('GET', '/sync');
     expect(body.changes.filter(({ entity }) => entity === 'hazard')).toMatchObject([
       { record: { id: hazard.id } },
     ]);

@@ -50,7 +50,7 @@ describe('on PostgreSQL, a payload', () => {
   }
 
   async function expectValidPull() {
-    const page = (await owner.request('GET', `/sync?since=${cursor}`)).body;
+    const page = (await owner.sendRequest('GET', `/sync?since=${cursor}`)).body;
     cursor = page.cursor;
     const { issues = [] } = v.safeParse(pullResponseSchema, page);
 

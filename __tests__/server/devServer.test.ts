@@ -5,7 +5,7 @@ import { buildJobMutations } from './mutationBuilders';
 describe('the development server', () => {
   let server;
   let owner;
-  const setFaults = (faults) => owner.request('PUT', '/dev/faults', faults);
+  const setFaults = (faults) => owner.sendRequest('PUT', '/dev/faults', faults);
 
   beforeEach(async () => {
     server = await startDevServer({ host: '127.0.0.1', port: 0 });
@@ -37,7 +37,7 @@ describe('the development server', () => {
   it('delays requests', async () => {
     await setFaults({ delayMs: 500 });
 
-    expect(await owner.request('GET', '/sync', undefined, { timeoutMs: 100 })).toBeNull();
+    expect(await owner.sendRequest('GET', '/sync', undefined, { timeoutMs: 100 })).toBeNull();
   });
 
   it.each([

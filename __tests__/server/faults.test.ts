@@ -39,7 +39,7 @@ function startTraffic(token) {
     while (Date.now() < deadlineMs) {
       requestCount += 1;
       const client = createTestClient(replicas[requestCount % replicas.length], token);
-      const response = await client.request(...requestArguments);
+      const response = await client.sendRequest(...requestArguments);
       if (response?.status === 200) return response.body;
       failures.add(response?.status ?? 'no response');
       await sleep(POLL_INTERVAL_MS);
@@ -162,7 +162,7 @@ describe('two replicas, after SIGKILL and terminated database connections under 
 
 describe('a replica whose SMTP server is down', () => {
   const requestLink = (email) =>
-    createTestClient(replicas[0]).request('POST', '/auth/link', { email });
+    createTestClient(replicas[0]).sendRequest('POST', '/auth/link', { email });
   let linkResponse;
 
   beforeEach(async () => {
@@ -183,8 +183,8 @@ describe('a replica whose SMTP server is down', () => {
     await owner.pushMutations(...buildJobMutations());
 
     expect((await pullRecords()).job.size).toBe(1);
-    expect((await owner.request('POST', '/auth/login', { email, password })).status).toBe(200);
-    expect((await owner.request('GET', '/health')).status).toBe(200);
+    expect((await owner.sendRequest('POST', '/auth/login', { email, password })).status).toBe(200);
+    expect((await owner.sendRequest('GET', '/health')).status).toBe(200);
   });
 
   it('sends mail again once the SMTP server is back', async () => {

@@ -27,7 +27,7 @@ describe('requests', () => {
   );
 
   it('answers an unknown route in the error format', async () => {
-    expectError(await server.request('GET', '/unknown'), 404, 'not_found');
+    expectError(await server.sendRequest('GET', '/unknown'), 404, 'not_found');
   });
 
   it('sends security headers', async () => {
@@ -45,10 +45,10 @@ describe('requests', () => {
   });
 
   it('logs routes as JSON without tokens or personal data', async () => {
-    await server.request('POST', '/auth/link', { email: owner.email });
+    await server.sendRequest('POST', '/auth/link', { email: owner.email });
     const { linkToken } = server.sentMails.at(-1);
-    await server.request('GET', `/sign-in-link?token=${linkToken}`);
-    await server.request('GET', `/unknown?token=${linkToken}`);
+    await server.sendRequest('GET', `/sign-in-link?token=${linkToken}`);
+    await server.sendRequest('GET', `/unknown?token=${linkToken}`);
 
     expect(logLines.map((line) => JSON.parse(line).req)).toContainEqual({
       method: 'GET',
@@ -68,7 +68,7 @@ describe('a failing mailer', () => {
   });
 
   it('is logged without the address and does not fail the request', async () => {
-    const response = await server.request('POST', '/auth/link', { email: 'ash@example.com' });
+    const response = await server.sendRequest('POST', '/auth/link', { email: 'ash@example.com' });
 
     expect(response.status).toBe(202);
     expect(logLines.join('')).toContain('sign-in mail was not sent');
@@ -86,7 +86,7 @@ describe('a rate limit of one request per minute', () => {
     const statuses = [];
     for (const forwardedFor of forwardedForValues) {
       const headers = { 'X-Forwarded-For': forwardedFor };
-      statuses.push((await client.request('POST', path, {}, { headers })).status);
+      statuses.push((await client.sendRequest('POST', path, {}, { headers })).status);
     }
     return statuses;
   }

@@ -96,7 +96,7 @@ describe.each(DATABASE_TYPES)('photos on %s', (database) => {
   it('deletes photos with their team', async () => {
     await uploadPhoto(owner);
 
-    await owner.request('DELETE', '/account');
+    await owner.sendRequest('DELETE', '/account');
 
     expect(await server.database.photos.findPhoto(owner.teamId, photoId)).toBeUndefined();
   });

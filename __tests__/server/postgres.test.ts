@@ -41,7 +41,7 @@ describe('the server on PostgreSQL', () => {
       'update database_epoch set epoch = gen_random_uuid() returning epoch',
     );
 
-    expect((await owner.request('GET', '/sync')).body.databaseEpoch).toBe(epoch);
+    expect((await owner.sendRequest('GET', '/sync')).body.databaseEpoch).toBe(epoch);
   });
 
   it('stores and reveals nothing when a write fails, and accepts the retry', async () => {
@@ -67,7 +67,7 @@ describe('the server on PostgreSQL', () => {
   it('deletes the applied mutation ids with their team', async () => {
     const { appliedMutationIds } = (await owner.pushMutations(...buildJobMutations())).body;
 
-    await owner.request('DELETE', '/account');
+    await owner.sendRequest('DELETE', '/account');
 
     expect(
       await server.database.records.listAppliedMutationIds(owner.teamId, appliedMutationIds),
@@ -82,7 +82,7 @@ describe('the server on PostgreSQL', () => {
       ),
     );
 
-    const firstPage = (await owner.request('GET', '/sync')).body;
+    const firstPage = (await owner.sendRequest('GET', '/sync')).body;
 
     expect(JSON.stringify(firstPage).length).toBeLessThan(1_100_000);
     expect((await owner.pullRecords()).client.size).toBe(150);
@@ -108,11 +108,14 @@ describe('the server on PostgreSQL', () => {
     await server.database.setConnectionsAllowed(false);
     await server.database.terminateConnections();
 
-    const outageResponse = await server.request('GET', '/health');
+    const outageResponse = await server.sendRequest('GET', '/health');
     await server.database.setConnectionsAllowed(true);
 
     expectError(outageResponse, 503, 'database_unavailable');
     expect(server.database.connectionErrors).not.toHaveLength(0);
-    expect(await server.request('GET', '/health')).toEqual({ status: 200, body: { status: 'ok' } });
+    expect(await server.sendRequest('GET', '/health')).toEqual({
+      status: 200,
+      body: { status: 'ok' },
+    });
   });
 });

@@ -33,7 +33,7 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
 
   async function createRemovedMember() {
     const { memberId } = await signUpMember(server, owner);
-    await owner.request('DELETE', `/members/${memberId}`);
+    await owner.sendRequest('DELETE', `/members/${memberId}`);
     return memberId;
   }
 

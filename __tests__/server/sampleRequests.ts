@@ -8,7 +8,7 @@ const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 const generateEmail = () => `${randomUUID()}@example.com`;
 
 async function requestSignInMail(server) {
-  await server.request('POST', '/auth/link', { email: generateEmail() });
+  await server.sendRequest('POST', '/auth/link', { email: generateEmail() });
   return server.sentMails.at(-1);
 }
 
@@ -45,7 +45,7 @@ const REQUEST_FACTORY_BY_ROUTE = {
   'PUT /photos/:id': () => ({ path: `/photos/${randomUUID()}`, body: JPEG_BYTES }),
   'GET /photos/:id': async (_server, { owner }) => {
     const path = `/photos/${randomUUID()}`;
-    await owner.request('PUT', path, JPEG_BYTES);
+    await owner.sendRequest('PUT', path, JPEG_BYTES);
     return { path };
   },
 };

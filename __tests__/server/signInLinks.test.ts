@@ -22,13 +22,14 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
   const server = setUpServer(database, { mailer: { sendMail } });
 
   async function requestLink(email = `${randomUUID()}@example.com`) {
-    expect((await server.request('POST', '/auth/link', { email })).status).toBe(202);
+    expect((await server.sendRequest('POST', '/auth/link', { email })).status).toBe(202);
     const mail = await smtpListener.receiveMail();
     return { email, mail, ...parseSignInMail(mail) };
   }
-  const redeemToken = ({ linkToken }) => server.request('POST', '/auth/link/redeem', { linkToken });
+  const redeemToken = ({ linkToken }) =>
+    server.sendRequest('POST', '/auth/link/redeem', { linkToken });
   const redeemCode = ({ email, verificationCode }) =>
-    server.request('POST', '/auth/link/redeem', { email, verificationCode });
+    server.sendRequest('POST', '/auth/link/redeem', { email, verificationCode });
 
   function redeemWrongCodes(link, attemptCount) {
     const verificationCode = link.verificationCode === '000000' ? '000001' : '000000';
@@ -42,7 +43,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     return { ...session, ...createTestClient(server, session.token) };
   }
   const setPassword = (user) =>
-    user.request('PUT', '/account/password', { password: NEW_PASSWORD });
+    user.sendRequest('PUT', '/account/password', { password: NEW_PASSWORD });
 
   it('mails the link and the code as HTML and as plain text', async () => {
     const { email, mail, linkToken, verificationCode } = await requestLink();
@@ -59,14 +60,14 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
   it('serves a page that opens the app and redeems nothing', async () => {
     const link = await requestLink();
 
-    const page = await server.request('GET', `/sign-in-link?token=${link.linkToken}`);
+    const page = await server.sendRequest('GET', `/sign-in-link?token=${link.linkToken}`);
 
     expect(page.body).toContain(`href="throwline://sign-in-link?token=${link.linkToken}"`);
     expect((await redeemToken(link)).status).toBe(200);
   });
 
   it('does not put a malformed token into the page', async () => {
-    const page = await server.request('GET', '/sign-in-link?token=%22%3E%3Cb%3E');
+    const page = await server.sendRequest('GET', '/sign-in-link?token=%22%3E%3Cb%3E');
 
     expect(page).toEqual({ status: 400, body: expect.not.stringContaining('<b>') });
   });
@@ -75,7 +76,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     const user = await signInByLink();
 
     expect(user).toMatchObject({ teamId: null, isPasswordCleared: false });
-    expect((await user.request('GET', '/account')).body).toMatchObject({
+    expect((await user.sendRequest('GET', '/account')).body).toMatchObject({
       displayName: null,
       isCurrentPasswordRequired: false,
     });
@@ -84,7 +85,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
   it('names a member after the email address when the account has no name', async () => {
     const user = await signInByLink('hazel@example.com');
 
-    const { body } = await user.request('POST', '/teams', {
+    const { body } = await user.sendRequest('POST', '/teams', {
       name: 'Crew',
       currency: 'GBP',
       taxRatePct: 0,
@@ -156,17 +157,17 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     const email = 'rowan@example.com';
     for (let linkCount = 0; linkCount < 5; linkCount += 1) await requestLink(email);
 
-    expectError(await server.request('POST', '/auth/link', { email }), 429, 'rate_limited');
+    expectError(await server.sendRequest('POST', '/auth/link', { email }), 429, 'rate_limited');
   });
 
   it('clears the password and earlier sessions at the first link sign-in', async () => {
-    const { email, password, userId, teamId, request } = await signUpOwner(server);
+    const { email, password, userId, teamId, sendRequest } = await signUpOwner(server);
 
     expect(await signInByLink(email)).toMatchObject({ userId, teamId, isPasswordCleared: true });
 
-    expectError(await request('GET', '/account'), 401, 'unauthenticated');
+    expectError(await sendRequest('GET', '/account'), 401, 'unauthenticated');
     expectError(
-      await server.request('POST', '/auth/login', { email, password }),
+      await server.sendRequest('POST', '/auth/login', { email, password }),
       401,
       'invalid_credentials',
     );
@@ -178,7 +179,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
 
     await pruneExpiredData(server.database, server.getCurrentTime());
 
-    expect((await user.request('GET', '/account')).status).toBe(200);
+    expect((await user.sendRequest('GET', '/account')).status).toBe(200);
     expect((await redeemToken(link)).status).toBe(200);
   });
 
@@ -195,8 +196,8 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
       const credentials = { email: firstDevice.email, password: NEW_PASSWORD };
 
       expect(secondDevice.isPasswordCleared).toBe(false);
-      expect((await firstDevice.request('GET', '/account')).status).toBe(200);
-      expect((await server.request('POST', '/auth/login', credentials)).status).toBe(200);
+      expect((await firstDevice.sendRequest('GET', '/account')).status).toBe(200);
+      expect((await server.sendRequest('POST', '/auth/login', credentials)).status).toBe(200);
     });
 
     it('may set the password once without the current one', async () => {

@@ -14,7 +14,7 @@ const buildClientMutations = (length) =>
   Array.from({ length }, () => buildClientMutation({ id: randomUUID() }));
 const buildInvoiceMutation = (fields = {}) => buildMutation('saveInvoice', buildInvoice(fields));
 const pullPage = async (user, since = 0) =>
-  (await user.request('GET', `/sync?since=${since}`)).body;
+  (await user.sendRequest('GET', `/sync?since=${since}`)).body;
 
 describe.each(DATABASE_TYPES)('sync on %s', (database) => {
   const server = setUpServer(database);

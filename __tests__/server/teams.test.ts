@@ -7,11 +7,11 @@ import { buildJobMutations, buildMutation } from './mutationBuilders';
 const TEAM_FIELDS = { name: 'Oak Crew', currency: 'GBP', taxRatePct: 8.875 };
 
 const createTeam = (user, fields = {}) =>
-  user.request('POST', '/teams', { ...TEAM_FIELDS, ...fields });
-const joinTeam = (user, inviteCode) => user.request('POST', '/teams/join', { inviteCode });
-const removeMember = (actor, { memberId }) => actor.request('DELETE', `/members/${memberId}`);
+  user.sendRequest('POST', '/teams', { ...TEAM_FIELDS, ...fields });
+const joinTeam = (user, inviteCode) => user.sendRequest('POST', '/teams/join', { inviteCode });
+const removeMember = (actor, { memberId }) => actor.sendRequest('DELETE', `/members/${memberId}`);
 const transferOwnership = (actor, { memberId }) =>
-  actor.request('PUT', '/teams/owner', { memberId });
+  actor.sendRequest('PUT', '/teams/owner', { memberId });
 
 describe.each(DATABASE_TYPES)('teams on %s', (database) => {
   const server = setUpServer(database);
@@ -89,7 +89,7 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
     it('replaces the invite code', async () => {
       const user = await signUpUser(server);
 
-      const { body } = await owner.request('POST', '/teams/invite-code');
+      const { body } = await owner.sendRequest('POST', '/teams/invite-code');
 
       expectError(await joinTeam(user, owner.inviteCode), 400, 'invalid_invite_code');
       expect((await joinTeam(user, body.inviteCode)).status).toBe(200);
@@ -98,7 +98,7 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
     it('swaps the roles when ownership is transferred', async () => {
       expect((await transferOwnership(owner, member)).status).toBe(204);
 
-      expect((await owner.request('GET', '/sync')).body.role).toBe('member');
+      expect((await owner.sendRequest('GET', '/sync')).body.role).toBe('member');
       expect((await member.pullRecords()).team.get(owner.teamId)).toMatchObject({
         ownerId: member.memberId,
         inviteCode: owner.inviteCode,
@@ -137,7 +137,7 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
         displayName: 'Tommy',
         userId: null,
       });
-      expect((await member.request('GET', '/account')).body).toMatchObject({
+      expect((await member.sendRequest('GET', '/account')).body).toMatchObject({
         displayName: 'Tommy',
         teamId: null,
       });
@@ -181,7 +181,7 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
     it('accepts the team of the session', async () => {
       const headers = { [TEAM_ID_HEADER]: owner.teamId };
 
-      expect((await owner.request('GET', '/sync', undefined, { headers })).status).toBe(200);
+      expect((await owner.sendRequest('GET', '/sync', undefined, { headers })).status).toBe(200);
     });
 
     it.each([
@@ -195,7 +195,11 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
     ])('makes %s %s refuse another team', async (method, path) => {
       const headers = { [TEAM_ID_HEADER]: otherOwner.teamId };
 
-      expectError(await owner.request(method, path, undefined, { headers }), 403, 'not_a_member');
+      expectError(
+        await owner.sendRequest(method, path, undefined, { headers }),
+        403,
+        'not_a_member',
+      );
     });
   });
 });

@@ -2,7 +2,7 @@ import { signUpTeamWithJob } from '../helpers/jobTeam';
 import { buildGearItem, buildInspection, buildTask, GEAR_ID } from '../helpers/recordBuilders';
 import { signUpMember, signUpUser } from '../helpers/testAccounts';
 import { startDevice } from '../helpers/testDevice';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 import { waitUntil } from '../helpers/waitUntil';
 import { listLostRecords, takeBackup } from './backups';
 
@@ -10,21 +10,17 @@ const SAVE_TASK = { type: 'saveTask', payload: buildTask({ title: 'Book the chip
 const LOST_TASK = expect.objectContaining({ title: 'Book the chipper' });
 const NEW_TEAM = { name: 'Elm Tree Care', currency: 'GBP', taxRatePct: 20 };
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   ({ owner, member } = await signUpTeamWithJob(server));
   await owner.pushMutations({ type: 'saveGearItem', payload: buildGearItem() });
 });
 
-async function logIn({ request, email, password }) {
-  return (await request('POST', '/auth/login', { email, password })).body;
+async function logIn({ sendRequest, email, password }) {
+  return (await sendRequest('POST', '/auth/login', { email, password })).body;
 }
 
 async function startDeviceWithQueuedFailure(account) {
@@ -57,7 +53,7 @@ describe('a membership that the backup lacks', () => {
   let user;
   let device;
 
-  const joinTeam = () => user.request('POST', '/teams/join', { inviteCode: owner.inviteCode });
+  const joinTeam = () => user.sendRequest('POST', '/teams/join', { inviteCode: owner.inviteCode });
 
   function failNextAccountRequest() {
     const { apiClient } = device.services;
@@ -94,7 +90,7 @@ describe('a membership that the backup lacks', () => {
 
   it('lists the records when the user signs in with another team', async () => {
     await device.getSessionState().signOut();
-    await user.request('POST', '/teams', NEW_TEAM);
+    await user.sendRequest('POST', '/teams', NEW_TEAM);
     device.setConnected(true);
 
     await device.signIn(await logIn(user));
@@ -147,7 +143,7 @@ describe('a membership that the backup lacks', () => {
 it('lists the records of a team that the backup lacks', async () => {
   const user = await signUpUser(server);
   const restoreBackup = takeBackup(server);
-  await user.request('POST', '/teams', NEW_TEAM);
+  await user.sendRequest('POST', '/teams', NEW_TEAM);
   const device = await startDevice(server, await logIn(user));
   restoreBackup();
 

@@ -8,18 +8,14 @@ import {
   JOB_ID,
 } from '../helpers/recordBuilders';
 import { startDevice } from '../helpers/testDevice';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   ({ owner, member } = await signUpTeamWithJob(server));
 });
@@ -56,7 +52,7 @@ it('uploads a photo that was taken without signal before a restart', async () =>
   device.setConnected(true);
   await device.syncNow();
 
-  expect((await member.request('GET', `/photos/${photoId}`)).status).toBe(200);
+  expect((await member.sendRequest('GET', `/photos/${photoId}`)).status).toBe(200);
 });
 
 it('keeps syncing records while an upload fails', async () => {

@@ -8,16 +8,12 @@ import {
   JOB_ID,
 } from '../helpers/recordBuilders';
 import { startDevice } from '../helpers/testDevice';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   ({ owner, member } = await signUpTeamWithJob(server));
 });
@@ -201,7 +197,7 @@ describe('role change', () => {
   ])('%s the quoted amount', async (_description, getAccount, quotedAmount) => {
     const device = await startDevice(server, getAccount());
 
-    await owner.request('PUT', '/teams/owner', { memberId: member.memberId });
+    await owner.sendRequest('PUT', '/teams/owner', { memberId: member.memberId });
     await device.syncNow();
 
     expect(device.listRecords('job')).toMatchObject([{ quotedAmount }]);

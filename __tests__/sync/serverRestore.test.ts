@@ -113,7 +113,7 @@ describe('records', () => {
 
     await device.syncNow();
 
-    expect(await owner.request('GET', `/photos/${photoId}`)).toMatchObject({ status: 200 });
+    expect(await owner.sendRequest('GET', `/photos/${photoId}`)).toMatchObject({ status: 200 });
   });
 });
 

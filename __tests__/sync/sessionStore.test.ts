@@ -2,19 +2,15 @@ import { signUpTeamWithJob } from '../helpers/jobTeam';
 import { JOB_ID } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
 import { startDevice } from '../helpers/testDevice';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 import { waitUntil } from '../helpers/waitUntil';
 
 const START_ASSESSMENT = { type: 'startAssessment', payload: { jobId: JOB_ID } };
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   ({ owner, member } = await signUpTeamWithJob(server));
 });
@@ -27,18 +23,18 @@ async function startDeviceWithUnsentEdit() {
 }
 
 async function expireSession(device) {
-  await member.request('POST', '/auth/logout');
+  await member.sendRequest('POST', '/auth/logout');
   device.setConnected(true);
   await waitUntil(() => device.getSessionState().activeSession === null);
 }
 
 async function logInMember() {
   const { email, password } = member;
-  return (await member.request('POST', '/auth/login', { email, password })).body;
+  return (await member.sendRequest('POST', '/auth/login', { email, password })).body;
 }
 
 async function removeMemberAndReconnect(device) {
-  await owner.request('DELETE', `/members/${member.memberId}`);
+  await owner.sendRequest('DELETE', `/members/${member.memberId}`);
   device.setConnected(true);
   await waitUntil(() => device.getSessionState().activeSession.workspace === null);
 }
@@ -66,7 +62,7 @@ describe('after a 401', () => {
   it('lists the queue as not saved when the user returns without a team', async () => {
     const device = await startDeviceWithUnsentEdit();
     await expireSession(device);
-    await owner.request('DELETE', `/members/${member.memberId}`);
+    await owner.sendRequest('DELETE', `/members/${member.memberId}`);
 
     await device.signIn(await logInMember());
 
@@ -96,9 +92,9 @@ describe('after removal from the team', () => {
 
   it('sends nothing to a team that the user joined on another phone', async () => {
     const device = await startDeviceWithUnsentEdit();
-    await owner.request('DELETE', `/members/${member.memberId}`);
+    await owner.sendRequest('DELETE', `/members/${member.memberId}`);
     const { inviteCode } = await signUpOwner(server);
-    await member.request('POST', '/teams/join', { inviteCode });
+    await member.sendRequest('POST', '/teams/join', { inviteCode });
 
     device.setConnected(true);
     await waitUntil(() => device.listUnsavedEntries().length > 0);

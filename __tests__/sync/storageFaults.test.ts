@@ -8,7 +8,7 @@ import {
   JOB_ID,
 } from '../helpers/recordBuilders';
 import { startDevice } from '../helpers/testDevice';
-import { createTestServer } from '../helpers/testServer';
+import { setUpTestServer } from '../helpers/testServer';
 
 const SAVE_TASK = { type: 'saveTask', payload: buildTask() };
 const START_ASSESSMENT = { type: 'startAssessment', payload: { jobId: JOB_ID } };
@@ -17,16 +17,12 @@ const SIGN_ASSESSMENT = {
   payload: { id: ASSESSMENT_ID, signedAt: CREATION_TIME, hazards: [] },
 };
 
-let server;
+const server = setUpTestServer();
 let owner;
 let member;
 let device;
 let storage;
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   ({ owner, member } = await signUpTeamWithJob(server));
   device = await startDevice(server, owner);
@@ -71,9 +67,9 @@ describe('full storage', () => {
   });
 
   it('stores every record again after a full download failed to replace them', async () => {
-    await owner.request('PUT', '/teams/owner', { memberId: member.memberId });
+    await owner.sendRequest('PUT', '/teams/owner', { memberId: member.memberId });
     await syncWithWriteLimit(5);
-    await member.request('PUT', '/teams/owner', { memberId: owner.memberId });
+    await member.sendRequest('PUT', '/teams/owner', { memberId: owner.memberId });
 
     await syncOnce();
     await device.restartApp();
@@ -85,10 +81,10 @@ describe('full storage', () => {
 describe('a kill between listing a rejected mutation and dequeuing it', () => {
   it('leaves no entry when the server then accepts the mutation', async () => {
     await device.enqueueMutations(SAVE_TASK);
-    await owner.request('PUT', '/teams/owner', { memberId: member.memberId });
+    await owner.sendRequest('PUT', '/teams/owner', { memberId: member.memberId });
     await syncWithWriteLimit(1);
     await device.restartApp();
-    await member.request('PUT', '/teams/owner', { memberId: owner.memberId });
+    await member.sendRequest('PUT', '/teams/owner', { memberId: owner.memberId });
 
     await syncOnce();
 

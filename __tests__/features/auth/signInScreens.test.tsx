@@ -34,7 +34,7 @@ beforeEach(async () => {
 });
 
 async function requestLinkUrl(email) {
-  await createTestClient(server).request('POST', '/auth/link', { email });
+  await createTestClient(server).sendRequest('POST', '/auth/link', { email });
   return `/sign-in-link?token=${server.sentMails.at(-1).linkToken}`;
 }
 
@@ -61,9 +61,9 @@ describe('sign-in', () => {
   it('prefills the email after a session expires, and then sends the unsent change', async () => {
     const app = await renderWithUnsentChange(server, owner);
     const expiredSession = owner;
-    const login = await owner.request('POST', '/auth/login', owner);
+    const login = await owner.sendRequest('POST', '/auth/login', owner);
     owner = { ...owner, ...createTestClient(server, login.body.token) };
-    await expiredSession.request('POST', '/auth/logout');
+    await expiredSession.sendRequest('POST', '/auth/logout');
     await app.setConnected(true);
     await expectText(/unsent changes are kept/);
 
@@ -100,7 +100,10 @@ describe('sign-in link', () => {
     await pressButton('Save password');
 
     await expectHomeScreen();
-    const login = await owner.request('POST', '/auth/login', { ...owner, password: NEW_PASSWORD });
+    const login = await owner.sendRequest('POST', '/auth/login', {
+      ...owner,
+      password: NEW_PASSWORD,
+    });
     expect(login.status).toBe(200);
   });
 
@@ -178,7 +181,7 @@ describe('team setup', () => {
   it('leads a removed member to their unsent work', async () => {
     const member = await signUpMember(server, owner);
     const app = await renderWithUnsentChange(server, member);
-    await owner.request('DELETE', `/members/${member.memberId}`);
+    await owner.sendRequest('DELETE', `/members/${member.memberId}`);
     await app.setConnected(true);
 
     await pressButtons('See what wasn’t saved', 'Share');

@@ -172,8 +172,11 @@ describe('reminders', () => {
   });
 
   it.each([
-    ['the session ends', (member) => member.request('POST', '/auth/logout')],
-    ['the member is removed', (member) => owner.request('DELETE', `/members/${member.memberId}`)],
+    ['the session ends', (member) => member.sendRequest('POST', '/auth/logout')],
+    [
+      'the member is removed',
+      (member) => owner.sendRequest('DELETE', `/members/${member.memberId}`),
+    ],
   ])('cancels every notification when %s', async (_, revokeAccess) => {
     const member = await signUpMember(server, owner);
     services.notificationScheduler.setPermissionStatus('granted');

@@ -141,7 +141,7 @@ describe('account', () => {
     );
 
     await expectText('Your account has been deleted');
-    expect((await owner.request('POST', '/auth/login', owner)).status).toBe(401);
+    expect((await owner.sendRequest('POST', '/auth/login', owner)).status).toBe(401);
     expect((await services.keyValueStorage.listKeys()).join()).not.toContain(owner.userId);
   });
 
@@ -195,7 +195,7 @@ describe('account', () => {
 
   it('returns to Sign in when a password change gets a 401', async () => {
     await renderPasswordForm(owner.password);
-    await owner.request('POST', '/auth/logout');
+    await owner.sendRequest('POST', '/auth/logout');
 
     await pressButton('Save password');
 
