@@ -23,11 +23,11 @@ export function formatColumnName(field: string): string {
   return `"${toSnakeCase(field)}"`;
 }
 
-function formatJsonEntry(field: string, column: PgColumn): string {
+function formatOutputColumn(field: string, column: PgColumn): string {
   const columnName = formatColumnName(field);
   return is(column, PgTimestampString)
-    ? `'${field}', to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : `'${field}', ${columnName}`;
+    ? `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
+    : `${columnName} as "${field}"`;
 }
 
 function buildFragments(entity: EntityName): RecordSqlFragments {
@@ -40,11 +40,11 @@ function buildFragments(entity: EntityName): RecordSqlFragments {
     return columns.map(([field, column]) => formatColumn(field, column)).join(', ');
   }
 
-  const teamIdEntry = hasTeamIdField ? `'teamId', team_id, ` : '';
+  const teamIdColumn = hasTeamIdField ? 'team_id as "teamId", ' : '';
   return {
     entity,
     tableName: getTableName(table),
-    recordJson: `json_build_object(${teamIdEntry}${formatColumns(formatJsonEntry)})`,
+    recordJson: `(select row_to_json(fields) from (select ${teamIdColumn}${formatColumns(formatOutputColumn)}) as fields)`,
     columnNames: formatColumns(formatColumnName),
     fieldDefinitions: formatColumns((field, column) => `"${field}" ${column.getSQLType()}`),
     assignments: formatColumns(
