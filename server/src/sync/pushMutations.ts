@@ -4,11 +4,15 @@ import {
   listParentQueries,
 } from '../../../src/domain/mutations/recordQueries';
 import type { RecordChange } from '../../../src/domain/records/entities';
-import { applyChanges, getRecordKey } from '../../../src/domain/recordSet';
+import { applyChanges, createEmptyRecordSet, getRecordKey } from '../../../src/domain/recordSet';
 import type { Repositories } from '../database';
 import { listPhotoIds } from '../photos/photoReferences';
 import type { ServerContext } from '../serverContext';
-import { lockTeamAsMember, saveTeamChanges } from '../teams/lockedTeam';
+import {
+  listMembershipFilters,
+  requireLockedMembership,
+  saveTeamChanges,
+} from '../teams/lockedTeam';
 import type { Membership } from '../teams/teamRepository';
 import {
   parseNewMutations,
@@ -29,7 +33,10 @@ async function loadMutationRecords(
   mutations: ParsedMutation[],
 ): Promise<RecordChange[]> {
   const queries = mutations.flatMap(({ mutation }) => listMutationQueries(mutation));
-  const loadedRecords = await records.loadRecords(teamId, queries);
+  const loadedRecords = await records.loadRecords(teamId, [
+    ...listMembershipFilters(teamId),
+    ...queries,
+  ]);
 
   const loadedKeys = new Set(loadedRecords.map(({ entity, id }) => getRecordKey(entity, id)));
   const parentQueries = loadedRecords
@@ -48,14 +55,16 @@ export function pushMutations(
   const mutationIds = mutations.map(({ id }) => id);
 
   return database.runTransaction(async (transaction) => {
-    const lockedTeam = await lockTeamAsMember(transaction, membership);
+    const counters = await transaction.teams.lockTeam(teamId);
     const retriedIds = await transaction.records.listAppliedMutationIds(teamId, mutationIds);
     const parseResult = parseNewMutations(mutations, retriedIds);
     const storedRecords = await loadMutationRecords(transaction, teamId, parseResult.mutations);
+    const records = applyChanges(createEmptyRecordSet(), storedRecords);
+    const lockedTeam = requireLockedMembership(membership, counters, records);
 
     const currentTime = getCurrentTime();
     const { appliedIds, changes, rejection } = runMutations(
-      applyChanges(lockedTeam.records, storedRecords),
+      records,
       parseResult.mutations,
       membership.id,
       currentTime.toISOString(),

@@ -12,8 +12,17 @@ import type { Membership, TeamCounters } from './teamRepository';
 export interface LockedTeam {
   team: Team;
   counters: TeamCounters;
-  /** The team record and every member. */
+  /** Includes the team record and every member. */
   records: RecordSet;
+}
+
+function listTeamFilters(teamId: string, entities: EntityName[]): RecordFilter[] {
+  return entities.map((entity) => ({ entity, field: 'teamId', value: teamId }));
+}
+
+/** Selects the team record and every member. */
+export function listMembershipFilters(teamId: string): RecordFilter[] {
+  return listTeamFilters(teamId, ['team', 'member']);
 }
 
 export async function loadAllRecords(
@@ -21,12 +30,7 @@ export async function loadAllRecords(
   teamId: string,
   entities: EntityName[],
 ): Promise<RecordSet> {
-  const filters = entities.map((entity): RecordFilter => ({
-    entity,
-    field: 'teamId',
-    value: teamId,
-  }));
-  const changes = await repositories.records.loadRecords(teamId, filters);
+  const changes = await repositories.records.loadRecords(teamId, listTeamFilters(teamId, entities));
   return applyChanges(createEmptyRecordSet(), changes);
 }
 
@@ -40,17 +44,26 @@ export async function lockAndLoadTeam(
   return { team: requireRecord(records, 'team', teamId), counters, records };
 }
 
-/** Reads the acting member again under the lock, because `membership` predates it. */
+/** Checks `membership`, which predates the lock, against what was read under the lock. */
+export function requireLockedMembership(
+  membership: Membership,
+  counters: TeamCounters | undefined,
+  records: RecordSet,
+): LockedTeam & { actor: Member } {
+  const actor = records.member.get(membership.id);
+  if (counters === undefined || actor?.removedAt !== null) {
+    throw new RuleError('not_a_member', `member ${membership.id} is no longer in the team`);
+  }
+  return { team: requireRecord(records, 'team', membership.teamId), counters, records, actor };
+}
+
 export async function lockTeamAsMember(
   transaction: Repositories,
   membership: Membership,
 ): Promise<LockedTeam & { actor: Member }> {
-  const lockedTeam = await lockAndLoadTeam(transaction, membership.teamId);
-  const actor = lockedTeam?.records.member.get(membership.id);
-  if (lockedTeam === undefined || actor?.removedAt !== null) {
-    throw new RuleError('not_a_member', `member ${membership.id} is no longer in the team`);
-  }
-  return { ...lockedTeam, actor };
+  const counters = await transaction.teams.lockTeam(membership.teamId);
+  const records = await loadAllRecords(transaction, membership.teamId, ['team', 'member']);
+  return requireLockedMembership(membership, counters, records);
 }
 
 export function saveTeamChanges(
