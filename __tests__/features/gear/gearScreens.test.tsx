@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { expectServerEntries, seedFailure, seedGear } from '../../helpers/gearRecords';
-import { GEAR_ID } from '../../helpers/recordBuilders';
+import { buildGearItem, GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -70,6 +70,21 @@ describe('gear register', () => {
     await pressButton('More actions');
 
     expect(screen.queryByText(/(Edit|Retire|Delete) gear|Add another/)).not.toBeOnTheScreen();
+  });
+
+  it('keeps a typed service under Not saved when another phone deletes the item', async () => {
+    const payload = buildGearItem({ id: randomUUID() });
+    await owner.pushMutations({ type: 'saveGearItem', payload });
+    const app = await renderApp({ server, account: owner, url: `/gear/${payload.id}` });
+    await pressButtons('More actions', 'Log a service');
+    await fillField('What was done', 'Washed');
+    await owner.pushMutations({ type: 'deleteGearItem', payload });
+    await app.resumeApp();
+    await screen.findByText('This gear is gone', { includeHiddenElements: true });
+
+    await pressButton('Save service');
+
+    expect(await screen.findByText('1 change not saved')).toBeOnTheScreen();
   });
 
   it('lets a member log a service', async () => {

@@ -50,6 +50,21 @@ describe('site photos', () => {
     await waitFor(() => expect(screen.queryAllByText('Waiting to upload').length).toBe(0));
   });
 
+  it('keeps a typed caption under Not saved when another phone deletes the photo', async () => {
+    const sitePhoto = buildSitePhoto();
+    await seedRecords(owner, 'saveSitePhoto', sitePhoto);
+    const app = await openApp(getViewerUrl(sitePhoto));
+    await pressButton('Add caption');
+    await fillField('Caption', 'Cavity at 4 m');
+    await owner.pushMutations({ type: 'deleteSitePhoto', payload: sitePhoto });
+    await app.resumeApp();
+    await screen.findByText('This photo is gone', { includeHiddenElements: true });
+
+    await pressButton('Save caption');
+
+    expect(await screen.findByText('1 change not saved')).toBeOnTheScreen();
+  });
+
   it('links to Settings when camera permission is denied', async () => {
     services.photoPicker.setNextResult({ kind: 'denied' });
     await openApp(JOB_URL);

@@ -24,7 +24,12 @@ import { InspectionSchedule, ServiceSchedule } from './GearSchedule';
 import { ServiceSheet } from './ServiceSheet';
 import { useGearEntry } from './useGearEntry';
 
-function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
+interface GearDetailProps {
+  gearItem: GearItem;
+  onLogService: () => void;
+}
+
+function GearDetail({ gearItem, onLogService }: GearDetailProps): ReactNode {
   const { id } = gearItem;
   const entry = useGearEntry(gearItem);
   const inspections = sortNewestFirst(useRecordsWhere('gearInspection', 'gearId', id));
@@ -34,7 +39,6 @@ function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
     'descending',
   );
   const refreshControl = useSyncRefreshControl();
-  const [isLoggingService, setIsLoggingService] = useState(false);
 
   const fullInspections = inspections.filter(({ kind }) => kind !== 'pre_use');
   const preUseChecks = inspections.filter(({ kind }) => kind === 'pre_use');
@@ -42,15 +46,11 @@ function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
   const [lastInspection] = fullInspections;
   const isMonitored = lastInspection?.result === 'monitor' && !isOutOfUse(entry);
 
-  function openServiceSheet(): void {
-    setIsLoggingService(true);
-  }
-
   const menu = (
     <GearMenu
       gearItem={gearItem}
       hasInspections={inspections.length > 0}
-      onLogService={openServiceSheet}
+      onLogService={onLogService}
     />
   );
   const footer = entry.status !== 'retired' && (
@@ -72,7 +72,7 @@ function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
           message={lastInspection.notes || 'Its last inspection result was Monitor.'}
         />
       )}
-      <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={openServiceSheet} />
+      <ServiceSchedule entry={entry} lastDate={services[0]?.date} onLogService={onLogService} />
       <GearDetails gearItem={gearItem} />
     </>
   );
@@ -97,7 +97,6 @@ function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
           />
         }
       />
-      {isLoggingService && <ServiceSheet gearId={id} onClose={() => setIsLoggingService(false)} />}
     </Screen>
   );
 }
@@ -105,5 +104,17 @@ function GearDetail({ gearItem }: { gearItem: GearItem }): ReactNode {
 export function GearDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const gearItem = useRecord('gearItem', id);
-  return gearItem ? <GearDetail gearItem={gearItem} /> : <DeletedRecordScreen title="Gear" />;
+  const [isLoggingService, setIsLoggingService] = useState(false);
+
+  // The sheet is outside `GearDetail`, so it keeps its input when another phone deletes the item.
+  return (
+    <>
+      {gearItem ? (
+        <GearDetail gearItem={gearItem} onLogService={() => setIsLoggingService(true)} />
+      ) : (
+        <DeletedRecordScreen title="Gear" />
+      )}
+      {isLoggingService && <ServiceSheet gearId={id} onClose={() => setIsLoggingService(false)} />}
+    </>
+  );
 }

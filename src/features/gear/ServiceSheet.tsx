@@ -6,8 +6,8 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
 import { useRecordId } from '../../components/form/useRecordId';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { showToast } from '../../components/overlays/toast';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { createRequiredSchema } from '../../core/formSchemas';
 import { gearServiceFields, type GearService } from '../../domain/records/gear';
 import { useCurrentDate } from '../../stores/clockStore';
@@ -22,7 +22,7 @@ interface ServiceSheetProps {
 export function ServiceSheet({ gearId, onClose }: ServiceSheetProps): ReactNode {
   const id = useRecordId();
   const currentDate = useCurrentDate();
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   const schema = v.object({
     date: createPastDateSchema(currentDate),
     servicedBy: createRequiredSchema(gearServiceFields.servicedBy, 'Enter a person or a workshop'),
@@ -35,11 +35,9 @@ export function ServiceSheet({ gearId, onClose }: ServiceSheetProps): ReactNode 
   });
   const { control } = form;
 
-  async function saveService(values: Omit<GearService, 'id' | 'gearId'>): Promise<boolean> {
+  function saveService(values: Omit<GearService, 'id' | 'gearId'>): Promise<boolean> {
     const payload = { id, gearId, ...values };
-    const isSaved = await enqueueMutations([{ type: 'addGearService', payload }]);
-    if (isSaved) showToast('Service logged');
-    return isSaved;
+    return saveInput([{ type: 'addGearService', payload }], () => showToast('Service logged'));
   }
 
   return (

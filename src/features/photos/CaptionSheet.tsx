@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
-import { useEnqueueMutations } from '../../components/useEnqueueMutations';
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { sitePhotoFields, type SitePhoto } from '../../domain/records/job';
 
 const captionFormSchema = v.object({ caption: sitePhotoFields.caption });
@@ -19,13 +19,13 @@ export function CaptionSheet({
   onClose,
 }: CaptionSheetProps): ReactNode {
   const form = useAppForm(captionFormSchema, { caption });
-  const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput();
   return (
     <FormSheet
       title="What does this show?"
       form={form}
       saveLabel="Save caption"
-      onSave={(values) => enqueueMutations([{ type: 'saveSitePhoto', payload: { id, ...values } }])}
+      onSave={(values) => saveInput([{ type: 'saveSitePhoto', payload: { id, ...values } }])}
       onClose={onClose}
     >
       <TextField

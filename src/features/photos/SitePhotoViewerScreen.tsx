@@ -37,12 +37,15 @@ function SitePhotoDetails({ sitePhoto }: { sitePhoto: SitePhoto }): ReactNode {
   );
 }
 
-export function SitePhotoViewerScreen(): ReactNode {
+function SitePhotoViewer({
+  onEditCaption,
+}: {
+  onEditCaption: (photo: SitePhoto) => void;
+}): ReactNode {
   const params = useLocalSearchParams<{ jobId: string; id: string }>();
   const member = useCurrentMember();
   const sitePhotos = useSitePhotos(params.jobId);
   const [visibleId, setVisibleId] = useState(params.id);
-  const [isEditingCaption, setIsEditingCaption] = useState(false);
 
   const pageIndex = sitePhotos.findIndex(({ id }) => id === visibleId);
   const sitePhoto = sitePhotos[pageIndex];
@@ -61,7 +64,7 @@ export function SitePhotoViewerScreen(): ReactNode {
     <Button
       label={sitePhoto.caption === '' ? 'Add caption' : 'Edit caption'}
       glyph={Pencil}
-      onPress={() => setIsEditingCaption(true)}
+      onPress={() => onEditCaption(sitePhoto)}
     />
   );
 
@@ -81,10 +84,18 @@ export function SitePhotoViewerScreen(): ReactNode {
         onPageChange={setVisibleId}
       />
       <SitePhotoDetails sitePhoto={sitePhoto} />
-      {isEditingCaption && (
-        <CaptionSheet sitePhoto={sitePhoto} onClose={() => setIsEditingCaption(false)} />
-      )}
     </Screen>
+  );
+}
+
+export function SitePhotoViewerScreen(): ReactNode {
+  // Held here, so that the sheet keeps its input when another phone deletes the photo.
+  const [editedPhoto, setEditedPhoto] = useState<SitePhoto | null>(null);
+  return (
+    <>
+      <SitePhotoViewer onEditCaption={setEditedPhoto} />
+      {editedPhoto && <CaptionSheet sitePhoto={editedPhoto} onClose={() => setEditedPhoto(null)} />}
+    </>
   );
 }
 
