@@ -9,7 +9,7 @@ export interface FakeClock extends Clock {
   setCurrentTime: (time: Date | string) => void;
 }
 
-/** Returns a clock that runs on from `startTime`, by default the system time. */
+/** Returns a clock that advances from `startTime`, by default the system time. */
 export function createFakeClock(startTime?: IsoInstant): FakeClock {
   const offsetMs = startTime === undefined ? 0 : Date.parse(startTime) - Date.now();
   let frozenTime: Date | null = null;

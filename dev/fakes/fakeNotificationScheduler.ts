@@ -13,8 +13,7 @@ const MAX_PENDING_NOTIFICATION_COUNT = 64;
 export interface FakeNotificationScheduler extends NotificationScheduler {
   /** The pending notifications, soonest first. */
   getScheduledNotifications: () => ScheduledNotification[];
-  getPermissionRequestCount: () => number;
-  /** Acts as the system settings do. The initial status is `undetermined`. */
+  /** Simulates a change in the system settings. The initial status is `undetermined`. */
   setPermissionStatus: (status: PermissionStatus) => void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
   setPermissionAnswer: (answer: 'granted' | 'denied') => void;
@@ -28,7 +27,6 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
   let notifications: ScheduledNotification[] = [];
   let permissionStatus: PermissionStatus = 'undetermined';
   let permissionAnswer: PermissionStatus = 'granted';
-  let permissionRequestCount = 0;
   let launchTarget: NotificationTarget | null = null;
 
   function isPending({ triggerAt }: ScheduledNotification): boolean {
@@ -38,7 +36,6 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
   return {
     getPermissionStatus: async () => permissionStatus,
     async requestPermission() {
-      permissionRequestCount += 1;
       if (permissionStatus === 'undetermined') permissionStatus = permissionAnswer;
       return permissionStatus;
     },
@@ -63,7 +60,6 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
     openExactAlarmSettings: null,
 
     getScheduledNotifications: () => notifications.filter(isPending),
-    getPermissionRequestCount: () => permissionRequestCount,
     setPermissionStatus(status) {
       permissionStatus = status;
     },

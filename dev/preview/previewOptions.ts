@@ -4,7 +4,7 @@ import type { PermissionStatus } from '../../src/services/deviceServices';
 
 export interface PreviewOptions {
   apiUrl?: string;
-  /** The device's time when the page loads. The clock runs on from it. */
+  /** The device's time when the page loads. The clock advances from it. */
   startTime?: IsoInstant;
   locale?: Partial<LocaleSettings>;
   /** Starts disconnected from the API although the page itself loads. */
