@@ -38,10 +38,15 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       expect(response.body.error.message).toMatch(/^password/);
     });
 
-    it('stores the password as an Argon2id hash and does not store the token', async () => {
-      const { email, token } = await signUpUser(server);
+    it('stores the password as an Argon2id hash', async () => {
+      const { email } = await signUpUser(server);
 
       expect((await server.database.users.findUser(email)).passwordHash).toMatch(/^\$argon2id\$/);
+    });
+
+    it('does not store the session token in plain text', async () => {
+      const { token } = await signUpUser(server);
+
       expect(await server.database.sessions.findCaller(token)).toBeUndefined();
     });
 
@@ -81,7 +86,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
   });
 
   describe('sessions', () => {
-    it('ends only the session that logs out', async () => {
+    it('revokes only the session that logs out', async () => {
       const user = await signUpUser(server);
       const otherDevice = createTestClient(server, (await logIn(user)).body.token);
 
@@ -136,7 +141,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       expect((await logIn({ ...user, password })).status).toBe(200);
     });
 
-    it('ends the other sessions', async () => {
+    it('revokes the other sessions', async () => {
       const user = await signUpUser(server);
       const otherDevice = createTestClient(server, (await logIn(user)).body.token);
 
@@ -159,7 +164,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
   });
 
   describe('deleting the account', () => {
-    it('ends its sessions and frees its email', async () => {
+    it('revokes its sessions and frees its email', async () => {
       const user = await signUpUser(server);
 
       expect((await user.sendRequest('DELETE', '/account')).status).toBe(204);
@@ -179,7 +184,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
       expect(await server.database.teams.lockTeam(owner.teamId)).toBeUndefined();
     });
 
-    it('refuses an owner with members until ownership is transferred', async () => {
+    it('rejects an owner with members until ownership is transferred', async () => {
       const owner = await signUpOwner(server);
       const { memberId } = await signUpMember(server, owner);
 

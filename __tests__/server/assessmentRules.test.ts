@@ -47,7 +47,7 @@ describe.each(DATABASE_TYPES)('assessment rules on %s', (database) => {
     expectError(await owner.tryPushMutations(mutation), 409, 'assessment_not_signed');
   });
 
-  it('refuses to sign a hazard that scores 10 without controls', async () => {
+  it('rejects a signature with a hazard that scores 10 without controls', async () => {
     const mutation = buildSignMutation([{ ...hazard, likelihood: 2, severity: 5 }]);
 
     expectError(await owner.tryPushMutations(mutation), 409, 'controls_required');

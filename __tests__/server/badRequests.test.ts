@@ -162,7 +162,7 @@ describe('bad requests on PostgreSQL', () => {
       for (const value of GENERAL_VALUES) {
         const body = JSON.stringify(replaceField(request.body, path, value));
         const status = await expectNoServerError({ ...request, body });
-        // A success uses up the email address, link or mutation id of the sample.
+        // A success consumes the email address, link or mutation id of the sample.
         if (status < 300) request = await createSampleRequest(route, server, actors);
       }
     }

@@ -77,15 +77,19 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
       expect((await startWork()).status).toBe(200);
     });
 
-    it('does not let a stale form undo a status change or a completed task', async () => {
+    it('does not let a stale form undo a completed task', async () => {
       const task = buildTask();
       await pushMutation('saveTask', task);
       await pushMutation('setTaskDone', { id: task.id, done: true });
 
       await pushMutation('saveTask', task);
-      await pushMutation('saveJob', buildJob({ status: 'enquiry', title: 'Fell' }));
 
       expect(await pullRecord('task', task.id)).toMatchObject({ done: true });
+    });
+
+    it('does not let a stale form undo a status change', async () => {
+      await pushMutation('saveJob', buildJob({ status: 'enquiry', title: 'Fell' }));
+
       expect(await pullRecord('job', JOB_ID)).toMatchObject({ status: 'scheduled', title: 'Fell' });
     });
 
@@ -151,13 +155,16 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
       ]);
     });
 
-    it('keeps earlier and later invoices without a job, and they keep the client in use', async () => {
+    it('keeps earlier and later invoices without a job', async () => {
       await pushMutation('saveInvoice', buildInvoice());
 
       expect([...(await owner.pullRecords()).invoice.values()]).toMatchObject([
         { jobId: null },
         { jobId: null },
       ]);
+    });
+
+    it('leaves its client in use by its invoice', async () => {
       expectError(await tryPushMutation('deleteClient', { id: CLIENT_ID }), 409, 'client_in_use');
     });
 
@@ -225,7 +232,7 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
       expect([gearItem.size, gearService.size]).toEqual([0, 0]);
     });
 
-    it('neither overwrites an inspection nor deletes its item', async () => {
+    it('does not overwrite an inspection', async () => {
       const failure = buildInspectionMutation({ result: 'fail' });
       await owner.pushMutations(failure);
 
@@ -234,6 +241,11 @@ describe.each(DATABASE_TYPES)('record rules on %s', (database) => {
         409,
         'record_immutable',
       );
+    });
+
+    it('does not delete an item that has an inspection', async () => {
+      await owner.pushMutations(buildInspectionMutation({ result: 'fail' }));
+
       expectError(
         await tryPushMutation('deleteGearItem', { id: GEAR_ID }),
         409,

@@ -94,11 +94,17 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     expect(body.member.displayName).toBe('hazel');
   });
 
-  it('accepts a code typed with a space, after which the link is used up', async () => {
+  it('accepts a code typed with a space', async () => {
     const link = await requestLink();
     const verificationCode = link.verificationCode.replace(/^\d{3}/, '$& ');
 
     expect((await redeemCode({ ...link, verificationCode })).status).toBe(200);
+  });
+
+  it('invalidates the link when its code is redeemed', async () => {
+    const link = await requestLink();
+
+    expect((await redeemCode(link)).status).toBe(200);
 
     expectError(await redeemToken(link), 401, 'link_expired');
   });
@@ -135,7 +141,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     expect((await redeemCode(link)).status).toBe(200);
   });
 
-  it('refuses the code after five wrong ones', async () => {
+  it('rejects the code after five wrong ones', async () => {
     const link = await requestLink();
     await redeemWrongCodes(link, 5);
 
@@ -173,7 +179,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
     );
   });
 
-  it('keeps live links and sessions when expired data is pruned', async () => {
+  it('keeps unexpired links and sessions when expired data is pruned', async () => {
     const user = await signInByLink();
     const link = await requestLink();
 

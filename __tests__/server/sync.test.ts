@@ -87,7 +87,7 @@ describe.each(DATABASE_TYPES)('sync on %s', (database) => {
       },
     );
 
-    it('returns pages of 1,000 records without a gap or a repeat', async () => {
+    it('returns pages of 1,000 records without a gap or a duplicate', async () => {
       await owner.pushMutations(...buildClientMutations(500));
       await owner.pushMutations(...buildJobMutations());
       await owner.pushMutations(...buildClientMutations(500));
@@ -134,26 +134,30 @@ describe.each(DATABASE_TYPES)('sync on %s', (database) => {
 
   describe('push', () => {
     it.each([
-      ['a broken rule', buildMutation('saveTask', buildTask()), 409, 'record_missing'],
+      ['a rule violation', buildMutation('saveTask', buildTask()), 409, 'record_missing'],
       ['an invalid payload', buildMutation('saveClient', { id: 'oak' }), 400, 'invalid_request'],
       ['an unknown type', buildMutation('constructor', {}), 400, 'invalid_request'],
     ])(
       'stops at %s and keeps the mutations before it',
-      async (_case, badMutation, status, code) => {
+      async (_case, rejectedMutation, status, code) => {
         const [firstMutation, lastMutation] = buildClientMutations(2);
 
-        const response = await owner.tryPushMutations(firstMutation, badMutation, lastMutation);
+        const response = await owner.tryPushMutations(
+          firstMutation,
+          rejectedMutation,
+          lastMutation,
+        );
 
         expectError(response, status, code);
         expect(response.body).toMatchObject({
-          rejectedMutationId: badMutation.id,
+          rejectedMutationId: rejectedMutation.id,
           appliedMutationIds: [firstMutation.id],
         });
         expect([...(await owner.pullRecords()).client.keys()]).toEqual([firstMutation.payload.id]);
       },
     );
 
-    it('reports a broken rule that precedes an invalid payload', async () => {
+    it('reports a rule violation that precedes an invalid payload', async () => {
       const taskMutation = buildMutation('saveTask', buildTask());
 
       const response = await owner.tryPushMutations(

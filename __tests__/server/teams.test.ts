@@ -1,10 +1,9 @@
 import { TEAM_ID_HEADER } from '../../src/domain/api/syncSchemas';
 import { buildAppointment, buildGearItem, buildTask, GEAR_ID } from '../helpers/recordBuilders';
 import { signUpMember, signUpOwner, signUpUser } from '../helpers/testAccounts';
+import { TEAM_FIELDS } from './actors';
 import { DATABASE_TYPES, expectError, setUpServer } from './apiSuite';
 import { buildJobMutations, buildMutation } from './mutationBuilders';
-
-const TEAM_FIELDS = { name: 'Oak Crew', currency: 'GBP', taxRatePct: 8.875 };
 
 const createTeam = (user, fields = {}) =>
   user.sendRequest('POST', '/teams', { ...TEAM_FIELDS, ...fields });
@@ -43,19 +42,25 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
       expect(secondResponse).toEqual({ status: 201, body: firstResponse.body });
     });
 
-    it('joins with a code in lower case with a space, and redacts the team', async () => {
+    it('joins with a code in lower case with a space', async () => {
       const owner = await signUpOwner(server);
-      await owner.pushMutations(
-        buildMutation('saveTeam', { paymentDetails: 'Sort code 01-02-03' }),
-      );
       const typedCode = owner.inviteCode.toLowerCase().replace(/^.{4}/, '$& ');
 
       expect(await joinTeam(await signUpUser(server), typedCode)).toMatchObject({
         status: 200,
-        body: {
-          team: { id: owner.teamId, inviteCode: null, paymentDetails: null },
-          member: { role: 'member' },
-        },
+        body: { team: { id: owner.teamId }, member: { role: 'member' } },
+      });
+    });
+
+    it('redacts the team in the response to a join', async () => {
+      const owner = await signUpOwner(server);
+      await owner.pushMutations(
+        buildMutation('saveTeam', { paymentDetails: 'Sort code 01-02-03' }),
+      );
+
+      expect(await joinTeam(await signUpUser(server), owner.inviteCode)).toMatchObject({
+        status: 200,
+        body: { team: { inviteCode: null, paymentDetails: null } },
       });
     });
 
@@ -192,7 +197,7 @@ describe.each(DATABASE_TYPES)('teams on %s', (database) => {
       ['DELETE', `/members/${GEAR_ID}`],
       ['GET', `/photos/${GEAR_ID}`],
       ['PUT', `/photos/${GEAR_ID}`],
-    ])('makes %s %s refuse another team', async (method, path) => {
+    ])('makes %s %s reject another team', async (method, path) => {
       const headers = { [TEAM_ID_HEADER]: otherOwner.teamId };
 
       expectError(

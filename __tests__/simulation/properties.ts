@@ -1,11 +1,11 @@
 import {
   listAlteredSignatures,
   listChangedSignedAssessments,
+  listLostFailures,
+  listLostHazards,
   listMisnumberedInvoices,
   listUnreportedHazards,
   listUnsignedUndeletions,
-  listVanishedFailures,
-  listVanishedHazards,
 } from './recordProperties';
 import {
   listAppliedUnsavedEntries,
@@ -26,9 +26,9 @@ export const CHECK_BY_PROPERTY = {
   'no applied mutation is in "Not saved"': listAppliedUnsavedEntries,
   'a signature holds the hazards that the signer saw': listAlteredSignatures,
   'signed content never changes': listChangedSignedAssessments,
-  'no hazard vanishes': listVanishedHazards,
+  'no hazard is lost': listLostHazards,
   'a hazard that arrives after the signature becomes a report': listUnreportedHazards,
-  'no failed inspection vanishes': listVanishedFailures,
+  'no failed inspection is lost': listLostFailures,
   'invoice numbers are unique and consecutive': listMisnumberedInvoices,
   'deleted records stay deleted, except a hazard that a signature carries': listUnsignedUndeletions,
 };

@@ -8,7 +8,7 @@ const matchEntry = (isMatch) => (outcome) =>
 const matchKill = (keyPattern) => (outcome) =>
   outcome.devices.some(({ killMessages }) => killMessages.some((text) => keyPattern.test(text)));
 
-function hasPassUnawareOfFailure({ before, mutations }) {
+function hasPassWithUnresolvedFailure({ before, mutations }) {
   return listPayloads(mutations, 'addGearInspection')
     .filter(({ result }) => result === 'pass')
     .some(({ gearId, resolvedFailureIds }) => {
@@ -32,7 +32,7 @@ export const PREDICATE_BY_RACE = {
     ({ reasonCode, content }) =>
       reasonCode === 'assessment_signed' && content.mutation.type === 'signAssessment',
   ),
-  'a pass arrives after a fail that it did not see': matchCommit(hasPassUnawareOfFailure),
+  'a pass arrives after a fail that it did not see': matchCommit(hasPassWithUnresolvedFailure),
   'an edit arrives after the deletion': matchEntry(
     ({ reasonCode }) => reasonCode === 'record_deleted',
   ),

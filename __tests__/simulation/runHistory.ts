@@ -49,7 +49,7 @@ function runStep(server, device, step, workload) {
     case 'restartApp':
       return device.restartApp();
     case 'fillStorage':
-      return device.storage.fillAfter(step.writeCount);
+      return device.storage.failWritesAfter(step.writeCount);
     case 'corruptBucket':
       return device.storage.corruptBucket(step);
     case 'takeOwnership':
@@ -59,7 +59,7 @@ function runStep(server, device, step, workload) {
   }
 }
 
-async function healDevices(devices) {
+async function clearFaultsAndSync(devices) {
   for (const device of devices) {
     device.storage.allowWrites();
     device.services.networkMonitor.setConnected(true);
@@ -71,7 +71,7 @@ async function healDevices(devices) {
   for (const device of devices) await device.syncDevice();
 }
 
-/** Runs the steps, ends every fault, and returns the server's commits and each device's state. */
+/** Runs the steps, clears every fault, and returns the server's commits and each device's state. */
 export async function runHistory(server, { workload, steps }) {
   await server.resetTeam();
   const devices = MEMBERS.map((member, index) => createSimulatedDevice(server, member, index + 1));
@@ -83,7 +83,7 @@ export async function runHistory(server, { workload, steps }) {
     await device.runUntilIdle();
   }
 
-  await healDevices(devices);
+  await clearFaultsAndSync(devices);
   const commits = server.listCommits();
   const outcomes = devices.map((device) => device.getOutcome());
   // This adds what each device finally stored to its `loadedSnapshots`.

@@ -44,7 +44,7 @@ export function createSimulatedStorage() {
     services: { keyValueStorage, tokenStorage },
     corruptBucket,
     scheduleKill: (writeCount) => limitWrites(writeCount, { isKill: true }),
-    fillAfter: (writeCount) => limitWrites(writeCount, { isKill: false }),
+    failWritesAfter: (writeCount) => limitWrites(writeCount, { isKill: false }),
     allowWrites: () => limitWrites(Infinity, { isKill: false }),
     hasFailedWrite: () => writeError !== null,
     /** Returns the error of the write at which the app was killed, or null while it runs. */

@@ -6,8 +6,8 @@ import { applyChanges, createEmptyRecordSet, TABLE_NAMES } from '../../src/domai
 /** Compares `records` with what the server held at version `cursor`, as `role` may read it. */
 function listDifferingTables(records, commits, { cursor, role }) {
   const changes = commits.flatMap((commit) => (commit.version <= cursor ? commit.changes : []));
-  const expected = applyChanges(createEmptyRecordSet(), redactChanges(changes, role));
-  return TABLE_NAMES.filter((name) => !isDeepStrictEqual(records[name], expected[name]));
+  const expectedRecords = applyChanges(createEmptyRecordSet(), redactChanges(changes, role));
+  return TABLE_NAMES.filter((name) => !isDeepStrictEqual(records[name], expectedRecords[name]));
 }
 
 export function listUnsentMutations({ devices }) {
