@@ -12,7 +12,6 @@ const DEFAULT_RESULT: LocationResult = {
 export interface FakeLocationProvider extends LocationProvider {
   /** Applies to every later call. The default is a position in Ludlow. */
   setNextResult: (result: LocationResult) => void;
-  setPermissionStatus: (status: PermissionStatus) => void;
 }
 
 export function createFakeLocationProvider(): FakeLocationProvider {
@@ -27,9 +26,6 @@ export function createFakeLocationProvider(): FakeLocationProvider {
     },
     setNextResult(result) {
       nextResult = result;
-    },
-    setPermissionStatus(status) {
-      permissionStatus = status;
     },
   };
 }
