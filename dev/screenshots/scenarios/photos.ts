@@ -47,6 +47,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'photos-caption',
+    account: 'member',
+    path: getJobPath,
+    isOffline: true,
+    async prepare(page) {
+      await pressButtons(page, 'Add photo', 'Take a photo', 'Waiting to upload', 'Add caption');
+    },
+  },
+  {
     name: 'photos-viewer',
     account: 'owner',
     path: getJobPath,
