@@ -10,6 +10,8 @@ import { OverlayHost } from '../../src/components/overlays/OverlayHost';
 import { LIGHT_THEME } from '../../src/core/theme/appTheme';
 import { ServicesContext } from '../../src/services/servicesContext';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true, usePathname: () => '/' }));
+
 function Providers({ children }) {
   return (
     <ServicesContext value={{}}>

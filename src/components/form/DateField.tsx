@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
+import { useIsFocused } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -35,6 +36,7 @@ export function DateField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name: frameProps.name });
   const { value, onChange } = field;
   const [pickerValue, setPickerValue] = useState<Date | null>(null);
+  const isScreenFocused = useIsFocused();
   const isDateOnly = mode === 'date';
 
   function formatValue(): string {
@@ -65,7 +67,7 @@ export function DateField<Input extends FieldValues, Output>({
         onPress={openPicker}
         onClear={frameProps.isOptional ? () => onChange(null) : undefined}
       />
-      {pickerValue && (
+      {pickerValue && isScreenFocused && (
         <nativeViews.DateTimePicker
           title={frameProps.label}
           mode={mode}

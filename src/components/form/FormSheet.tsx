@@ -8,7 +8,7 @@ import { useConfirmation } from '../overlays/confirmation';
 import { Sheet } from '../overlays/Sheet';
 import { FieldRegistryContext } from './fieldRegistry';
 import type { AppForm } from './useAppForm';
-import { DISCARD_CONFIRMATION } from './useDiscardPrompt';
+import { DISCARD_CONFIRMATION, useDiscardPrompt } from './useDiscardPrompt';
 import { useFieldScrolling } from './useFieldScrolling';
 
 interface FormSheetProps<Input extends FieldValues, Output> {
@@ -31,6 +31,8 @@ export function FormSheet<Input extends FieldValues, Output>({
   children,
 }: FormSheetProps<Input, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  // A notification tap can close the screen under the sheet.
+  useDiscardPrompt(isDirty);
   const requestConfirmation = useConfirmation();
   const scrollViewRef = useRef<ScrollView>(null);
   const { registry, fieldsRef, scrollToFirstError, scrollToFocusedField } =

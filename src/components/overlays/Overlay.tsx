@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   BackHandler,
@@ -23,8 +24,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A dimmed layer over the whole app, for as long as it is mounted. */
-export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode {
+function OverlayLayer({ onDismiss, style, children }: OverlayProps): ReactNode {
   const { palette } = useAppTheme();
   useOverlayRegistration();
 
@@ -53,4 +53,13 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A dimmed layer over the whole app, shown while the screen that mounts it is focused. `children`
+ * unmount under another screen, so state that must survive belongs to the caller.
+ */
+export function Overlay(props: OverlayProps): ReactNode {
+  const isFocused = useIsFocused();
+  return isFocused && <OverlayLayer {...props} />;
 }

@@ -1,5 +1,6 @@
+import { usePathname } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { useRequiredContext } from '../../core/useRequiredContext';
 import { Button } from '../Button';
@@ -24,8 +25,8 @@ type OpenConfirmation = Confirmation & { onAnswer: (isConfirmed: boolean) => voi
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
 /**
- * Returns a function that shows a dialog and resolves with whether the user confirmed. A request
- * replaces the one that is open, which resolves with false.
+ * Returns a function that shows a dialog and resolves with whether the user confirmed. Another
+ * request or a change of screen closes the dialog, which resolves with false.
  */
 export function useConfirmation(): RequestConfirmation {
   return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
@@ -69,16 +70,20 @@ function ConfirmationDialog({
 
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [openConfirmation, setOpenConfirmation] = useState<OpenConfirmation | null>(null);
-  const resolveLatestRef = useRef<OpenConfirmation['onAnswer']>(null);
+  const answerLatestRef = useRef<OpenConfirmation['onAnswer']>(null);
+  const pathname = usePathname();
+
+  // A notification tap can open another screen while a question is open.
+  useEffect(() => () => answerLatestRef.current?.(false), [pathname]);
 
   function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-    resolveLatestRef.current?.(false);
+    answerLatestRef.current?.(false);
     return new Promise((resolve) => {
-      resolveLatestRef.current = resolve;
       function onAnswer(isConfirmed: boolean): void {
         setOpenConfirmation(null);
         resolve(isConfirmed);
       }
+      answerLatestRef.current = onAnswer;
       setOpenConfirmation({ ...confirmation, onAnswer });
     });
   }

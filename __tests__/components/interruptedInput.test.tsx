@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { seedRecords, signUpTeamWithJob } from '../helpers/jobTeam';
+import { buildGearItem, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
+import { renderApp } from '../helpers/renderApp';
+import { setUpTestServer } from '../helpers/testServer';
+import { expectText, fillField, openConfirmation, pressButton } from '../helpers/userActions';
+
+const server = setUpTestServer();
+let owner;
+
+beforeEach(async () => {
+  ({ owner } = await signUpTeamWithJob(server));
+});
+
+async function fillNameSheet() {
+  await pressButton(/^Your name/);
+  await fillField('Your name', 'Typed text');
+}
+
+describe('a notification tap', () => {
+  const JOB_TARGET = { screen: 'job', id: JOB_ID };
+
+  const tapNotification = ({ services }, target) =>
+    act(async () => services.notificationScheduler.simulateTap(target));
+
+  it('hides the sheet of another record of the same kind', async () => {
+    const otherItem = buildGearItem({ id: randomUUID(), name: 'Red line' });
+    await seedRecords(owner, 'saveGearItem', buildGearItem(), otherItem);
+    const app = await renderApp({ server, account: owner, url: `/gear/${GEAR_ID}` });
+    await pressButton('More actions');
+    await screen.findByLabelText('Close');
+
+    await tapNotification(app, { screen: 'gearItem', id: otherItem.id });
+
+    await expectText('Red line');
+    expect(screen.queryByLabelText('Close')).toBeNull();
+  });
+
+  it('cancels an open question', async () => {
+    const app = await renderApp({ server, account: owner, url: '/settings' });
+    await openConfirmation('button', /^Sign out/);
+    await expectText('Sign out?');
+
+    await tapNotification(app, JOB_TARGET);
+
+    expect(screen.queryByText('Sign out?')).toBeNull();
+  });
+
+  it('keeps the input of a form sheet until the user returns', async () => {
+    const app = await renderApp({ server, account: owner, url: '/settings' });
+    await fillNameSheet();
+
+    await tapNotification(app, JOB_TARGET);
+    await act(async () => router.back());
+
+    expect(screen.getByDisplayValue('Typed text')).toBeOnTheScreen();
+  });
+});
+
+it('asks before the screen under a form sheet with input is closed', async () => {
+  await renderApp({ server, account: owner, url: '/settings' });
+  await fillNameSheet();
+
+  await act(async () => router.replace('/diameter'));
+
+  await expectText('Discard your changes?');
+});
