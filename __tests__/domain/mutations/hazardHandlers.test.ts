@@ -76,7 +76,7 @@ describe('moveHazardReport', () => {
     state.applyMutation('moveHazardReport', movePayload, MEMBER);
 
     expect(state.listRecords('hazardReport')).toEqual([]);
-    expect(state.getRecord('hazard', derivedId)).toMatchObject({
+    expect(state.getRecord('hazard', `${derivedId}-moved`)).toMatchObject({
       assessmentId: draft.id,
       description: report.description,
     });
@@ -100,6 +100,15 @@ describe('moveHazardReport', () => {
     state.applyMutation('moveHazardReport', movePayload);
 
     expect(state.getRecord('hazard', derivedId).controls).toBe('Barriers');
+  });
+
+  it('does not reuse the id of a hazard that a concurrent reviser deleted', () => {
+    state.applyMutation('saveHazard', { ...report, id: derivedId, assessmentId: draft.id });
+    state.applyMutation('deleteHazard', { id: derivedId });
+
+    state.applyMutation('moveHazardReport', movePayload);
+
+    expect(state.getRecord('hazard', derivedId)).toBeUndefined();
   });
 
   it('accepts a second move without a change', () => {

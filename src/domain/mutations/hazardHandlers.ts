@@ -73,8 +73,9 @@ export function convertReportToHazard(
   report: HazardReport,
   draft: Assessment,
   draftHazards: readonly Hazard[],
+  idSuffix = '',
 ): RecordChange[] {
-  const derivedId = deriveHazardId(draft.id, report.id);
+  const derivedId = deriveHazardId(draft.id, report.id) + idSuffix;
   const isIdInUse = draftHazards.some(({ id }) => id === derivedId);
   const hazard = completeRecord('hazard', {
     ...report,
@@ -95,8 +96,10 @@ export function moveHazardReport(
   const report = requireRecord(records, 'hazardReport', id);
   const draft = requireDraftAssessment(records, assessmentId);
   requireSameParent(report.jobId, draft.jobId);
+  const draftHazards = listWhere(records.hazard, 'assessmentId', draft.id);
   return [
-    ...convertReportToHazard(report, draft, listWhere(records.hazard, 'assessmentId', draft.id)),
+    // A phone that revised concurrently may have saved, and then deleted, the id without a suffix.
+    ...convertReportToHazard(report, draft, draftHazards, '-moved'),
     ...unmarkHazardFreeCategory(draft, report.category),
   ];
 }
