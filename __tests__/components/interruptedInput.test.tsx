@@ -4,16 +4,23 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { seedRecords, signUpTeamWithJob } from '../helpers/jobTeam';
-import { buildGearItem, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
+import { buildGearItem, buildInvoice, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { setUpTestServer } from '../helpers/testServer';
-import { expectText, fillField, openConfirmation, pressButton } from '../helpers/userActions';
+import {
+  expectHomeScreen,
+  expectText,
+  fillField,
+  openConfirmation,
+  pressButton,
+} from '../helpers/userActions';
 
 const server = setUpTestServer();
 let owner;
+let member;
 
 beforeEach(async () => {
-  ({ owner } = await signUpTeamWithJob(server));
+  ({ owner, member } = await signUpTeamWithJob(server));
 });
 
 async function fillNameSheet() {
@@ -68,4 +75,36 @@ it('asks before the screen under a form sheet with input is closed', async () =>
   await act(async () => router.replace('/diameter'));
 
   await expectText('Discard your changes?');
+});
+
+describe('losing the owner role', () => {
+  let app;
+
+  beforeEach(async () => {
+    const invoice = buildInvoice();
+    await seedRecords(owner, 'saveInvoice', invoice);
+    app = await renderApp({ server, account: owner, url: `/invoice-edit?id=${invoice.id}` });
+  });
+
+  async function transferOwnership({ resumeApp }) {
+    await owner.sendRequest('PUT', '/teams/owner', { memberId: member.memberId });
+    await resumeApp();
+  }
+
+  it('keeps a form with input open, and refuses to save it', async () => {
+    await fillField('Notes', 'Typed text');
+
+    await transferOwnership(app);
+    await expectText(/You’re no longer the owner/);
+    await pressButton('Save invoice');
+
+    await expectText(/You don’t have permission/);
+    expect(screen.getByDisplayValue('Typed text')).toBeOnTheScreen();
+  });
+
+  it('closes a form that has no changes', async () => {
+    await transferOwnership(app);
+
+    await expectHomeScreen();
+  });
 });

@@ -1,13 +1,16 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACE } from '../../core/theme/metrics';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { goBack } from '../screen/goBack';
 import { Screen } from '../screen/Screen';
+import { useAnnouncement } from '../useAnnouncement';
 import { FieldRegistryContext } from './fieldRegistry';
+import { OwnerFormContext } from './ownerFormContext';
 import type { AppForm } from './useAppForm';
 import { MarkSavedContext, useDiscardPrompt } from './useDiscardPrompt';
 import { useFieldScrolling } from './useFieldScrolling';
@@ -26,6 +29,12 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
+function RoleLossNotice(): ReactNode {
+  const message = 'You’re no longer the owner, so this can’t be saved. Copy anything you need.';
+  useAnnouncement(message);
+  return <Notice tone="warning" message={message} />;
+}
+
 /** A modal form with a pinned Save, which scrolls to the first error and asks before discarding. */
 export function FormScreen<Input extends FieldValues, Output>({
   title,
@@ -39,6 +48,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const markSaved = useDiscardPrompt(isDirty);
+  const isRoleLost = use(OwnerFormContext)?.isOwner === false;
   const [isLeaving, setIsLeaving] = useState(false);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { registry, fieldsRef, scrollToFirstError } = useFieldScrolling(scrollViewRef);
@@ -53,6 +63,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   const footer = (
     <>
+      {isRoleLost && <RoleLossNotice />}
       {footerContent}
       <Button
         label={saveLabel}
