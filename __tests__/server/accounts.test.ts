@@ -120,6 +120,7 @@ describe.each(DATABASE_TYPES)('accounts on %s', (database) => {
         userId: owner.userId,
         teamId: owner.teamId,
         email: owner.email,
+        isEmailVerified: false,
         displayName: 'Sam B',
         isCurrentPasswordRequired: true,
         databaseEpoch: (await owner.sendRequest('GET', '/sync')).body.databaseEpoch,

@@ -77,6 +77,7 @@ describe.each(DATABASE_TYPES)('sign-in links on %s', (database) => {
 
     expect(user).toMatchObject({ teamId: null, isPasswordCleared: false });
     expect((await user.sendRequest('GET', '/account')).body).toMatchObject({
+      isEmailVerified: true,
       displayName: null,
       isCurrentPasswordRequired: false,
     });

@@ -13,6 +13,7 @@ function RootNavigator(): ReactNode {
   const storageStatus = useSessionState((state) => state.storageStatus);
   const isSignedIn = useSessionState((state) => state.activeSession !== null);
   const hasTeam = useSessionState((state) => Boolean(state.activeSession?.workspace));
+  const isVerifyingEmail = useSessionState((state) => state.isVerifyingEmail);
 
   useEffect(() => {
     if (storageStatus !== 'opening') hideSplashScreen();
@@ -30,7 +31,7 @@ function RootNavigator(): ReactNode {
       <Stack.Protected guard={isSignedIn && !hasTeam}>
         <Stack.Screen name="(setup)" />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={!isSignedIn || isVerifyingEmail}>
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn}>

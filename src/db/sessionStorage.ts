@@ -1,5 +1,6 @@
 import type { Session } from '../domain/api/accountSchemas';
 import type { AppServices } from '../services/appServices';
+import { createAccountStorage } from './accountStorage';
 import { readJson, writeJson } from './jsonStorage';
 import { SESSION_KEY } from './storageKeys';
 
@@ -19,6 +20,8 @@ export async function loadSession(services: SessionServices): Promise<Session | 
 
 export async function saveSession(services: SessionServices, session: Session): Promise<void> {
   const { token, userId, teamId, email } = session;
+  await createAccountStorage(services.keyValueStorage).saveItems([{ id: userId, email }]);
+
   const isNewToken = (await services.tokenStorage.readToken()) !== token;
   // In this order, a crash never pairs one user's token with another user's data.
   if (isNewToken) await services.tokenStorage.removeToken();

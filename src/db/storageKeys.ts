@@ -1,6 +1,7 @@
 export const FORMAT_VERSION_KEY = 'format-version';
 export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
+export const ACCOUNT_KEY_PREFIX = 'account/';
 
 export interface TeamScope {
   userId: string;

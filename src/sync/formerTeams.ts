@@ -8,13 +8,13 @@ import { openTeamStore, type TeamState } from '../stores/teamStore';
 import { listLostRecords } from './lostRecords';
 import { mapPhotoOwners } from './photoReferences';
 import { retainLostRecords } from './serverRestore';
-import type { SyncServices, UserContext } from './syncContext';
+import type { StorageContext, SyncServices, UserContext } from './syncContext';
 import { createMutationEntry, createRecordEntry } from './unsavedEntries';
 
 /** Returns the teams other than `session.teamId` for which storage holds data of this user. */
 export async function listFormerTeamIds(
   { keyValueStorage }: SyncServices,
-  session: Session,
+  session: Pick<Session, 'userId' | 'teamId'>,
 ): Promise<string[]> {
   const storedTeamIds = listStoredTeamIds(await keyValueStorage.listKeys(), session.userId);
   return storedTeamIds.filter((teamId) => teamId !== session.teamId);
@@ -22,7 +22,7 @@ export async function listFormerTeamIds(
 
 /** Moves the queue, and the photos that were not uploaded, to "Not saved". */
 async function retainUnsentWork(
-  { services, unsavedWorkStore, photoStore }: UserContext,
+  { services, unsavedWorkStore, photoStore }: StorageContext,
   scope: TeamScope,
   teamState: TeamState,
 ): Promise<void> {
@@ -43,13 +43,12 @@ async function retainUnsentWork(
 }
 
 /** `serverEpoch` is null when the server did not answer. The records then stay in storage. */
-async function evictTeam(
-  context: UserContext,
-  teamId: string,
+export async function evictTeam(
+  context: StorageContext,
+  scope: TeamScope,
   serverEpoch: string | null,
 ): Promise<void> {
-  const { services, session } = context;
-  const scope = { userId: session.userId, teamId };
+  const { services } = context;
   const teamState = (await openTeamStore(services, scope)).getState();
   await retainUnsentWork(context, scope, teamState);
   if (serverEpoch === null) return;
@@ -75,5 +74,7 @@ export async function evictFormerTeams(context: UserContext): Promise<void> {
 
   const result = await services.apiClient.getAccount(session);
   const serverEpoch = result.kind === 'ok' ? result.data.databaseEpoch : null;
-  for (const teamId of formerTeamIds) await evictTeam(context, teamId, serverEpoch);
+  for (const teamId of formerTeamIds) {
+    await evictTeam(context, { userId: session.userId, teamId }, serverEpoch);
+  }
 }

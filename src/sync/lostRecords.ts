@@ -8,6 +8,7 @@ import {
 } from '../domain/records/entities';
 import { getRecordKey, type RecordSet } from '../domain/recordSet';
 import { listUnresolvedFailures } from '../domain/rules/gearStatus';
+import type { UnsavedEntry } from '../stores/unsavedWorkStore';
 
 type EntityTables = { [E in EntityName]: ReadonlyMap<string, RecordByEntity[E]> };
 
@@ -64,6 +65,16 @@ export function listLostRecords(
       !editedKeys.has(getRecordKey(change.entity, change.id)) ||
       isFinalStateLost(change, heldRecords, serverRecords),
   );
+}
+
+/** Returns whether the entry lists as lost a record that `serverRecords` has unchanged. */
+export function isLostRecordOnServer(
+  { reasonCode, content }: UnsavedEntry,
+  serverRecords: RecordSet,
+): boolean {
+  if (reasonCode !== 'server_restored' || content.kind !== 'record') return false;
+  const { entity, id, record } = content.change;
+  return JSON.stringify(record) === JSON.stringify(serverRecords[entity].get(id));
 }
 
 /** Returns the mutations that add each lost, unresolved failure to an item that still exists. */

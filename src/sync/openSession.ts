@@ -1,13 +1,13 @@
 import type { TeamScope } from '../db/storageKeys';
 import { openSyncTimeStorage } from '../db/syncTimeStorage';
 import type { Session } from '../domain/api/accountSchemas';
-import { openPhotoStore } from '../stores/photoStore';
 import { openTeamStore, type TeamStore } from '../stores/teamStore';
-import { openUnsavedWorkStore } from '../stores/unsavedWorkStore';
+import { recoverFormerAccounts } from './formerAccounts';
 import { evictFormerTeams, listFormerTeamIds } from './formerTeams';
 import { collectUsedPhotoIds } from './photoReferences';
 import type { AccessLoss, SyncServices, UserContext, UserStores } from './syncContext';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
+import { openUserStores } from './userData';
 
 /** The open data of the signed-in user's team. */
 export interface Workspace extends UserStores {
@@ -20,6 +20,8 @@ export interface ActiveSession extends UserStores {
   session: Session;
   /** Null while the user has no team. */
   workspace: Workspace | null;
+  /** Whether the work of a former account with this email stays hidden until it is verified. */
+  hasFormerAccountWork: boolean;
 }
 
 /** No form is open yet, so a photo that nothing refers to was abandoned or is a former team's. */
@@ -39,7 +41,7 @@ async function removeAbandonedPhotos(
 
 /**
  * Opens the user's local data and starts syncing it. It succeeds without a network, and waits for
- * a request only when storage holds the data of a former team.
+ * a request only when storage holds the data of a former team or account.
  */
 export async function openSession(
   services: SyncServices,
@@ -47,25 +49,23 @@ export async function openSession(
   onAccessLost: (reason: AccessLoss) => void,
 ): Promise<ActiveSession> {
   const { userId, teamId } = session;
-  const stores = {
-    unsavedWorkStore: await openUnsavedWorkStore(services.keyValueStorage, userId),
-    photoStore: await openPhotoStore(services, userId),
-  };
+  const stores = await openUserStores(services, userId);
   const context = { ...stores, services, session };
-
   await evictFormerTeams(context);
-  if (teamId === null) {
-    await removeAbandonedPhotos(context);
-    return { ...stores, session, workspace: null };
-  }
 
-  const scope = { userId, teamId };
-  const teamStore = await openTeamStore(services, scope);
+  const scope = teamId === null ? undefined : { userId, teamId };
+  const teamStore = scope && (await openTeamStore(services, scope));
+  const serverRecords = teamStore?.getState().snapshot?.records;
+  const recoveryStatus = await recoverFormerAccounts(context, serverRecords);
   await removeAbandonedPhotos(context, teamStore);
+
+  const userSession = { ...stores, session, hasFormerAccountWork: recoveryStatus === 'pending' };
+  if (!scope || !teamStore) return { ...userSession, workspace: null };
+
   const syncEngine = startSyncEngine(
     { ...context, teamStore },
     await openSyncTimeStorage(services, scope),
     onAccessLost,
   );
-  return { ...stores, session, workspace: { ...stores, scope, teamStore, syncEngine } };
+  return { ...userSession, workspace: { ...stores, scope, teamStore, syncEngine } };
 }

@@ -3,14 +3,14 @@ import type { RecordChange } from '../domain/records/entities';
 import { applyChanges, createEmptyRecordSet } from '../domain/recordSet';
 import type { Download, TeamState } from '../stores/teamStore';
 import type { UnsavedEntry } from '../stores/unsavedWorkStore';
-import { listLostRecords, listQuarantineMutations } from './lostRecords';
+import { isLostRecordOnServer, listLostRecords, listQuarantineMutations } from './lostRecords';
 import { pullChanges, startPull } from './pullChanges';
-import { SyncInterruptedError, type SyncContext, type UserContext } from './syncContext';
+import { SyncInterruptedError, type StorageContext, type SyncContext } from './syncContext';
 import { createRecordEntry, getContentFields } from './unsavedEntries';
 
 /** Adds `lostRecords` to "Not saved", queues every photo for upload and returns the new entries. */
 export async function retainLostRecords(
-  { services, photoStore, unsavedWorkStore }: UserContext,
+  { services, photoStore, unsavedWorkStore }: StorageContext,
   heldState: TeamState,
   lostRecords: readonly RecordChange[],
 ): Promise<UnsavedEntry[]> {
@@ -28,17 +28,14 @@ export async function retainLostRecords(
 
 /** A lost membership lists every record. Joining again shows which of them the server has. */
 export async function dismissDownloadedEntries(
-  { unsavedWorkStore }: UserContext,
+  { unsavedWorkStore }: StorageContext,
   { changes }: Download,
 ): Promise<void> {
   const { entries, dismissEntries } = unsavedWorkStore.getState();
-  const lostEntries = entries.filter(({ reasonCode }) => reasonCode === 'server_restored');
-  if (lostEntries.length === 0) return;
+  if (entries.length === 0) return;
 
-  const serializedRecords = new Set(changes.map(({ record }) => JSON.stringify(record)));
-  const downloadedEntries = lostEntries.filter(({ content }) =>
-    serializedRecords.has(JSON.stringify(getContentFields(content))),
-  );
+  const serverRecords = applyChanges(createEmptyRecordSet(), changes);
+  const downloadedEntries = entries.filter((entry) => isLostRecordOnServer(entry, serverRecords));
   await dismissEntries(downloadedEntries.map(({ id }) => id));
 }
 

@@ -1,14 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '../core/taskQueue';
-import { removeKeysWithPrefix } from '../db/jsonStorage';
 import { loadSession, saveSession } from '../db/sessionStorage';
 import { prepareStorage } from '../db/storageFormat';
-import { getUserKeyPrefix, SESSION_KEY } from '../db/storageKeys';
+import { SESSION_KEY } from '../db/storageKeys';
 import type { Session } from '../domain/api/accountSchemas';
-import { openPhotoStore } from '../stores/photoStore';
 import { openSession, type ActiveSession } from './openSession';
 import type { AccessLoss, SyncServices } from './syncContext';
+import { eraseUserData } from './userData';
 
 /** No action rejects: a storage failure sets `storageStatus`, which has its own screen. */
 export interface SessionState {
@@ -17,8 +16,11 @@ export interface SessionState {
   activeSession: ActiveSession | null;
   /** Why the server last ended this user's access, for the screen that follows to explain. */
   accessLoss: { reason: AccessLoss; email: string } | null;
+  /** Whether a signed-in user may open the sign-in routes. It lasts until the next sign-in. */
+  isVerifyingEmail: boolean;
   restoreSession: () => Promise<void>;
   startSession: (session: Session) => Promise<void>;
+  startEmailVerification: () => void;
   /** Call after creating, joining or leaving a team. */
   setTeamId: (teamId: string | null) => Promise<void>;
   /** Call on a 401 or a `not_a_member`. A 401 clears only the token. */
@@ -66,6 +68,7 @@ export function createSessionStore(services: SyncServices): SessionStore {
     storageStatus: 'opening',
     activeSession: null,
     accessLoss: null,
+    isVerifyingEmail: false,
 
     restoreSession: () =>
       runTransition(async () => {
@@ -78,7 +81,10 @@ export function createSessionStore(services: SyncServices): SessionStore {
       runTransition(async () => ({
         activeSession: await activateSession(session),
         accessLoss: null,
+        isVerifyingEmail: false,
       })),
+
+    startEmailVerification: () => store.setState({ isVerifyingEmail: true }),
 
     setTeamId: (teamId) =>
       runTransition(async (previous) => ({
@@ -110,9 +116,7 @@ export function createSessionStore(services: SyncServices): SessionStore {
       runTransition(async () => {
         await services.tokenStorage.removeToken();
         await services.keyValueStorage.removeKeys([SESSION_KEY]);
-        const { storedIds, removePhotos } = (await openPhotoStore(services, userId)).getState();
-        await removePhotos([...storedIds]);
-        await removeKeysWithPrefix(services.keyValueStorage, getUserKeyPrefix(userId));
+        await eraseUserData(services, userId);
         return { activeSession: null, accessLoss: null };
       }),
 

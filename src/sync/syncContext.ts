@@ -24,8 +24,11 @@ export interface UserStores {
   unsavedWorkStore: UnsavedWorkStore;
 }
 
-export interface UserContext extends UserStores {
+export interface StorageContext extends UserStores {
   services: SyncServices;
+}
+
+export interface UserContext extends StorageContext {
   session: Session;
 }
 

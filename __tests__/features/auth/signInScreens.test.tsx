@@ -143,6 +143,42 @@ describe('sign-in link', () => {
   });
 });
 
+describe('a new account with the email of an account that has work on the phone', () => {
+  beforeEach(async () => {
+    const app = await renderWithUnsentChange(server, owner);
+    await owner.sendRequest('DELETE', '/account');
+    await app.setConnected(true);
+    await expectText(/with an emailed link if your password no longer works/);
+  });
+
+  async function signInWithPassword({ password }) {
+    await fillField('Password', password);
+    await pressButton('Sign in');
+  }
+
+  it('gets that work with a code that is requested from team setup', async () => {
+    await signInWithPassword(await signUpUser(server, { email: owner.email }));
+
+    await pressButton('Confirm my email');
+    await submitMailedCode();
+
+    await pressButtons(/^Not now/, '1 change not saved');
+    await expectText(UNSENT_DISPLAY_NAME);
+  });
+
+  it('gets that work with a link that is opened while signed in to a team', async () => {
+    await signInWithPassword(await signUpOwner(server, { email: owner.email }));
+
+    await pressButtons('Your earlier work is on this phone', 'Confirm my email');
+    await act(async () =>
+      router.navigate(`/sign-in-link?token=${server.sentMails.at(-1).linkToken}`),
+    );
+
+    await pressButton(/^Not now/);
+    await expectText(UNSENT_DISPLAY_NAME);
+  });
+});
+
 describe('team setup', () => {
   it('creates a team with a currency found by name', async () => {
     const user = await signUpUser(server);

@@ -57,6 +57,7 @@ async function redeemFirstLink(page: Page, team: SampleTeam): Promise<void> {
   const session = { ...team.owner, isPasswordCleared: true };
   const account = {
     ...team.owner,
+    isEmailVerified: true,
     displayName: null,
     isCurrentPasswordRequired: false,
     databaseEpoch: crypto.randomUUID(),
@@ -66,6 +67,14 @@ async function redeemFirstLink(page: Page, team: SampleTeam): Promise<void> {
   await page.getByLabel('Six-digit code').fill('123456');
   await pressButtons(page, 'Sign in with code');
   await page.getByText('Your old password has been cleared').waitFor();
+}
+
+async function loseOwnerRoleWhileTyping(page: Page, team: SampleTeam): Promise<void> {
+  await page.getByLabel('Notes').fill('Gate code 4471. Park on the verge, not on the lawn.');
+  const apiClient = createApiClient(createHttpTransport(team.apiUrl));
+  await apiClient.transferOwnership(team.owner, team.member.memberId);
+  await triggerSync(page);
+  await page.getByText('You’re no longer the owner').waitFor();
 }
 
 const SIGN_IN = { account: 'signedOut', path: '/sign-in' } as const;
@@ -168,6 +177,12 @@ export const scenarios: Scenario[] = [
   { name: 'settings-team-edit', account: 'owner', path: '/team-edit' },
   { name: 'settings-business-edit', account: 'owner', path: '/business-edit' },
 
+  {
+    name: 'account-owner-role-lost',
+    account: 'owner',
+    path: (team) => `/client-edit?id=${team.clientIds.withoutJobs}`,
+    prepare: loseOwnerRoleWhileTyping,
+  },
   { name: 'account-password', account: 'member', path: '/password-edit' },
   { name: 'account-delete-member', account: 'member', path: '/delete-account' },
   { name: 'account-delete-owner', account: 'owner', path: '/delete-account' },

@@ -26,6 +26,7 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
       userId: user.id,
       teamId: membership?.teamId ?? null,
       email: user.email,
+      isEmailVerified: user.isEmailVerified,
       displayName: membership?.displayName ?? user.displayName,
       isCurrentPasswordRequired: isCurrentPasswordRequired(caller, getCurrentTime()),
       databaseEpoch,

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Mail from 'lucide-react-native/icons/mail';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,13 +63,23 @@ function UnsavedWorkBar(): ReactNode {
   );
 }
 
+function FormerAccountBar(): ReactNode {
+  return (
+    <Touchable onPress={() => router.navigate('/not-saved')}>
+      <Bar text="Your earlier work is on this phone" glyph={Mail} tone="warning" hasChevron />
+    </Touchable>
+  );
+}
+
 /** The state of sync, under the header of every signed-in screen. */
 export function SyncBars({ hasUnsavedWorkBar }: { hasUnsavedWorkBar: boolean }): ReactNode {
   const activeSession = use(ActiveSessionContext);
   if (activeSession === null) return null;
+  const { workspace, hasFormerAccountWork } = activeSession;
   return (
     <View aria-live="polite" style={styles.bars}>
-      {activeSession.workspace && <SyncProblemBar />}
+      {workspace && <SyncProblemBar />}
+      {workspace && hasUnsavedWorkBar && hasFormerAccountWork && <FormerAccountBar />}
       {hasUnsavedWorkBar && <UnsavedWorkBar />}
     </View>
   );

@@ -49,6 +49,8 @@ export const accountResponseSchema = v.object({
   userId: idSchema,
   teamId: v.nullable(idSchema),
   email: v.string(),
+  /** True once a sign-in link or code for `email` has been redeemed. */
+  isEmailVerified: v.boolean(),
   /** Null for an account that was created by a sign-in link and has not given a name. */
   displayName: v.nullable(v.string()),
   /** False without a password, and in a session that was just opened by a sign-in link. */

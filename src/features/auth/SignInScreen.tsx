@@ -53,7 +53,7 @@ function SignInHeader({ isSessionExpired }: { isSessionExpired: boolean }): Reac
         <Notice
           tone="warning"
           title="You’ve been signed out"
-          message="Any unsent changes are kept on this phone, and will sync when you sign in again."
+          message="Any unsent changes are kept on this phone. Sign in again, with an emailed link if your password no longer works."
         />
       )}
     </>

@@ -7,8 +7,10 @@ import { createFailureHandler, RequestFormScreen } from '../../components/form/r
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { useApiRequest } from '../../components/useApiRequest';
+import type { UnsavedEntry } from '../../stores/unsavedWorkStore';
 import { useActiveSession, useSessionState, useUnsavedWork } from '../../sync/sessionHooks';
 import { DisplayNameField, useAccount } from '../account';
+import { FormerAccountNotice } from '../auth';
 import { AccountActions } from './AccountActions';
 import { CurrencyField, TaxRateField } from './teamFormFields';
 import { useTeamSetupForm } from './useTeamSetupForm';
@@ -40,8 +42,23 @@ function RemovalNotice(): ReactNode {
   );
 }
 
+function isLostTeamEntry({ content }: UnsavedEntry): boolean {
+  return content.kind === 'record' && content.change.entity === 'team';
+}
+
+function ServerRestoreNotice(): ReactNode {
+  const isTeamLost = useUnsavedWork((state) => state.entries.some(isLostTeamEntry));
+  if (!isTeamLost) return null;
+  return (
+    <Notice
+      title="The server was restored from a backup"
+      message="Join your team again with the owner’s invite code, or create it again if it was yours. This phone has kept a copy of the work."
+    />
+  );
+}
+
 export function TeamSetupScreen(): ReactNode {
-  const { session } = useActiveSession();
+  const { session, hasFormerAccountWork } = useActiveSession();
   const setTeamId = useSessionState((state) => state.setTeamId);
   const isRemoved = useSessionState((state) => state.accessLoss?.reason === 'not_a_member');
   const { account, failure, reloadAccount } = useAccount();
@@ -78,7 +95,8 @@ export function TeamSetupScreen(): ReactNode {
       submitLabel={submitLabel}
       onSubmit={submitForm}
     >
-      {isRemoved && <RemovalNotice />}
+      {isRemoved ? <RemovalNotice /> : <ServerRestoreNotice />}
+      {hasFormerAccountWork && <FormerAccountNotice />}
       {failure && (
         <Notice
           tone="warning"

@@ -10,7 +10,8 @@ import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useWriteResult } from '../../components/useWriteResult';
 import { sortBy } from '../../core/collections';
-import { useUnsavedWork } from '../../sync/sessionHooks';
+import { useActiveSession, useUnsavedWork } from '../../sync/sessionHooks';
+import { FormerAccountNotice, FormerAccountScreen } from '../auth';
 import { UnsavedEntryCard } from './UnsavedEntryCard';
 
 function ListIntro({ isServerRestored }: { isServerRestored: boolean }): ReactNode {
@@ -28,6 +29,7 @@ function ListIntro({ isServerRestored }: { isServerRestored: boolean }): ReactNo
 }
 
 export function UnsavedWorkScreen(): ReactNode {
+  const { hasFormerAccountWork } = useActiveSession();
   const awaitWrite = useWriteResult();
   const { entries, dismissEntries } = useUnsavedWork((state) => state);
   const requestConfirmation = useConfirmation();
@@ -44,6 +46,10 @@ export function UnsavedWorkScreen(): ReactNode {
     if (isConfirmed) await awaitWrite(dismissEntries(ids));
   }
 
+  if (hasFormerAccountWork && entries.length === 0)
+    return <FormerAccountScreen title="Not saved" />;
+
+  const intro = entries.length > 0 && <ListIntro isServerRestored={isServerRestored} />;
   const footer = entries.length > 1 && (
     <Button
       label="Dismiss all"
@@ -56,7 +62,7 @@ export function UnsavedWorkScreen(): ReactNode {
     <Screen title="Not saved" isScrollable={false} hasUnsavedWorkBar={false} footer={footer}>
       <GroupedList
         appearance="cards"
-        header={entries.length > 0 && <ListIntro isServerRestored={isServerRestored} />}
+        header={hasFormerAccountWork ? <FormerAccountNotice /> : intro}
         groups={[{ items: sortBy(entries, (entry) => entry.occurredAt, 'descending') }]}
         getKey={(entry) => entry.id}
         renderItem={(entry) => (
