@@ -108,3 +108,9 @@ describe('losing the owner role', () => {
     await expectHomeScreen();
   });
 });
+
+it('redirects a member who opens an owner’s form by a link', async () => {
+  await renderApp({ server, account: member, url: '/client-edit' });
+
+  await expectHomeScreen();
+});
