@@ -23,7 +23,7 @@ export function Card({ onPress, style, children }: CardProps): ReactNode {
   );
 }
 
-/** A card of a few rows with a rule between them. For a list that can grow, use `GroupedList`. */
+/** A card of a few ruled rows. For a list that can grow, use `GroupedList` or `CappedRows`. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;

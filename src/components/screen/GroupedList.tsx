@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { useAppTheme } from '../../core/theme/appTheme';
@@ -11,7 +11,7 @@ export interface ListGroup<Item> {
   items: readonly Item[];
 }
 
-interface GroupedListProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
+export interface GroupedListProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
   /** A group without items is left out. */
   groups: readonly ListGroup<Item>[];
   getKey: (item: Item) => string;
@@ -23,9 +23,13 @@ interface GroupedListProps<Item> extends Pick<ScrollViewProps, 'refreshControl'>
   toolbar?: ReactNode;
   /** Scrolls with the list, such as the top of a detail screen. */
   header?: ReactNode;
+  /** Scrolls with the list, after its last row or `emptyState`. */
+  footer?: ReactNode;
   emptyState?: ReactNode;
   /** The list returns to its top when this changes. */
   filterKey?: string;
+  /** Tracks the first visible row's index, which the list restores when it is mounted again. */
+  scrollIndexRef?: RefObject<number>;
 }
 
 type ListEntry<Item> =
@@ -47,8 +51,10 @@ export function GroupedList<Item>({
   appearance = 'rows',
   toolbar,
   header,
+  footer,
   emptyState,
   filterKey,
+  scrollIndexRef,
   refreshControl,
 }: GroupedListProps<Item>): ReactNode {
   const { palette } = useAppTheme();
@@ -58,6 +64,16 @@ export function GroupedList<Item>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
+
+  function saveScrollIndex(): void {
+    const list = listRef.current;
+    if (scrollIndexRef && list) scrollIndexRef.current = list.getFirstVisibleIndex();
+  }
+
+  function restoreScrollIndex(): void {
+    const index = scrollIndexRef?.current ?? 0;
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+  }
 
   function renderEntry(entry: ListEntry<Item>, index: number): ReactNode {
     if (entry.kind === 'title') {
@@ -72,6 +88,7 @@ export function GroupedList<Item>({
   }
 
   const headerView = header ? <View style={styles.header}>{header}</View> : null;
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
   const contentStyle = { padding: SPACE.lg, paddingTop: toolbar ? SPACE.xs : SPACE.lg };
 
   return (
@@ -85,6 +102,7 @@ export function GroupedList<Item>({
         >
           {headerView}
           {emptyState}
+          {footerView}
         </ScrollView>
       ) : (
         <FlashList
@@ -95,6 +113,11 @@ export function GroupedList<Item>({
           getItemType={(entry) => entry.kind}
           renderItem={({ item, index }) => <>{renderEntry(item, index)}</>}
           ListHeaderComponent={headerView}
+          ListFooterComponent={footerView}
+          onScroll={saveScrollIndex}
+          onLoad={restoreScrollIndex}
+          // Lets a keyboard scroll a list that contains no control.
+          tabIndex={0}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -109,6 +132,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm, gap: 8 },
   header: { gap: SPACE.md, paddingBottom: SPACE.md },
+  footer: { gap: SPACE.md, paddingTop: SPACE.md },
   emptyContent: { flexGrow: 1 },
   cardGap: { paddingBottom: SPACE.sm },
   // FlashList ignores a 1 px change of height, so padding replaces the top border of later rows.

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -58,19 +59,23 @@ export function JobAppointmentsSection({ jobId }: { jobId: string }): ReactNode 
 
   return (
     <Section title="Appointments" action={isOwner && !isCancelled && addAction}>
-      <RowGroup>
-        {sortAppointments(appointments, currentTime).map((appointment) => (
-          <JobAppointmentRow key={appointment.id} appointment={appointment} />
-        ))}
-        {appointments.length === 0 && (
+      {appointments.length > 0 ? (
+        <CappedRows
+          title="Appointments"
+          items={sortAppointments(appointments, currentTime)}
+          getKey={({ id }) => id}
+          renderItem={(appointment) => <JobAppointmentRow appointment={appointment} />}
+        />
+      ) : (
+        <RowGroup>
           <ListRow
             title="Nothing booked"
             subtitle={isOwner && 'Book a visit and choose who goes'}
             leading={<IconTile glyph={Calendar} tone="neutral" />}
             onPress={isOwner ? addAction.onPress : undefined}
           />
-        )}
-      </RowGroup>
+        </RowGroup>
+      )}
     </Section>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { Section } from '../../components/Section';
 import { useCurrentMember } from '../../sync/workspaceHooks';
 import { GearItemRow, type GearEntry } from '../gear';
-import { CappedRows } from './CappedRows';
 import { sortGearForMember } from './homeContent';
 
 const SEE_ALL_ACTION = {
@@ -20,9 +20,11 @@ export function GearAttentionSection({ entries }: { entries: readonly GearEntry[
   return (
     <Section title="Gear to check" action={SEE_ALL_ACTION}>
       <CappedRows
+        isCompact
+        title="Gear to check"
         items={sortGearForMember(entries, member)}
-        pluralNoun="gear to check"
-        renderItem={(entry) => <GearItemRow key={entry.gearItem.id} entry={entry} />}
+        getKey={({ gearItem }) => gearItem.id}
+        renderItem={(entry) => <GearItemRow entry={entry} />}
       />
     </Section>
   );

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { Section } from '../../components/Section';
 import { useCurrentTime } from '../../stores/clockStore';
 import { useCurrentMember, useTable } from '../../sync/workspaceHooks';
 import { TaskRow } from '../tasks';
-import { CappedRows } from './CappedRows';
 import { listOverdueTasks } from './homeContent';
 
 export function OverdueTasksSection(): ReactNode {
@@ -19,15 +19,12 @@ export function OverdueTasksSection(): ReactNode {
   return (
     <Section title="Overdue tasks">
       <CappedRows
+        isCompact
+        title="Overdue tasks"
         items={overdueTasks}
-        pluralNoun="overdue tasks"
+        getKey={({ id }) => id}
         renderItem={(task) => (
-          <TaskRow
-            key={task.id}
-            task={task}
-            hasJobTitle
-            onPress={() => router.navigate(`/jobs/${task.jobId}`)}
-          />
+          <TaskRow task={task} hasJobTitle onPress={() => router.navigate(`/jobs/${task.jobId}`)} />
         )}
       />
     </Section>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '../../components/Card';
+import { CappedRows } from '../../components/CappedRows';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../core/text';
@@ -13,7 +13,6 @@ import { useCurrentTime } from '../../stores/clockStore';
 import { useCurrentMember, useTable } from '../../sync/workspaceHooks';
 import { EmergencyButton } from '../emergency';
 import { AgendaRow } from '../schedule';
-import { CappedRows } from './CappedRows';
 import { FeaturedAppointmentCard } from './FeaturedAppointmentCard';
 import { getTodayAgenda } from './homeContent';
 import { NoAppointmentCard } from './NoAppointmentCard';
@@ -44,6 +43,7 @@ export function TodaySection(): ReactNode {
     member,
     currentTime,
   );
+  const otherEntriesTitle = featuredEntry ? 'Also today' : 'Earlier today';
 
   return (
     <>
@@ -62,22 +62,23 @@ export function TodaySection(): ReactNode {
       </View>
       {otherJobsInProgress.length > 0 && (
         <Section title="Work in progress">
-          {/* Not capped, so that every emergency card is one tap away. */}
-          <RowGroup>
-            {otherJobsInProgress.map((job) => (
-              <JobInProgressRow key={job.id} job={job} />
-            ))}
-          </RowGroup>
+          {/* Not compact, so that each emergency card is one tap away. */}
+          <CappedRows
+            title="Work in progress"
+            items={otherJobsInProgress}
+            getKey={({ id }) => id}
+            renderItem={(job) => <JobInProgressRow job={job} />}
+          />
         </Section>
       )}
       {otherEntries.length > 0 && (
-        <Section title={featuredEntry ? 'Also today' : 'Earlier today'}>
+        <Section title={otherEntriesTitle}>
           <CappedRows
+            isCompact
+            title={otherEntriesTitle}
             items={otherEntries}
-            pluralNoun="appointments"
-            renderItem={(entry) => (
-              <AgendaRow key={entry.appointment.id} entry={entry} date={toLocalDate(currentTime)} />
-            )}
+            getKey={({ appointment }) => appointment.id}
+            renderItem={(entry) => <AgendaRow entry={entry} date={toLocalDate(currentTime)} />}
           />
         </Section>
       )}

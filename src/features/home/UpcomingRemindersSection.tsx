@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -9,7 +10,6 @@ import { joinDetails } from '../../core/text';
 import { toLocalDate } from '../../domain/dates';
 import { useCurrentTime } from '../../stores/clockStore';
 import { openReminderTarget, useReminders } from '../reminders';
-import { CappedRows } from './CappedRows';
 
 /** Omits gear notices, because gear has its own section. */
 export function UpcomingRemindersSection(): ReactNode {
@@ -23,11 +23,12 @@ export function UpcomingRemindersSection(): ReactNode {
   return (
     <Section title="Upcoming reminders">
       <CappedRows
+        isCompact
+        title="Upcoming reminders"
         items={reminders}
-        pluralNoun="reminders"
-        renderItem={({ id, title, summary, triggerAt, target }) => (
+        getKey={({ id }) => id}
+        renderItem={({ title, summary, triggerAt, target }) => (
           <ListRow
-            key={id}
             title={title}
             subtitle={joinDetails(formatDayAndTime(triggerAt, toLocalDate(currentTime)), summary)}
             leading={<IconTile glyph={Bell} />}

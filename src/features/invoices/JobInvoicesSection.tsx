@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { CappedRows } from '../../components/CappedRows';
 import { Section } from '../../components/Section';
 import type { Job } from '../../domain/records/job';
 import { useIsOwner, useRecordsWhere } from '../../sync/workspaceHooks';
@@ -19,11 +19,12 @@ export function JobInvoicesSection({ job }: { job: Job }): ReactNode {
   if (!isOwner || isAwaitingInvoice) return null;
   return (
     <Section title="Invoices">
-      <RowGroup>
-        {sortInvoices(invoices).map((invoice) => (
-          <InvoiceRow key={invoice.id} invoice={invoice} />
-        ))}
-      </RowGroup>
+      <CappedRows
+        title="Invoices"
+        items={sortInvoices(invoices)}
+        getKey={({ id }) => id}
+        renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+      />
       <Button
         label="Create invoice"
         glyph={Plus}

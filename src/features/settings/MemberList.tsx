@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Avatar } from '../../components/Avatar';
-import { RowGroup } from '../../components/Card';
+import { CappedRows } from '../../components/CappedRows';
 import { ListRow } from '../../components/ListRow';
 import { ROLE_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
@@ -21,7 +21,6 @@ export function MemberList({ members }: { members: Member[] }): ReactNode {
     const isCrewLeader = role === 'member' && canSignAssessments;
     return (
       <ListRow
-        key={id}
         title={displayName}
         subtitle={joinDetails(
           ROLE_LABELS[role],
@@ -36,7 +35,12 @@ export function MemberList({ members }: { members: Member[] }): ReactNode {
 
   return (
     <>
-      <RowGroup>{members.map(renderMember)}</RowGroup>
+      <CappedRows
+        title="Members"
+        items={members}
+        getKey={({ id }) => id}
+        renderItem={renderMember}
+      />
       {isOwner && selectedMember && (
         <MemberSheet member={selectedMember} onDismiss={() => setSelectedId(null)} />
       )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -42,19 +43,23 @@ export function JobTasksSection({ jobId }: { jobId: string }): ReactNode {
 
   return (
     <Section title={title} action={isOwner && !isCancelled && addAction}>
-      <RowGroup>
-        {sortTasks(tasks, currentDate).map((task) => (
-          <JobTaskRow key={task.id} task={task} />
-        ))}
-        {tasks.length === 0 && (
+      {tasks.length > 0 ? (
+        <CappedRows
+          title="Tasks"
+          items={sortTasks(tasks, currentDate)}
+          getKey={({ id }) => id}
+          renderItem={(task) => <JobTaskRow task={task} />}
+        />
+      ) : (
+        <RowGroup>
           <ListRow
             title="No tasks"
             subtitle={isOwner && 'Share out what needs doing'}
             leading={<IconTile glyph={ListChecks} tone="neutral" />}
             onPress={isOwner ? addAction.onPress : undefined}
           />
-        )}
-      </RowGroup>
+        </RowGroup>
+      )}
     </Section>
   );
 }
