@@ -1,14 +1,33 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../core/theme/appTheme';
 import { RADIUS, SPACE } from '../core/theme/metrics';
 import { AppText } from './AppText';
+import { CheckRow } from './CheckRow';
+import { ListSheet } from './overlays/ListSheet';
+import { PickerSheet } from './overlays/PickerSheet';
+import { ShowAllButton } from './ShowAllButton';
 import { Touchable } from './Touchable';
+
+const MAX_CHIP_COUNT = 20;
 
 export interface ChipOption<Value> {
   value: Value;
   label: string;
+  /** Keeps its chip however many options precede it. */
+  isPinned?: boolean;
+}
+
+/** Returns the first `MAX_CHIP_COUNT` options, and at most as many later pinned or selected ones. */
+function listVisibleOptions<Value>(
+  options: readonly ChipOption<Value>[],
+  selectedValues: readonly Value[],
+): ChipOption<Value>[] {
+  const laterOptions = options
+    .slice(MAX_CHIP_COUNT)
+    .filter(({ value, isPinned }) => isPinned || selectedValues.includes(value));
+  return [...options.slice(0, MAX_CHIP_COUNT), ...laterOptions.slice(0, MAX_CHIP_COUNT)];
 }
 
 interface ChipProps {
@@ -57,13 +76,15 @@ export function ChoiceChips<Value>({
   onChange,
   isScrollable = false,
 }: ChoiceChipsProps<Value>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const visibleOptions = listVisibleOptions(options, [value]);
   const chips = (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
       style={[styles.group, isScrollable ? styles.singleLine : styles.wrapping]}
     >
-      {options.map((option) => (
+      {visibleOptions.map((option) => (
         <Chip
           key={String(option.value)}
           label={option.label}
@@ -72,6 +93,23 @@ export function ChoiceChips<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {visibleOptions.length < options.length && (
+        <ShowAllButton
+          title={accessibilityLabel}
+          itemCount={options.length}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <PickerSheet
+          title={accessibilityLabel}
+          searchLabel="Search"
+          options={options}
+          value={value}
+          onSelect={onChange}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
   if (!isScrollable) return chips;
@@ -88,16 +126,22 @@ export function ChoiceChips<Value>({
 }
 
 interface MultiChoiceChipsProps<Value> {
+  /** Titles the sheet that lists more options than `MAX_CHIP_COUNT`. */
+  title: string;
   options: readonly ChipOption<Value>[];
   values: readonly Value[];
   onChange: (values: Value[]) => void;
 }
 
 export function MultiChoiceChips<Value>({
+  title,
   options,
   values,
   onChange,
 }: MultiChoiceChipsProps<Value>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const visibleOptions = listVisibleOptions(options, values);
+
   function toggleValue(toggledValue: Value): void {
     const otherValues = values.filter((value) => value !== toggledValue);
     onChange(values.includes(toggledValue) ? otherValues : [...values, toggledValue]);
@@ -105,7 +149,7 @@ export function MultiChoiceChips<Value>({
 
   return (
     <View style={[styles.group, styles.wrapping]}>
-      {options.map(({ value, label }) => (
+      {visibleOptions.map(({ value, label }) => (
         <Chip
           key={String(value)}
           label={label}
@@ -114,6 +158,28 @@ export function MultiChoiceChips<Value>({
           onPress={() => toggleValue(value)}
         />
       ))}
+      {visibleOptions.length < options.length && (
+        <ShowAllButton
+          title={title}
+          itemCount={options.length}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <ListSheet
+          title={title}
+          items={options}
+          getKey={({ value }) => String(value)}
+          renderItem={({ value, label }) => (
+            <CheckRow
+              label={label}
+              isChecked={values.includes(value)}
+              onChange={() => toggleValue(value)}
+            />
+          )}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -23,7 +23,12 @@ export function ChoiceField<Input extends FieldValues, Output>({
   return (
     <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
       {isMultiple ? (
-        <MultiChoiceChips options={options} values={value} onChange={onChange} />
+        <MultiChoiceChips
+          title={frameProps.label}
+          options={options}
+          values={value}
+          onChange={onChange}
+        />
       ) : (
         <ChoiceChips
           accessibilityLabel={frameProps.label}

@@ -19,6 +19,7 @@ import type { AssessmentEditor } from './useAssessmentEditor';
 const WEATHER_OPTIONS = ['Dry', 'Rain', 'Calm', 'Breezy', 'Windy', 'Hot', 'Cold', 'Icy'].map(
   (label) => ({ value: label, label }),
 );
+const NOBODY_OPTION = { value: null, label: 'Nobody', isPinned: true };
 
 interface DraftTextFieldProps extends InputBoxProps {
   editor: AssessmentEditor;
@@ -53,7 +54,7 @@ function RescueClimberField({
     <FieldFrame label={EMERGENCY_LABELS.rescueClimberId}>
       <ChoiceChips
         accessibilityLabel={EMERGENCY_LABELS.rescueClimberId}
-        options={draft.rescueClimberId ? [...options, { value: null, label: 'Nobody' }] : options}
+        options={draft.rescueClimberId ? [...options, NOBODY_OPTION] : options}
         value={draft.rescueClimberId}
         onChange={(rescueClimberId) => commitEdits({ rescueClimberId })}
       />
@@ -102,6 +103,7 @@ export function EmergencyFields({ editor }: { editor: AssessmentEditor }): React
           enterKeyHint="done"
         >
           <MultiChoiceChips
+            title={EMERGENCY_LABELS.weather}
             options={WEATHER_OPTIONS}
             values={draft.weather.trim().split(/,\s+/).filter(Boolean)}
             onChange={(conditions) => commitEdits({ weather: conditions.join(', ') })}

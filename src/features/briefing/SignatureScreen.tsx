@@ -20,7 +20,7 @@ import { hasDrawnLine, isPathFull } from './signaturePath';
 import { useAcknowledgeBriefing } from './useAcknowledgeBriefing';
 import { useAttendance } from './useAttendance';
 
-const SUBCONTRACTOR_OPTION = { value: 'subcontractor', label: 'Someone else' };
+const SUBCONTRACTOR_OPTION = { value: 'subcontractor', label: 'Someone else', isPinned: true };
 
 const signaturePathSchema = v.pipe(v.string(), v.check(hasDrawnLine, 'Sign in the box'));
 
