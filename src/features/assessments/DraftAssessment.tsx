@@ -3,10 +3,14 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { goBack } from '../../components/screen/goBack';
+import { Screen } from '../../components/screen/Screen';
+import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import type { Assessment, Hazard } from '../../domain/records/assessment';
 import { canSignAssessments } from '../../domain/rules/permissions';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import { AssessmentFrame } from './AssessmentFrame';
+import { AssessmentHeading } from './AssessmentHeading';
+import { AssessmentMenu } from './AssessmentMenu';
+import { EarlierRevisionsSection } from './EarlierRevisionsSection';
 import { EmergencyFields } from './EmergencyFields';
 import { HazardChecklist } from './HazardChecklist';
 import { listHazardGroups } from './hazardGroups';
@@ -23,6 +27,7 @@ interface DraftAssessmentProps {
 export function DraftAssessment({ assessment, hazards }: DraftAssessmentProps): ReactNode {
   const member = useCurrentMember();
   const editor = useAssessmentEditor(assessment);
+  const refreshControl = useSyncRefreshControl();
   const groups = listHazardGroups(editor.draft, hazards);
 
   const footer = canSignAssessments(member) ? (
@@ -37,11 +42,18 @@ export function DraftAssessment({ assessment, hazards }: DraftAssessmentProps): 
   );
 
   return (
-    <AssessmentFrame assessment={assessment} footer={footer}>
+    <Screen
+      title="Risk assessment"
+      headerActions={<AssessmentMenu assessmentId={assessment.id} />}
+      footer={footer}
+      refreshControl={refreshControl}
+    >
+      <AssessmentHeading assessment={assessment} />
       <HazardReportNotices jobId={assessment.jobId} draftId={assessment.id} />
       <RiskSummaryCard groups={groups} />
       <HazardChecklist editor={editor} groups={groups} />
       <EmergencyFields editor={editor} />
-    </AssessmentFrame>
+      <EarlierRevisionsSection assessment={assessment} />
+    </Screen>
   );
 }

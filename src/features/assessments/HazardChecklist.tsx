@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '../../components/Card';
@@ -22,8 +21,6 @@ export function HazardChecklist({
   const { haptics } = useServices();
   const [openCategory, setOpenCategory] = useState<HazardCategory | null>(null);
   const openGroup = groups.find((group) => group.category === openCategory);
-  // A sheet covers the whole navigator, so it is hidden while a guidance article is open.
-  const isFocused = useIsFocused();
 
   function setHazardFree(category: HazardCategory, isHazardFree: boolean): Promise<void> {
     haptics.playSelection();
@@ -44,7 +41,7 @@ export function HazardChecklist({
           />
         ))}
       </RowGroup>
-      {isFocused && openGroup && (
+      {openGroup && (
         <HazardGroupSheet
           assessmentId={draft.id}
           group={openGroup}

@@ -7,6 +7,7 @@ import { CheckRow } from '../../components/CheckRow';
 import { Icon } from '../../components/icons/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
+import { GroupedList } from '../../components/screen/GroupedList';
 import { Section } from '../../components/Section';
 import { RiskBadge } from '../../components/statusBadges';
 import { splitControls } from '../../core/hazards';
@@ -60,20 +61,8 @@ export function HazardGroupSheet({
     if (isHazardFree) onDismiss();
   }
 
-  return (
-    <Sheet title={HAZARD_CATEGORY_LABELS[category]} onDismiss={onDismiss}>
-      <RowGroup>
-        {hazards.length === 0 && (
-          <CheckRow label="None here" isChecked={isChecked} onChange={setHazardFree} />
-        )}
-        {hazards.map((hazard) => (
-          <HazardRow
-            key={hazard.id}
-            hazard={hazard}
-            onPress={() => openHazard({ id: hazard.id })}
-          />
-        ))}
-      </RowGroup>
+  const footer = (
+    <>
       <Section title="Add a hazard">
         <RowGroup>
           {suggestions.map((description) => (
@@ -94,6 +83,24 @@ export function HazardGroupSheet({
       <Section title="Guidance">
         <GuidanceLinks topic={category} />
       </Section>
+    </>
+  );
+
+  return (
+    <Sheet title={HAZARD_CATEGORY_LABELS[category]} onDismiss={onDismiss} isFullHeight>
+      <GroupedList
+        groups={[{ items: hazards }]}
+        getKey={({ id }) => id}
+        renderItem={(hazard) => (
+          <HazardRow hazard={hazard} onPress={() => openHazard({ id: hazard.id })} />
+        )}
+        emptyState={
+          <RowGroup>
+            <CheckRow label="None here" isChecked={isChecked} onChange={setHazardFree} />
+          </RowGroup>
+        }
+        footer={footer}
+      />
     </Sheet>
   );
 }

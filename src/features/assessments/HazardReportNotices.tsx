@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CappedRows } from '../../components/CappedRows';
 import { Notice } from '../../components/Notice';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
@@ -17,7 +18,13 @@ interface HazardReportNoticesProps {
   draftId?: string;
 }
 
-function ReportNotice({ report, draftId }: { report: HazardReport; draftId?: string }): ReactNode {
+export function HazardReportNotice({
+  report,
+  draftId,
+}: {
+  report: HazardReport;
+  draftId?: string;
+}): ReactNode {
   const reporter = useRecord('member', report.reportedBy);
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
@@ -48,7 +55,14 @@ function ReportNotice({ report, draftId }: { report: HazardReport; draftId?: str
 /** One warning for each of the job's reported hazards that no revision includes yet. */
 export function HazardReportNotices({ jobId, draftId }: HazardReportNoticesProps): ReactNode {
   const reports = useRecordsWhere('hazardReport', 'jobId', jobId);
-  return sortByRisk(reports).map((report) => (
-    <ReportNotice key={report.id} report={report} draftId={draftId} />
-  ));
+  if (reports.length === 0) return null;
+  return (
+    <CappedRows
+      appearance="cards"
+      title="Reported hazards"
+      items={sortByRisk(reports)}
+      getKey={({ id }) => id}
+      renderItem={(report) => <HazardReportNotice report={report} draftId={draftId} />}
+    />
+  );
 }

@@ -3,13 +3,16 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Lock from 'lucide-react-native/icons/lock';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { Notice } from '../../components/Notice';
 import { useConfirmation } from '../../components/overlays/confirmation';
+import { Screen } from '../../components/screen/Screen';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
-import type { Assessment } from '../../domain/records/assessment';
+import { SPACE } from '../../core/theme/metrics';
+import type { Assessment, Hazard } from '../../domain/records/assessment';
 import {
   findLatestRevision,
   findLatestSignedRevision,
@@ -17,12 +20,13 @@ import {
 } from '../../domain/rules/assessmentRevisions';
 import { canSignAssessments } from '../../domain/rules/permissions';
 import { useCurrentMember, useRecordsWhere } from '../../sync/workspaceHooks';
-import { AssessmentFrame } from './AssessmentFrame';
+import { AssessmentHeading } from './AssessmentHeading';
+import { AssessmentMenu } from './AssessmentMenu';
+import { EarlierRevisionsSection } from './EarlierRevisionsSection';
 import { listHazardGroups } from './hazardGroups';
-import { HazardReportNotices } from './HazardReportNotices';
 import { ReportHazardButton } from './ReportHazardButton';
 import { RiskSummaryCard } from './RiskSummaryCard';
-import { SignedContent, type SignedContentProps } from './SignedContent';
+import { SignedContent } from './SignedContent';
 import { useSignOffText } from './useSignOffText';
 
 function ReviseButton({
@@ -58,7 +62,12 @@ function ReviseButton({
   );
 }
 
-export function SignedAssessment({ assessment, hazards }: SignedContentProps): ReactNode {
+interface SignedAssessmentProps {
+  assessment: Assessment;
+  hazards: readonly Hazard[];
+}
+
+export function SignedAssessment({ assessment, hazards }: SignedAssessmentProps): ReactNode {
   const { id, jobId } = assessment;
   const member = useCurrentMember();
   const signOffText = useSignOffText(assessment);
@@ -75,9 +84,9 @@ export function SignedAssessment({ assessment, hazards }: SignedContentProps): R
       onPress={() => router.navigate(`/briefing/${id}`)}
     />
   );
-
-  return (
-    <AssessmentFrame assessment={assessment} footer={footer}>
+  const header = (
+    <>
+      <AssessmentHeading assessment={assessment} />
       <Notice tone="ok" glyph={Lock} title="Signed off and locked" message={signOffText} />
       {!isLatest && (
         <Notice
@@ -93,13 +102,35 @@ export function SignedAssessment({ assessment, hazards }: SignedContentProps): R
           }}
         />
       )}
-      {!isSuperseded && <HazardReportNotices jobId={jobId} />}
+    </>
+  );
+  const summary = (
+    <View style={styles.summary}>
       <RiskSummaryCard groups={listHazardGroups(assessment, hazards)} />
       <Columns minColumnWidth={170}>
         {!isSuperseded && <ReportHazardButton assessmentId={id} />}
         {isLatest && canSignAssessments(member) && <ReviseButton assessment={assessment} />}
       </Columns>
-      <SignedContent assessment={assessment} hazards={hazards} />
-    </AssessmentFrame>
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Risk assessment"
+      isScrollable={false}
+      headerActions={<AssessmentMenu assessmentId={id} />}
+      footer={footer}
+    >
+      <SignedContent
+        assessment={assessment}
+        hazards={hazards}
+        isCurrent={!isSuperseded}
+        header={header}
+        summary={summary}
+        footer={<EarlierRevisionsSection assessment={assessment} />}
+      />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.md } });

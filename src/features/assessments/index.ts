@@ -2,7 +2,6 @@ export { AssessmentScreen } from './AssessmentScreen';
 export { AssessmentSection } from './AssessmentSection';
 export { EMERGENCY_LABELS } from './emergencyLabels';
 export { HazardEditScreen } from './HazardEditScreen';
-export { HazardReportNotices } from './HazardReportNotices';
 export { ReportHazardButton } from './ReportHazardButton';
 export { SignedContent } from './SignedContent';
 export { useOpenAssessment } from './useOpenAssessment';

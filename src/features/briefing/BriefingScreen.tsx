@@ -8,32 +8,44 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { Screen } from '../../components/screen/Screen';
-import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { joinDetails } from '../../core/text';
 import type { Assessment } from '../../domain/records/assessment';
 import type { Job } from '../../domain/records/job';
 import { findLatestSignedRevision } from '../../domain/rules/assessmentRevisions';
 import { useCurrentMember, useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
-import { HazardReportNotices, ReportHazardButton, SignedContent } from '../assessments';
+import { ReportHazardButton, SignedContent } from '../assessments';
 import { AttendanceSection } from './AttendanceSection';
 import { BriefingActions } from './BriefingActions';
 import { useAttendance } from './useAttendance';
+
+function InstructionNotice({ isBriefed }: { isBriefed: boolean }): ReactNode {
+  return isBriefed ? (
+    <Notice
+      tone="ok"
+      glyph={Check}
+      message="You’ve been briefed. Others can confirm on their own phone, or sign on this one."
+    />
+  ) : (
+    <Notice
+      glyph={Megaphone}
+      message="Read this aloud. Then everyone confirms on their own phone, or signs on this one."
+    />
+  );
+}
 
 function Briefing({ assessment, job }: { assessment: Assessment; job: Job }): ReactNode {
   const hazards = useRecordsWhere('hazard', 'assessmentId', assessment.id);
   const revisions = useRecordsWhere('assessment', 'jobId', job.id);
   const { acknowledgements, unbriefedCrew } = useAttendance(assessment);
   const member = useCurrentMember();
-  const refreshControl = useSyncRefreshControl();
   const currentRevision = findLatestSignedRevision(revisions) ?? assessment;
   const isCurrent = currentRevision.id === assessment.id;
   const isBriefed = acknowledgements.some(({ memberId }) => memberId === member.id);
   const footer = isCurrent && (
     <BriefingActions assessmentId={assessment.id} isBriefed={isBriefed} />
   );
-
-  return (
-    <Screen title="Crew briefing" footer={footer} refreshControl={refreshControl}>
+  const header = (
+    <>
       <View>
         <AppText variant="largeTitle" role="heading" numberOfLines={3}>
           {job.title}
@@ -43,21 +55,7 @@ function Briefing({ assessment, job }: { assessment: Assessment; job: Job }): Re
         </AppText>
       </View>
       {isCurrent ? (
-        <>
-          {isBriefed ? (
-            <Notice
-              tone="ok"
-              glyph={Check}
-              message="You’ve been briefed. Others can confirm on their own phone, or sign on this one."
-            />
-          ) : (
-            <Notice
-              glyph={Megaphone}
-              message="Read this aloud. Then everyone confirms on their own phone, or signs on this one."
-            />
-          )}
-          <HazardReportNotices jobId={job.id} />
-        </>
+        <InstructionNotice isBriefed={isBriefed} />
       ) : (
         <Notice
           tone="warning"
@@ -68,11 +66,25 @@ function Briefing({ assessment, job }: { assessment: Assessment; job: Job }): Re
           }}
         />
       )}
-      <SignedContent assessment={assessment} hazards={hazards} />
-      {isCurrent && <ReportHazardButton assessmentId={assessment.id} />}
-      <AttendanceSection
-        acknowledgements={acknowledgements}
-        unbriefedCrew={isCurrent ? unbriefedCrew : []}
+    </>
+  );
+
+  return (
+    <Screen title="Crew briefing" isScrollable={false} footer={footer}>
+      <SignedContent
+        assessment={assessment}
+        hazards={hazards}
+        isCurrent={isCurrent}
+        header={header}
+        footer={
+          <>
+            {isCurrent && <ReportHazardButton assessmentId={assessment.id} />}
+            <AttendanceSection
+              acknowledgements={acknowledgements}
+              unbriefedCrew={isCurrent ? unbriefedCrew : []}
+            />
+          </>
+        }
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -10,19 +11,21 @@ import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
+import { GroupedList } from '../../components/screen/GroupedList';
 import { OwnerOnly } from '../../components/screen/OwnerOnly';
 import { Screen } from '../../components/screen/Screen';
-import { Section } from '../../components/Section';
+import { SectionHeader } from '../../components/Section';
 import { UnsentLabel } from '../../components/UnsentLabel';
 import { useFormatter } from '../../components/useFormatter';
 import { formatInvoiceNumber } from '../../core/labels';
 import { joinDetails } from '../../core/text';
+import { SPACE } from '../../core/theme/metrics';
 import type { Invoice } from '../../domain/records/invoice';
 import { useRecord, useSyncStatus } from '../../sync/workspaceHooks';
 import { useExports } from '../exports';
 import { ClientChangeNotice } from './ClientChangeNotice';
 import { InvoiceExportButtons } from './InvoiceExportButtons';
-import { InvoiceLineRows } from './InvoiceLineRows';
+import { InvoiceLineRow } from './InvoiceLineRow';
 import { InvoiceMenu } from './InvoiceMenu';
 import { InvoiceTotalsCard } from './InvoiceTotalsCard';
 import { LetterheadNotice } from './LetterheadNotice';
@@ -69,9 +72,34 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
     router.navigate({ pathname: '/invoice-edit', params: { id } });
   }
 
+  const details = (
+    <>
+      <InvoiceSyncState invoice={invoice} />
+      <ClientAndJobRows invoice={invoice} />
+      <ClientChangeNotice invoice={invoice} />
+      <RowGroup>
+        <DetailRow label="Issue date" value={formatDate(invoice.issueDate)} />
+      </RowGroup>
+      <View style={styles.linesHeader}>
+        <SectionHeader
+          title="Line items"
+          action={{ label: 'Edit', accessibilityLabel: 'Edit line items', onPress: editInvoice }}
+        />
+      </View>
+    </>
+  );
+  const totalsAndNotes = (
+    <>
+      <InvoiceTotalsCard lines={lines} currency={currency} taxRatePct={taxRatePct} />
+      <LetterheadNotice />
+      <RowGroup>{notes !== null && <DetailRow label="Notes" value={notes} />}</RowGroup>
+    </>
+  );
+
   return (
     <Screen
       title={formatInvoiceNumber(invoice)}
+      isScrollable={false}
       headerActions={<InvoiceMenu invoice={invoice} onEdit={editInvoice} />}
       footer={
         <InvoiceExportButtons
@@ -80,21 +108,13 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         />
       }
     >
-      <InvoiceSyncState invoice={invoice} />
-      <ClientAndJobRows invoice={invoice} />
-      <ClientChangeNotice invoice={invoice} />
-      <RowGroup>
-        <DetailRow label="Issue date" value={formatDate(invoice.issueDate)} />
-      </RowGroup>
-      <Section
-        title="Line items"
-        action={{ label: 'Edit', accessibilityLabel: 'Edit line items', onPress: editInvoice }}
-      >
-        <InvoiceLineRows lines={lines} currency={currency} />
-      </Section>
-      <InvoiceTotalsCard lines={lines} currency={currency} taxRatePct={taxRatePct} />
-      <LetterheadNotice />
-      <RowGroup>{notes !== null && <DetailRow label="Notes" value={notes} />}</RowGroup>
+      <GroupedList
+        header={details}
+        groups={[{ items: Array.from(lines.entries()) }]}
+        getKey={([index]) => String(index)}
+        renderItem={([, line]) => <InvoiceLineRow line={line} currency={currency} />}
+        footer={totalsAndNotes}
+      />
     </Screen>
   );
 }
@@ -108,3 +128,6 @@ export function InvoiceDetailScreen(): ReactNode {
     </OwnerOnly>
   );
 }
+
+// `SectionHeader` has its own spacing, so this cancels the list header's gap on both sides.
+const styles = StyleSheet.create({ linesHeader: { marginVertical: -SPACE.md } });

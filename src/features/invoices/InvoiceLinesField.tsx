@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { CappedRows } from '../../components/CappedRows';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { MAX_INVOICE_LINE_COUNT } from '../../domain/limits';
 import type { InvoiceLine, InvoiceValues } from '../../domain/records/invoice';
 import type { InvoiceInput } from './invoiceForm';
-import { InvoiceLineRows } from './InvoiceLineRows';
+import { InvoiceLineRow } from './InvoiceLineRow';
 import { InvoiceLineSheet } from './InvoiceLineSheet';
 
 const LINE_LIMIT_HINT = `An invoice holds up to ${MAX_INVOICE_LINE_COUNT} lines. Put the rest on another one.`;
@@ -37,7 +38,14 @@ export function InvoiceLinesField({ control, currency }: InvoiceLinesFieldProps)
       hint={canAddLine ? undefined : LINE_LIMIT_HINT}
       errorMessage={fieldState.error?.message}
     >
-      <InvoiceLineRows lines={lines} currency={currency} onPressLine={setEditedIndex} />
+      <CappedRows
+        title="Line items"
+        items={Array.from(lines.entries())}
+        getKey={([index]) => String(index)}
+        renderItem={([index, line]) => (
+          <InvoiceLineRow line={line} currency={currency} onPress={() => setEditedIndex(index)} />
+        )}
+      />
       {canAddLine && (
         <Button
           label="Add line"

@@ -5,13 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
 import { ChoiceChips } from '../../components/Chips';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
-import { Section } from '../../components/Section';
 import { useFormatter } from '../../components/useFormatter';
 import { formatCount, joinDetails } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
@@ -44,22 +43,13 @@ export function ScheduleScreen(): ReactNode {
   const entries = entriesByDate.get(date) ?? [];
   const hasEntries = entries.length > 0;
   const dayTitle = date === currentDate ? 'Today' : formatLongDay(date);
-
-  const footer = member.role === 'owner' && (
-    <Button
-      label="Add appointment"
-      glyph={Plus}
-      onPress={() => router.navigate({ pathname: '/appointment-edit', params: { date } })}
-    />
+  const agendaTitle = joinDetails(
+    dayTitle,
+    hasEntries && formatCount(entries.length, 'appointment'),
   );
 
-  return (
-    <Screen
-      title="Schedule"
-      refreshControl={refreshControl}
-      headerActions={<ScheduleExportButton records={records} member={filteredMember} />}
-      footer={footer}
-    >
+  const calendar = (
+    <>
       <MonthGrid selectedDate={date} entriesByDate={entriesByDate} onSelect={setDate} />
       <View style={styles.filters}>
         <ChoiceChips
@@ -77,22 +67,38 @@ export function ScheduleScreen(): ReactNode {
           />
         )}
       </View>
-      <Section
-        title={joinDetails(dayTitle, hasEntries && formatCount(entries.length, 'appointment'))}
-      >
-        <RowGroup>
-          {entries.map((entry) => (
-            <AgendaRow key={entry.appointment.id} entry={entry} date={date} />
-          ))}
-          {!hasEntries && (
-            <ListRow
-              title={isOwnOnly ? 'Nothing booked for you' : 'Nothing booked'}
-              subtitle="Days with a dot have appointments."
-              leading={<IconTile glyph={CalendarDays} tone="neutral" />}
-            />
-          )}
-        </RowGroup>
-      </Section>
+    </>
+  );
+  const emptyDayRow = (
+    <ListRow
+      title={isOwnOnly ? 'Nothing booked for you' : 'Nothing booked'}
+      subtitle="Days with a dot have appointments."
+      leading={<IconTile glyph={CalendarDays} tone="neutral" />}
+    />
+  );
+  const footer = member.role === 'owner' && (
+    <Button
+      label="Add appointment"
+      glyph={Plus}
+      onPress={() => router.navigate({ pathname: '/appointment-edit', params: { date } })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Schedule"
+      isScrollable={false}
+      headerActions={<ScheduleExportButton records={records} member={filteredMember} />}
+      footer={footer}
+    >
+      <GroupedList
+        header={calendar}
+        // A null item stands for an empty day, because `emptyState` would remount the calendar.
+        groups={[{ title: agendaTitle, items: hasEntries ? entries : [null] }]}
+        getKey={(entry) => entry?.appointment.id ?? 'empty'}
+        renderItem={(entry) => (entry ? <AgendaRow entry={entry} date={date} /> : emptyDayRow)}
+        refreshControl={refreshControl}
+      />
     </Screen>
   );
 }
