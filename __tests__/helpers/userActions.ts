@@ -12,6 +12,11 @@ export async function pressButtons(...names) {
   for (const name of names) await pressButton(name);
 }
 
+/** Faster than a query by role on a screen with many controls. */
+export async function pressText(text) {
+  await fireEventAsync.press(await screen.findByText(text));
+}
+
 /** `pressControl` would await the handler, which only resolves once its dialog is answered. */
 export async function openConfirmation(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));

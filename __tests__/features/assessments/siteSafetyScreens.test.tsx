@@ -4,7 +4,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { rateHazard, startHazard } from '../../helpers/hazardActions';
-import { seedDraft, signOnServer } from '../../helpers/jobTeam';
+import { seedDraft, seedRecords, signOnServer } from '../../helpers/jobTeam';
+import { countRows, listNumberedNames, MAX_MOUNTED_ROW_COUNT } from '../../helpers/longLists';
 import {
   ASSESSMENT_ID,
   buildClient,
@@ -188,6 +189,19 @@ describe('draft assessment', () => {
     await pressButton('Save hazard');
 
     await expectServerRecords(owner, 'hazard', [{ description: 'Split limb', likelihood: 4 }]);
+  });
+
+  it('mounts only the rows near the viewport in a group of 100 hazards', async () => {
+    const hazards = listNumberedNames('Cavity', 100).map((description) =>
+      buildHazard({ description }),
+    );
+    await seedRecords(owner, 'saveHazard', ...hazards);
+    await openAssessment();
+
+    await pressButton(/^Tree condition/);
+
+    await expectText('Cavity 1');
+    expect(countRows(/^Cavity/)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 });
 

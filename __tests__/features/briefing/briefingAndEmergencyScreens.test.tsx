@@ -2,8 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { drawSignature } from '../../helpers/drawSignature';
-import { seedDraft, signOnServer } from '../../helpers/jobTeam';
-import { ASSESSMENT_ID, buildClient, buildJob, JOB_ID } from '../../helpers/recordBuilders';
+import { seedDraft, seedRecords, signOnServer } from '../../helpers/jobTeam';
+import {
+  countRows,
+  listNumberedNames,
+  MAX_MOUNTED_ROW_COUNT,
+  scrollToRow,
+  signUpClimbers,
+} from '../../helpers/longLists';
+import {
+  ASSESSMENT_ID,
+  buildClient,
+  buildHazard,
+  buildHazardReport,
+  buildJob,
+  JOB_ID,
+} from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -13,6 +27,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressText,
 } from '../../helpers/userActions';
 
 const server = setUpTestServer();
@@ -25,8 +40,8 @@ beforeEach(async () => {
 });
 
 describe('crew briefing', () => {
-  async function openBriefing() {
-    await signOnServer(owner);
+  async function openBriefing(signOffFields = {}) {
+    await signOnServer(owner, signOffFields);
     return renderApp({ server, account: owner, url: `/briefing/${ASSESSMENT_ID}` });
   }
 
@@ -42,6 +57,30 @@ describe('crew briefing', () => {
     await expectServerRecords(owner, 'briefingAcknowledgement', [
       { memberId: owner.memberId, acknowledgedAt: '2027-01-02T07:45:00.000Z' },
     ]);
+  });
+
+  it('scrolls to the last of 100 hazards without mounting them all', async () => {
+    const hazards = listNumberedNames('Cavity', 100).map((description) =>
+      buildHazard({ description }),
+    );
+    await openBriefing({ hazards });
+
+    await scrollToRow('Cavity 1', 90);
+
+    await expectText('Cavity 100');
+    expect(countRows(/^Cavity/)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  it('lists every open hazard report without “Show all”', async () => {
+    const reports = listNumberedNames('Cavity', 25).map((description) =>
+      buildHazardReport({ description }),
+    );
+    const app = await openBriefing();
+
+    await seedRecords(owner, 'reportHazard', ...reports);
+    await app.resumeApp();
+
+    await expectText('Hazard reported: Cavity 25');
   });
 
   it('requires a subcontractor’s name and signature', async () => {
@@ -64,6 +103,31 @@ describe('crew briefing', () => {
     await expectServerRecords(owner, 'briefingAcknowledgement', [
       { memberId: null, name: 'Dan Rees', signaturePath: 'M10 20L10 20L90 80' },
     ]);
+  });
+});
+
+describe('signature form of a large team', () => {
+  beforeEach(async () => {
+    await signUpClimbers(server, owner, 21);
+    await signOnServer(owner);
+    await renderApp({
+      server,
+      account: owner,
+      url: `/briefing-signature?assessmentId=${ASSESSMENT_ID}`,
+    });
+  });
+
+  it('keeps “Someone else” after the first 20 members', async () => {
+    await expectText('Someone else');
+    expect(screen.getAllByRole('radio')).toHaveLength(21);
+  });
+
+  it('adds a chip for a signer who is chosen through “Show all”', async () => {
+    await pressText('Show all 23');
+
+    await pressText('Climber 9');
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('Climber 9');
   });
 });
 

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { listSignOffMutations, seedRecords } from '../../helpers/jobTeam';
+import {
+  countRows,
+  listNumberedNames,
+  MAX_MOUNTED_ROW_COUNT,
+  scrollToRow,
+  signUpClimbers,
+} from '../../helpers/longLists';
 import {
   buildAppointment,
   buildClient,
@@ -19,10 +26,12 @@ import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
   expectText,
+  fillField,
   openConfirmation,
   pressButton,
   pressButtons,
   pressControl,
+  pressText,
 } from '../../helpers/userActions';
 
 const server = setUpTestServer();
@@ -80,14 +89,14 @@ describe('Home', () => {
     await expectNextDayContent();
   });
 
-  it('marks a task done from the second page of overdue tasks', async () => {
+  it('marks a task done from the full list of overdue tasks', async () => {
     const tasks = [1, 2, 3, 4, 5].map((day) =>
       buildTask({ title: `Task ${day}`, dueAt: `2027-01-0${day}T16:00:00Z` }),
     );
     await seedRecords(owner, 'saveTask', ...tasks);
     await openApp();
 
-    await pressButton('Show more overdue tasks');
+    await pressButton('Show all 5: Overdue tasks');
     await pressControl('checkbox', 'Task 5');
 
     expect(
@@ -135,6 +144,45 @@ describe('Home', () => {
 
     expect(screen.getByText('You’re on the team')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Add/ })).not.toBeOnTheScreen();
+  });
+});
+
+describe('a job with 300 tasks', () => {
+  beforeEach(async () => {
+    const tasks = listNumberedNames('Task', 300).map((title) => buildTask({ title }));
+    await seedRecords(owner, 'saveTask', ...tasks);
+    await openApp(`/jobs/${JOB_ID}`);
+  });
+
+  it('mounts the first 20', () => {
+    expect(countRows(/^Task \d+$/)).toBe(20);
+  });
+
+  it('mounts only the rows near the viewport under “Show all”', async () => {
+    await pressText('Show all 300');
+
+    await scrollToRow('Task 1', 290);
+
+    await expectText('Task 300');
+    expect(countRows(/^Task \d+$/)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  it('hides the full list while a form that it opened is shown', async () => {
+    await pressText('Show all 300');
+
+    await pressText('Task 25');
+
+    await expectText('Edit task');
+    expect(screen.queryByText('Task 26')).not.toBeOnTheScreen();
+  });
+
+  it('shows a new task that sorts after the first 20', async () => {
+    await fireEventAsync.press(screen.getByLabelText('Add task'));
+    await fillField('Task title', 'Wash the van');
+
+    await pressText('Save task');
+
+    await expectText('Wash the van');
   });
 });
 
@@ -233,6 +281,30 @@ describe('reminders', () => {
 });
 
 describe('Schedule', () => {
+  it('mounts only the rows near the viewport on a day with 100 appointments', async () => {
+    await seedRecords(
+      owner,
+      'saveAppointment',
+      ...Array.from({ length: 100 }, () => buildAppointment()),
+    );
+
+    await openApp('/schedule');
+
+    await expectText('Today · 100 appointments');
+    expect(countRows('08:00')).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  it('books a crew member of a large team through “Show all”', async () => {
+    const climbers = await signUpClimbers(server, owner, 21);
+    await openApp(`/appointment-edit?jobId=${JOB_ID}`);
+
+    await pressText('Show all 22');
+    await pressText('Climber 9');
+    await pressButtons('Close', 'Save appointment');
+
+    await expectServerRecords(owner, 'appointment', [{ crewMemberIds: [climbers[8].memberId] }]);
+  });
+
   it('exports only the member’s appointments under Mine', async () => {
     const member = await signUpMember(server, owner);
     const ownAppointment = buildAppointment({ crewMemberIds: [member.memberId] });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { signUpTeamWithJob } from '../../helpers/jobTeam';
+import { countRows, listNumberedNames, MAX_MOUNTED_ROW_COUNT } from '../../helpers/longLists';
 import { buildInvoice, JOB_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { setUpTestServer } from '../../helpers/testServer';
@@ -12,6 +13,7 @@ import {
   fillFields,
   pressButton,
   pressButtons,
+  pressText,
 } from '../../helpers/userActions';
 
 const JOB_INVOICE_URL = `/invoice-edit?jobId=${JOB_ID}`;
@@ -119,6 +121,34 @@ describe('invoice form', () => {
       { notes: 'First', number: 'PF-0001' },
       { notes: 'Second', number: 'PF-0002' },
     ]);
+  });
+});
+
+describe('an invoice with 200 lines', () => {
+  const invoice = buildInvoice({
+    lines: listNumberedNames('Stump', 200).map((description) => ({
+      description,
+      qty: 1,
+      unitPrice: 40,
+    })),
+  });
+
+  beforeEach(() => owner.pushMutations({ type: 'saveInvoice', payload: invoice }));
+
+  it('mounts only the lines near the viewport', async () => {
+    await renderAsOwner(`/invoices/${invoice.id}`);
+
+    await expectText('Stump 1');
+    expect(countRows(/^Stump/)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  it('opens a later line for editing through “Show all”', async () => {
+    await renderAsOwner(`/invoice-edit?id=${invoice.id}`);
+
+    await pressText('Show all 200');
+    await pressText('Stump 25');
+
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Stump 25');
   });
 });
 

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { openPhotoStore } from '../../../src/stores/photoStore';
 import { signUpTeamWithJob } from '../../helpers/jobTeam';
+import { signUpClimbers } from '../../helpers/longLists';
 import {
   ASSESSMENT_ID,
   buildClient,
@@ -23,6 +24,7 @@ import {
   pressButton,
   pressButtons,
   pressControl,
+  pressText,
 } from '../../helpers/userActions';
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0]);
@@ -49,6 +51,16 @@ describe('team settings', () => {
     await pressControl('checkbox', /Crew leader/);
 
     await expectServerRecords(owner, 'member', [{ role: 'owner' }, { canSignAssessments: true }]);
+  });
+
+  it('opens the actions of a large team’s member through “Show all”', async () => {
+    await signUpClimbers(server, owner, 21);
+    await renderApp({ server, account: owner, url: '/settings' });
+
+    await pressText('Show all 22');
+    await pressText('Climber 9');
+
+    await expectText('Remove from team');
   });
 
   it('shares the replaced invite code after removing a member', async () => {

@@ -48,6 +48,12 @@ export const scenarios: Scenario[] = [
     prepare: (page) => pressButtons(page, 'Overhead power lines'),
   },
   {
+    name: 'assessments-group-empty',
+    account: 'owner',
+    path: getBlockedPath,
+    prepare: (page) => pressButtons(page, /^Wildlife/),
+  },
+  {
     name: 'assessments-group-after-guidance',
     account: 'member',
     path: getBlockedPath,
