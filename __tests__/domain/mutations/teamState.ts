@@ -59,9 +59,12 @@ export function selectRecords(records, mutations) {
   const matches = mutations
     .flatMap(listMutationQueries)
     .flatMap((query) => runQuery(records, query));
-  const parents = matches.flatMap(listParentQueries).flatMap((query) => runQuery(records, query));
   const baseRecords = { ...createEmptyRecordSet(), team: records.team, member: records.member };
-  return applyChanges(baseRecords, [...matches, ...parents]);
+  const matchedRecords = applyChanges(baseRecords, matches);
+  const parents = mutations
+    .flatMap((mutation) => listParentQueries(mutation, matchedRecords))
+    .flatMap((query) => runQuery(records, query));
+  return applyChanges(matchedRecords, parents);
 }
 
 /** Queries return rows in no defined order, so changes are compared by record. */

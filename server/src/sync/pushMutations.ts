@@ -4,7 +4,7 @@ import {
   listParentQueries,
 } from '../../../src/domain/mutations/recordQueries';
 import type { RecordChange } from '../../../src/domain/records/entities';
-import { applyChanges, createEmptyRecordSet, getRecordKey } from '../../../src/domain/recordSet';
+import { applyChanges, createEmptyRecordSet } from '../../../src/domain/recordSet';
 import type { Repositories } from '../database';
 import { listPhotoIds } from '../photos/photoReferences';
 import type { ServerContext } from '../serverContext';
@@ -33,16 +33,13 @@ async function loadMutationRecords(
   mutations: ParsedMutation[],
 ): Promise<RecordChange[]> {
   const queries = mutations.flatMap(({ mutation }) => listMutationQueries(mutation));
-  const loadedRecords = await records.loadRecords(teamId, [
-    ...listMembershipFilters(teamId),
-    ...queries,
-  ]);
+  const matches = await records.loadRecords(teamId, [...listMembershipFilters(teamId), ...queries]);
 
-  const loadedKeys = new Set(loadedRecords.map(({ entity, id }) => getRecordKey(entity, id)));
-  const parentQueries = loadedRecords
-    .flatMap(listParentQueries)
-    .filter(({ entity, value }) => !loadedKeys.has(getRecordKey(entity, value)));
-  return [...loadedRecords, ...(await records.loadRecords(teamId, parentQueries))];
+  const matchedRecords = applyChanges(createEmptyRecordSet(), matches);
+  const parentQueries = mutations
+    .flatMap(({ mutation }) => listParentQueries(mutation, matchedRecords))
+    .filter(({ entity, value }) => !matchedRecords[entity].has(value));
+  return [...matches, ...(await records.loadRecords(teamId, parentQueries))];
 }
 
 /** Applies `mutations` in order, in one transaction, and keeps those before the first rejection. */

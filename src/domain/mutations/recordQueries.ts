@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { idSchema } from '../fieldSchemas';
-import type { EntityName, RecordChange } from '../records/entities';
+import type { EntityName } from '../records/entities';
+import type { RecordSet } from '../recordSet';
 import { getJobIdOfAssessment } from '../rules/assessmentRevisions';
 import { JOB_CHILD_ENTITIES } from './jobHandlers';
 import type { Mutation } from './mutation';
@@ -141,19 +142,24 @@ export function listMutationQueries({ type, payload }: Mutation): RecordQuery[] 
   }
 }
 
-/** Returns the parents of a stored record, which a handler reads when its payload omits them. */
-export function listParentQueries({ entity, record }: RecordChange): RecordQuery[] {
-  switch (entity) {
-    case 'job':
-      return queryById('client', record?.clientId);
-    case 'appointment':
-    case 'task':
-    case 'sitePhoto':
-      return queryById('job', record?.jobId);
-    case 'hazard':
-      return queryById('assessment', record?.assessmentId);
-    case 'invoice':
-      return [...queryById('client', record?.clientId), ...queryById('job', record?.jobId)];
+/** Returns the stored parents of the edited record, for a handler whose payload can omit them. */
+export function listParentQueries({ type, payload }: Mutation, records: RecordSet): RecordQuery[] {
+  switch (type) {
+    case 'saveJob':
+      return queryById('client', records.job.get(payload.id)?.clientId);
+    case 'saveAppointment':
+      return queryById('job', records.appointment.get(payload.id)?.jobId);
+    case 'saveTask':
+      return queryById('job', records.task.get(payload.id)?.jobId);
+    case 'saveSitePhoto':
+      return queryById('job', records.sitePhoto.get(payload.id)?.jobId);
+    case 'saveHazard':
+    case 'deleteHazard':
+      return queryById('assessment', records.hazard.get(payload.id)?.assessmentId);
+    case 'saveInvoice': {
+      const invoice = records.invoice.get(payload.id);
+      return [...queryById('client', invoice?.clientId), ...queryById('job', invoice?.jobId)];
+    }
     default:
       return [];
   }
