@@ -7,11 +7,29 @@ import {
   applyMigrations,
   createPostgresDatabase,
 } from '../../server/src/postgres/createPostgresDatabase';
+import { createRecordRepository } from '../../server/src/postgres/createRecordRepository';
+import { PLANNER_SETTINGS } from '../../server/src/postgres/preparedStatements';
 import { MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
 import { buildClient } from '../helpers/recordBuilders';
 import { signUpOwner } from '../helpers/testAccounts';
 import { expectError, setUpServer } from './apiSuite';
 import { buildJobMutations, buildMutation } from './mutationBuilders';
+
+function buildClientMutations(clientCount, fields = {}) {
+  return Array.from({ length: clientCount }, () =>
+    buildMutation('saveClient', buildClient({ id: randomUUID(), ...fields })),
+  );
+}
+
+async function countClientRowReads(connection, operation) {
+  const countQuery = `
+    select (seq_tup_read + idx_tup_fetch)::integer as count
+    from pg_stat_xact_user_tables where relname = 'clients'`;
+  await connection.query('begin');
+  const initialCount = (await connection.query(countQuery)).rows[0].count;
+  await operation();
+  return (await connection.query(countQuery)).rows[0].count - initialCount;
+}
 
 describe('migrations', () => {
   it('run once when several replicas start together', async () => {
@@ -75,17 +93,30 @@ describe('the server on PostgreSQL', () => {
   });
 
   it('splits long records into pages of about 1 MiB', async () => {
-    const notes = 'x'.repeat(10_000);
-    await owner.pushMutations(
-      ...Array.from({ length: 150 }, () =>
-        buildMutation('saveClient', buildClient({ id: randomUUID(), notes })),
-      ),
-    );
+    await owner.pushMutations(...buildClientMutations(150, { notes: 'x'.repeat(10_000) }));
 
     const firstPage = (await owner.sendRequest('GET', '/sync')).body;
 
     expect(JSON.stringify(firstPage).length).toBeLessThan(1_100_000);
     expect((await owner.pullRecords()).client.size).toBe(150);
+  });
+
+  it('reads only the requested row with a plan made while the table was small', async () => {
+    const [mutation, ...laterMutations] = buildClientMutations(200);
+    const filters = [{ entity: 'client', field: 'id', value: mutation.payload.id }];
+    const connection = new Client({ connectionString: server.database.url });
+    const loadClient = () => createRecordRepository(connection).loadRecords(owner.teamId, filters);
+    await connection.connect();
+    try {
+      await owner.pushMutations(mutation);
+      await connection.query(`${PLANNER_SETTINGS}; analyze clients`);
+      await loadClient();
+      await owner.pushMutations(...laterMutations);
+
+      expect(await countClientRowReads(connection, loadClient)).toBe(1);
+    } finally {
+      await connection.end();
+    }
   });
 
   it('does not reuse a connection whose transaction timed out', async () => {

@@ -12,7 +12,7 @@ import {
 import { createPhotoRepository } from './createPhotoRepository';
 import { createRecordRepository } from './createRecordRepository';
 import { createTeamRepository } from './createTeamRepository';
-import type { Connection } from './preparedStatements';
+import { PLANNER_SETTINGS, type Connection } from './preparedStatements';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
@@ -91,6 +91,7 @@ export function createPostgresDatabase(
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
     // Releases a team's lock when the replica that holds it stops responding.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // An `error` event without a listener ends the process, and the pool listens to idle clients only.
   pool.on('error', onConnectionError);

@@ -1,7 +1,7 @@
 import type { RecordChange } from '../../../src/domain/records/entities';
 import type { RecordRepository } from '../sync/recordRepository';
 import { runStatement, type Connection } from './preparedStatements';
-import { buildFilterQuery, CHANGE_PAGE_QUERY } from './recordReadSql';
+import { APPLIED_MUTATION_QUERY, buildFilterQuery, CHANGE_PAGE_QUERY } from './recordReadSql';
 import { buildSaveStatement } from './recordWriteSql';
 
 // pg returns a `bigint` as text.
@@ -32,11 +32,11 @@ export function createRecordRepository(connection: Connection): RecordRepository
       };
     },
     async listAppliedMutationIds(teamId, mutationIds) {
-      const rows = await runStatement<{ id: string }>(
-        connection,
-        (bind) =>
-          `select id from applied_mutations where team_id = ${bind(teamId)} and id = any(${bind(mutationIds)})`,
-      );
+      const { rows } = await connection.query<{ id: string }>({
+        name: 'list_applied_mutations',
+        text: APPLIED_MUTATION_QUERY,
+        values: [teamId, mutationIds],
+      });
       return rows.map(({ id }) => id);
     },
   };

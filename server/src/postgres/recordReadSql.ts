@@ -30,29 +30,45 @@ function groupValuesByField(filters: RecordFilter[]): Map<string, Set<string>> {
   return valuesByField;
 }
 
+/**
+ * Runs `query` once for each element of the array `keys`, which it reads as `lookup_key`. Given
+ * `= any(keys)` instead, a plan made for the average team can read every row of a large one.
+ * `offset 0` keeps the planner from turning the subquery into such a plan.
+ */
+function formatLookup(keys: string, query: string): string {
+  return `select matches.* from unnest(${keys}) as lookup_key, lateral (${query} offset 0) as matches`;
+}
+
 export function buildFilterQuery(
   bind: BindParameter,
   teamId: string,
   filters: RecordFilter[],
 ): string {
   const teamCondition = `team_id = ${bind(teamId)}`;
-  const queries: string[] = [];
+  const lookups: string[] = [];
   for (const fragments of RECORD_SQL_FRAGMENTS) {
-    const { entity, tableName } = fragments;
+    const { entity, tableName, idType } = fragments;
     const entityFilters = filters.filter((filter) => filter.entity === entity);
     for (const [field, values] of groupValuesByField(entityFilters)) {
-      const valueList = [...values];
-      queries.push(`
+      const keys = `${bind([...values])}::${field === 'id' ? idType : 'uuid'}[]`;
+      const recordQuery = `
         select ${formatChangeColumns(fragments)} from ${tableName}
-        where ${teamCondition} and ${formatColumnName(field)} = any(${bind(valueList)})`);
-      if (field !== 'id') continue;
-      queries.push(`
+        where ${teamCondition} and ${formatColumnName(field)} = lookup_key`;
+      const tombstoneQuery = `
         select ${TOMBSTONE_COLUMNS} from tombstones
-        where ${teamCondition} and entity = '${entity}' and id = any(${bind(valueList)})`);
+        where ${teamCondition} and entity = '${entity}' and id = lookup_key::text`;
+      const query = field === 'id' ? joinWithUnionAll([recordQuery, tombstoneQuery]) : recordQuery;
+      lookups.push(formatLookup(keys, query));
     }
   }
-  return joinWithUnionAll(queries);
+  return joinWithUnionAll(lookups);
 }
+
+/** Its parameters are those of `listAppliedMutationIds`. */
+export const APPLIED_MUTATION_QUERY = formatLookup(
+  '$2::uuid[]',
+  'select id from applied_mutations where team_id = $1 and id = lookup_key',
+);
 
 const CHANGE_SOURCES = [
   ...RECORD_SQL_FRAGMENTS.map((fragments) => ({

@@ -9,6 +9,8 @@ import { RECORD_TABLES } from './recordTables';
 export interface RecordSqlFragments {
   entity: EntityName;
   tableName: string;
+  /** The SQL type of the `id` column. */
+  idType: string;
   /** Builds the record's JSON from a row. */
   recordJson: string;
   /** Every column except `team_id` and `version`. */
@@ -44,6 +46,7 @@ function buildFragments(entity: EntityName): RecordSqlFragments {
   return {
     entity,
     tableName: getTableName(table),
+    idType: table.id.getSQLType(),
     recordJson: `(select row_to_json(fields) from (select ${teamIdColumn}${formatColumns(formatOutputColumn)}) as fields)`,
     columnNames: formatColumns(formatColumnName),
     fieldDefinitions: formatColumns((field, column) => `"${field}" ${column.getSQLType()}`),
