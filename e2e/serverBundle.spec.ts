@@ -102,10 +102,9 @@ test.describe('the server bundle, outside the checkout', () => {
     const exitEvent = once(server.childProcess, 'exit');
     const request = http.request(`${server.url}/auth/signup`, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
     });
-    request.flushHeaders();
-    await server.waitForLogLine(/incoming request/);
+    await once(request, 'continue');
 
     server.childProcess.kill('SIGTERM');
     await server.waitForLogLine(/shutting down/);

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './auth/accountRoutes';
 import { registerSignInLinkPage } from './auth/signInLinkPage';
@@ -8,9 +7,10 @@ import { registerSignInRoutes } from './auth/signInRoutes';
 import { registerAuthentication } from './http/authentication';
 import { handleError, handleUnknownRoute } from './http/errorResponses';
 import { registerHealthRoute } from './http/healthRoute';
-import { createLoggerOptions, type LogStream } from './http/logging';
+import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
 import { registerRateLimit } from './http/rateLimit';
 import { registerBodyParsers } from './http/requestParsing';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerPhotoRoutes } from './photos/photoRoutes';
 import type { ServerContext } from './serverContext';
 import { registerSyncRoutes } from './sync/syncRoutes';
@@ -35,6 +35,7 @@ export async function createServer({
 }: ServerOptions): Promise<FastifyInstance> {
   const server = fastify({
     logger: createLoggerOptions(logStream),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -43,11 +44,9 @@ export async function createServer({
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onClose', () => context.database.close());
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('Cache-Control', 'no-store');
-  });
+  registerRequestLog(server);
+  registerSecurityHeaders(server);
   registerBodyParsers(server);
-  await server.register(helmet);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerRateLimit(server, context.rateLimitPerMinute);
 

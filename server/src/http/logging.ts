@@ -1,4 +1,4 @@
-import type { FastifyServerOptions } from 'fastify';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 
 export interface LogStream {
   write: (line: string) => void;
@@ -27,4 +27,12 @@ export function createLoggerOptions(stream: LogStream | null): FastifyServerOpti
       err: serializeError,
     },
   };
+}
+
+/** Replaces Fastify's two lines a request with one, because each line is a blocking write. */
+export function registerRequestLog(server: FastifyInstance): void {
+  server.addHook('onResponse', async (request, reply) => {
+    const details = { req: request, res: reply, responseTime: reply.elapsedTime };
+    request.log.info(details, 'request completed');
+  });
 }
