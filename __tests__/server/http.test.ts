@@ -44,6 +44,15 @@ describe('requests', () => {
     });
   });
 
+  it('sends a content security policy with the sign-in page', async () => {
+    const { headers } = await sendRawRequest(server, owner.token, {
+      method: 'GET',
+      path: '/sign-in-link',
+    });
+
+    expect(headers['content-security-policy']).toContain("default-src 'self'");
+  });
+
   it('logs routes as JSON without tokens or personal data', async () => {
     await server.sendRequest('POST', '/auth/link', { email: owner.email });
     const { linkToken } = server.sentMails.at(-1);

@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './auth/accountRoutes';
@@ -52,7 +53,11 @@ export async function createServer({
 
   registerHealthRoute(server, context);
   registerSignInRoutes(server, context);
-  registerSignInLinkPage(server);
+
+  await server.register(async (htmlScope) => {
+    await htmlScope.register(helmet);
+    registerSignInLinkPage(htmlScope);
+  });
 
   await server.register(async (authenticatedScope) => {
     registerAuthentication(authenticatedScope, context);

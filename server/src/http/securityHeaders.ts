@@ -1,11 +1,16 @@
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 
-/** Creates Helmet's middleware once; @fastify/helmet creates it again for each request. */
+// Helmet's other headers only concern HTML, and are several times the size of an empty pull.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 export function registerSecurityHeaders(server: FastifyInstance): void {
-  const setHelmetHeaders = helmet();
-  server.addHook('onRequest', (request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
-    setHelmetHeaders(request.raw, reply.raw, () => done());
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
   });
 }
