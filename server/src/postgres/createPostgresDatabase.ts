@@ -16,6 +16,8 @@ import { PLANNER_SETTINGS, type Connection } from './preparedStatements';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+// Longer than a phone's polling interval, so that a quiet server keeps its prepared statements.
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 
 /** Replicas that start together take turns, and the later ones find nothing to apply. */
 export async function applyMigrations(
@@ -85,6 +87,7 @@ export function createPostgresDatabase(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Enforced by the client, so it also ends a query on a connection that has stopped responding.
