@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** Matches the 32 bytes of `generateToken` in base64url. */
 export const TOKEN_PATTERN = /^[\w-]{43}$/;
@@ -8,5 +8,5 @@ export function generateToken(): string {
 }
 
 export function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
+  return hash('sha256', text);
 }

@@ -56,6 +56,7 @@ export function buildSaveStatement(
   const teamIdPlaceholder = `${bind(teamId)}::uuid`;
   const recordWrites = RECORD_SQL_FRAGMENTS.flatMap((fragments) => {
     const entityChanges = changes.filter(({ change }) => change.entity === fragments.entity);
+    if (entityChanges.length === 0) return [];
     const upserts = entityChanges.filter(({ change }) => change.record !== null);
     const deletions = entityChanges.filter(({ change }) => change.record === null);
     const context = { bind, teamIdPlaceholder, ...fragments };

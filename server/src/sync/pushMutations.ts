@@ -3,10 +3,9 @@ import {
   listMutationQueries,
   listParentQueries,
 } from '../../../src/domain/mutations/recordQueries';
-import type { RecordChange } from '../../../src/domain/records/entities';
-import { applyChanges, createEmptyRecordSet } from '../../../src/domain/recordSet';
+import { applyChanges, createEmptyRecordSet, type RecordSet } from '../../../src/domain/recordSet';
 import type { Repositories } from '../database';
-import { listPhotoIds } from '../photos/photoReferences';
+import { listPhotoIds, listStoredPhotoIds } from '../photos/photoReferences';
 import type { ServerContext } from '../serverContext';
 import {
   listMembershipFilters,
@@ -31,7 +30,7 @@ async function loadMutationRecords(
   { records }: Repositories,
   teamId: string,
   mutations: ParsedMutation[],
-): Promise<RecordChange[]> {
+): Promise<RecordSet> {
   const queries = mutations.flatMap(({ mutation }) => listMutationQueries(mutation));
   const matches = await records.loadRecords(teamId, [...listMembershipFilters(teamId), ...queries]);
 
@@ -39,7 +38,7 @@ async function loadMutationRecords(
   const parentQueries = mutations
     .flatMap(({ mutation }) => listParentQueries(mutation, matchedRecords))
     .filter(({ entity, value }) => !matchedRecords[entity].has(value));
-  return [...matches, ...(await records.loadRecords(teamId, parentQueries))];
+  return applyChanges(matchedRecords, await records.loadRecords(teamId, parentQueries));
 }
 
 /** Applies `mutations` in order, in one transaction, and keeps those before the first rejection. */
@@ -55,8 +54,7 @@ export function pushMutations(
     const counters = await transaction.teams.lockTeam(teamId);
     const retriedIds = await transaction.records.listAppliedMutationIds(teamId, mutationIds);
     const parseResult = parseNewMutations(mutations, retriedIds);
-    const storedRecords = await loadMutationRecords(transaction, teamId, parseResult.mutations);
-    const records = applyChanges(createEmptyRecordSet(), storedRecords);
+    const records = await loadMutationRecords(transaction, teamId, parseResult.mutations);
     const lockedTeam = requireLockedMembership(membership, counters, records);
 
     const currentTime = getCurrentTime();
@@ -68,7 +66,7 @@ export function pushMutations(
     );
     await saveTeamChanges(transaction, lockedTeam, changes, currentTime, appliedIds);
 
-    const photoIds = listPhotoIds([...storedRecords, ...changes]);
+    const photoIds = [...listStoredPhotoIds(records), ...listPhotoIds(changes)];
     if (photoIds.length > 0) await transaction.photos.deleteUnreferencedPhotos(teamId, photoIds);
 
     const acknowledgedIds = new Set([...retriedIds, ...appliedIds]);
