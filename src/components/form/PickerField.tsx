@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { PickerSheet, type PickerSheetProps } from '../overlays/PickerSheet';
+import { PickerSheet, type PickerOption, type PickerSheetProps } from '../overlays/PickerSheet';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import { SelectBox } from './SelectBox';
@@ -9,16 +9,23 @@ import { SelectBox } from './SelectBox';
 interface PickerFieldProps<Input extends FieldValues, Output, Value>
   extends
     FieldProps<Input, Output>,
-    Pick<PickerSheetProps<Value>, 'options' | 'searchLabel' | 'createAction'> {
+    Pick<PickerSheetProps<Value>, 'searchLabel' | 'createAction'> {
   /** Also the picker's title, such as "Choose a client". */
   placeholder: string;
+  /** Called only while the sheet is open, because it may sort thousands of records. */
+  listOptions: () => readonly PickerOption<Value>[];
+  getLabel: (value: Value) => string | undefined;
+  /** When false, a press runs `createAction` instead of opening the sheet. */
+  hasOptions?: boolean;
   onSelect?: (value: Value) => void;
 }
 
 /** One of many choices, from a searchable sheet. */
 export function PickerField<Input extends FieldValues, Output, Value>({
   control,
-  options,
+  listOptions,
+  getLabel,
+  hasOptions = true,
   searchLabel,
   createAction,
   placeholder,
@@ -30,8 +37,8 @@ export function PickerField<Input extends FieldValues, Output, Value>({
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker(): void {
-    if (options.length === 0 && createAction) createAction.onPress('');
-    else setIsOpen(true);
+    if (hasOptions) setIsOpen(true);
+    else createAction?.onPress('');
   }
 
   function selectValue(selectedValue: Value): void {
@@ -43,14 +50,15 @@ export function PickerField<Input extends FieldValues, Output, Value>({
     <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
       <SelectBox
         label={frameProps.label}
-        valueText={options.find((option) => option.value === value)?.label}
+        valueText={getLabel(value)}
         placeholder={placeholder}
         hasError={fieldState.invalid}
         onPress={openPicker}
       />
       {isOpen && (
         <PickerSheet
-          {...{ options, searchLabel, createAction, value }}
+          {...{ searchLabel, createAction, value }}
+          options={listOptions()}
           title={placeholder}
           onSelect={selectValue}
           onDismiss={() => setIsOpen(false)}

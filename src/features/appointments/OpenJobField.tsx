@@ -22,7 +22,6 @@ export function OpenJobField({ control, onSelect }: OpenJobFieldProps): ReactNod
   const jobs = useTable('job');
   const clients = useTable('client');
   const openJobs = Array.from(jobs.values()).filter((job) => isOpenStatus(job.status));
-  const options = listJobOptions(openJobs, clients);
 
   function selectJob(jobId: string): void {
     const job = jobs.get(jobId);
@@ -34,9 +33,11 @@ export function OpenJobField({ control, onSelect }: OpenJobFieldProps): ReactNod
       control={control}
       name="jobId"
       label="Job"
-      placeholder={options.length === 0 ? 'Add a job' : 'Choose a job'}
+      placeholder={openJobs.length === 0 ? 'Add a job' : 'Choose a job'}
       searchLabel="Search open jobs"
-      options={options}
+      listOptions={() => listJobOptions(openJobs, clients)}
+      getLabel={(jobId) => jobs.get(jobId)?.title}
+      hasOptions={openJobs.length > 0}
       onSelect={selectJob}
       createAction={{ label: 'New job', onPress: openJobForm }}
     />

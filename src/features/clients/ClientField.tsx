@@ -5,6 +5,7 @@ import type { FieldProps } from '../../components/form/fieldProps';
 import { FormSheet } from '../../components/form/FormSheet';
 import { PickerField } from '../../components/form/PickerField';
 import { useRecordId } from '../../components/form/useRecordId';
+import type { PickerOption } from '../../components/overlays/PickerSheet';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { sortByName } from '../../core/collections';
 import { joinDetails } from '../../core/text';
@@ -46,6 +47,14 @@ function NewClientSheet({ initialName, onCreate, onClose }: NewClientSheetProps)
   );
 }
 
+function listClientOptions(clients: Iterable<Client>): PickerOption<string>[] {
+  return sortByName(clients, (client) => client.name).map((client) => ({
+    value: client.id,
+    label: client.name,
+    description: joinDetails(client.address, client.phone),
+  }));
+}
+
 interface ClientFieldProps<Input extends FieldValues, Output> extends Pick<
   FieldProps<Input, Output>,
   'control' | 'name'
@@ -62,11 +71,6 @@ export function ClientField<Input extends FieldValues, Output>({
   const clients = useTable('client');
   const { onChange } = useController({ control, name }).field;
   const [newClientName, setNewClientName] = useState<string | null>(null);
-  const options = sortByName(clients.values(), (client) => client.name).map((client) => ({
-    value: client.id,
-    label: client.name,
-    description: joinDetails(client.address, client.phone),
-  }));
 
   function selectClient(client: SelectedClient | undefined): void {
     if (client === undefined) return;
@@ -82,7 +86,9 @@ export function ClientField<Input extends FieldValues, Output>({
         label="Client"
         placeholder={clients.size === 0 ? 'Add a client' : 'Choose a client'}
         searchLabel="Search clients"
-        options={options}
+        listOptions={() => listClientOptions(clients.values())}
+        getLabel={(id) => clients.get(id)?.name}
+        hasOptions={clients.size > 0}
         onSelect={(id) => selectClient(clients.get(id))}
         createAction={{ label: 'New client', onPress: setNewClientName }}
       />

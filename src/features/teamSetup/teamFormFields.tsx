@@ -5,7 +5,7 @@ import type { FieldProps } from '../../components/form/fieldProps';
 import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { useServices } from '../../services/servicesContext';
-import { listCurrencyOptions } from './currencyOptions';
+import { formatCurrencyName, listCurrencyOptions } from './currencyOptions';
 
 type FieldBinding<Input extends FieldValues, Output> = Pick<
   FieldProps<Input, Output>,
@@ -23,7 +23,8 @@ export function CurrencyField<Input extends FieldValues, Output>(
       label="Currency"
       placeholder="Choose a currency"
       searchLabel="Search currencies"
-      options={listCurrencyOptions([locale.currencyCode, selectedCode])}
+      listOptions={() => listCurrencyOptions([locale.currencyCode, selectedCode])}
+      getLabel={(code) => (code ? formatCurrencyName(code) : undefined)}
     />
   );
 }
