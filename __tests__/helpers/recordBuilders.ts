@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { completeRecord } from '../../src/domain/mutations/recordEdits';
+import { parseRecord } from '../../src/domain/mutations/recordEdits';
 import { createEmptyRecordSet } from '../../src/domain/recordSet';
 import { getAssessmentId } from '../../src/domain/rules/assessmentRevisions';
 import { calculateInvoiceTotals } from '../../src/domain/rules/invoiceTotals';
@@ -15,7 +15,7 @@ export const ASSESSMENT_ID = getAssessmentId(JOB_ID, 1);
 export const CREATION_TIME = '2027-01-01T09:00:00.000Z';
 
 export function buildTeam(fields = {}) {
-  return completeRecord('team', {
+  return parseRecord('team', {
     id: TEAM_ID,
     name: 'Oak Crew',
     currency: 'GBP',
@@ -27,7 +27,7 @@ export function buildTeam(fields = {}) {
 }
 
 export function buildMember(fields = {}) {
-  return completeRecord('member', {
+  return parseRecord('member', {
     id: randomUUID(),
     teamId: TEAM_ID,
     userId: randomUUID(),
@@ -43,7 +43,7 @@ export function buildOwner(fields = {}) {
 }
 
 export function buildClient(fields = {}) {
-  return completeRecord('client', {
+  return parseRecord('client', {
     id: CLIENT_ID,
     teamId: TEAM_ID,
     name: 'Mill House',
@@ -52,7 +52,7 @@ export function buildClient(fields = {}) {
 }
 
 export function buildJob(fields = {}) {
-  return completeRecord('job', {
+  return parseRecord('job', {
     id: JOB_ID,
     teamId: TEAM_ID,
     clientId: CLIENT_ID,
@@ -65,7 +65,7 @@ export function buildJob(fields = {}) {
 }
 
 export function buildAppointment(fields = {}) {
-  return completeRecord('appointment', {
+  return parseRecord('appointment', {
     id: randomUUID(),
     jobId: JOB_ID,
     type: 'work',
@@ -76,7 +76,7 @@ export function buildAppointment(fields = {}) {
 }
 
 export function buildTask(fields = {}) {
-  return completeRecord('task', {
+  return parseRecord('task', {
     id: randomUUID(),
     jobId: JOB_ID,
     title: 'Cone off the footpath',
@@ -85,7 +85,7 @@ export function buildTask(fields = {}) {
 }
 
 export function buildSitePhoto(fields = {}) {
-  return completeRecord('sitePhoto', {
+  return parseRecord('sitePhoto', {
     id: randomUUID(),
     jobId: JOB_ID,
     photoId: randomUUID(),
@@ -96,7 +96,7 @@ export function buildSitePhoto(fields = {}) {
 }
 
 export function buildAssessment({ jobId = JOB_ID, revision = 1, ...fields } = {}) {
-  return completeRecord('assessment', {
+  return parseRecord('assessment', {
     id: getAssessmentId(jobId, revision),
     jobId,
     revision,
@@ -123,7 +123,7 @@ const HAZARD_CONTENT = {
 };
 
 export function buildHazard(fields = {}) {
-  return completeRecord('hazard', {
+  return parseRecord('hazard', {
     id: randomUUID(),
     assessmentId: ASSESSMENT_ID,
     ...HAZARD_CONTENT,
@@ -134,7 +134,7 @@ export function buildHazard(fields = {}) {
 }
 
 export function buildHazardReport(fields = {}) {
-  return completeRecord('hazardReport', {
+  return parseRecord('hazardReport', {
     id: randomUUID(),
     ...HAZARD_CONTENT,
     reportedBy: OWNER_ID,
@@ -144,7 +144,7 @@ export function buildHazardReport(fields = {}) {
 }
 
 export function buildAcknowledgement(fields = {}) {
-  return completeRecord('briefingAcknowledgement', {
+  return parseRecord('briefingAcknowledgement', {
     id: randomUUID(),
     jobId: JOB_ID,
     assessmentId: ASSESSMENT_ID,
@@ -157,7 +157,7 @@ export function buildAcknowledgement(fields = {}) {
 }
 
 export function buildGearItem(fields = {}) {
-  return completeRecord('gearItem', {
+  return parseRecord('gearItem', {
     id: GEAR_ID,
     teamId: TEAM_ID,
     name: 'Climbing line 45 m',
@@ -168,7 +168,7 @@ export function buildGearItem(fields = {}) {
 }
 
 export function buildInspection(fields = {}) {
-  return completeRecord('gearInspection', {
+  return parseRecord('gearInspection', {
     id: randomUUID(),
     gearId: GEAR_ID,
     kind: 'periodic',
@@ -182,7 +182,7 @@ export function buildInspection(fields = {}) {
 }
 
 export function buildGearService(fields = {}) {
-  return completeRecord('gearService', {
+  return parseRecord('gearService', {
     id: randomUUID(),
     gearId: GEAR_ID,
     date: '2027-01-01',
@@ -197,7 +197,7 @@ export function buildInvoice({
   taxRatePct = 20,
   ...fields
 } = {}) {
-  return completeRecord('invoice', {
+  return parseRecord('invoice', {
     id: randomUUID(),
     teamId: TEAM_ID,
     jobId: JOB_ID,

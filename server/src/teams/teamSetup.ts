@@ -7,7 +7,7 @@ import type {
 } from '../../../src/domain/api/teamSchemas';
 import { RuleError } from '../../../src/domain/errors';
 import { requireRecord } from '../../../src/domain/mutations/preconditions';
-import { completeRecord } from '../../../src/domain/mutations/recordEdits';
+import { parseRecord } from '../../../src/domain/mutations/recordEdits';
 import { createUpsert } from '../../../src/domain/records/entities';
 import type { Member } from '../../../src/domain/records/team';
 import { countAttempt, resetAttempts } from '../auth/attemptLimits';
@@ -24,7 +24,7 @@ type NewMemberFields = Pick<Member, 'teamId' | 'role'> & { displayName?: string 
 
 function buildMember(user: User, fields: NewMemberFields, currentTime: Date): Member {
   const [emailLocalPart] = user.email.split('@');
-  return completeRecord('member', {
+  return parseRecord('member', {
     ...fields,
     id: randomUUID(),
     userId: user.id,
@@ -55,7 +55,7 @@ export function createTeam(
     const currentTime = getCurrentTime();
     const teamId = randomUUID();
     const member = buildMember(user, { teamId, role: 'owner', displayName }, currentTime);
-    const team = completeRecord('team', {
+    const team = parseRecord('team', {
       ...teamFields,
       id: teamId,
       inviteCode: generateInviteCode(),

@@ -10,7 +10,7 @@ import {
   requireRecord,
   requireSameParent,
 } from './preconditions';
-import { completeRecord, deleteRecord } from './recordEdits';
+import { completeRecord, deleteRecord, parseRecord } from './recordEdits';
 
 /** Throws when `hazardId` is stored in, or derived for, an assessment other than `assessmentId`. */
 export function requireHazardOfAssessment(
@@ -77,7 +77,7 @@ export function convertReportToHazard(
 ): RecordChange[] {
   const derivedId = deriveHazardId(draft.id, report.id) + idSuffix;
   const isIdInUse = draftHazards.some(({ id }) => id === derivedId);
-  const hazard = completeRecord('hazard', {
+  const hazard = parseRecord('hazard', {
     ...report,
     id: isIdInUse ? `${derivedId}-report` : derivedId,
     assessmentId: draft.id,

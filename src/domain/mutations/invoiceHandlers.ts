@@ -8,7 +8,7 @@ import { isDeleted, type RecordSet } from '../recordSet';
 import { calculateInvoiceTotals } from '../rules/invoiceTotals';
 import type { MutationContext, Payloads } from './mutation';
 import { findEditableRecord, requireRecord } from './preconditions';
-import { completeRecord, deleteRecord } from './recordEdits';
+import { deleteRecord, parseRecord } from './recordEdits';
 
 const invoiceFieldsSchema = v.object(invoiceFields);
 
@@ -33,7 +33,7 @@ export function completeInvoice(
   const isClientCopyKept =
     storedInvoice?.clientId === client.id && !payload.isClientRefreshRequested;
 
-  return completeRecord('invoice', {
+  return parseRecord('invoice', {
     ...fields,
     ...calculateInvoiceTotals(fields.lines, fields.taxRatePct),
     id: payload.id,

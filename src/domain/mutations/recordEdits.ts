@@ -1,6 +1,7 @@
-import { parseInput } from '../errors';
+import { parseInput, RuleError } from '../errors';
 import {
   createDeletion,
+  FIELD_DEFAULTS_BY_ENTITY,
   RECORD_SCHEMAS,
   type EntityName,
   type RecordByEntity,
@@ -9,11 +10,36 @@ import {
 import { isDeleted, type RecordSet } from '../recordSet';
 import { requireRecord } from './preconditions';
 
+function requireEveryField<E extends EntityName>(
+  entity: E,
+  record: Record<string, unknown>,
+): asserts record is RecordByEntity[E] {
+  for (const field in record) {
+    if (record[field] === undefined) {
+      throw new RuleError('invalid_request', `${field}: is required for a new ${entity}`);
+    }
+  }
+}
+
 /**
- * Returns a whole record: fills in the schema's defaults and drops unknown fields.
- * Throws `invalid_request` when `fields` lacks a required one.
+ * Returns a whole record: fills in the schema's defaults and drops unknown fields. The values of
+ * `fields` must be valid already, as those of a parsed payload or a stored record are.
  */
 export function completeRecord<E extends EntityName>(
+  entity: E,
+  fields: Partial<RecordByEntity[E]>,
+): RecordByEntity[E] {
+  const values: Record<string, unknown> = fields;
+  const record = { ...FIELD_DEFAULTS_BY_ENTITY.get(entity) };
+  for (const field in record) {
+    if (values[field] !== undefined) record[field] = values[field];
+  }
+  requireEveryField(entity, record);
+  return record;
+}
+
+/** As `completeRecord`, but validates `fields`, for a derived id or total that can exceed a limit. */
+export function parseRecord<E extends EntityName>(
   entity: E,
   fields: Partial<RecordByEntity[E]>,
 ): RecordByEntity[E] {

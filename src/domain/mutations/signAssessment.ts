@@ -6,7 +6,7 @@ import { calculateRiskScore, isMissingControls } from '../rules/riskScore';
 import { requireHazardOfAssessment } from './hazardHandlers';
 import type { MutationContext, Payloads } from './mutation';
 import { requireDraftAssessment, requireRecord, requireSameParent } from './preconditions';
-import { completeRecord } from './recordEdits';
+import { completeRecord, parseRecord } from './recordEdits';
 
 type SignedHazard = Payloads['signAssessment']['hazards'][number];
 
@@ -40,7 +40,7 @@ function requireSignableHazard(
 }
 
 function convertHazardToReport(hazard: Hazard, revision: number): HazardReport {
-  return completeRecord('hazardReport', {
+  return parseRecord('hazardReport', {
     ...hazard,
     id: `${hazard.id}-r${revision}`,
     reportedBy: hazard.savedBy,

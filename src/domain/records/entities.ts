@@ -1,4 +1,4 @@
-import type * as v from 'valibot';
+import * as v from 'valibot';
 
 import {
   assessmentSchema,
@@ -55,6 +55,11 @@ export type RecordByEntity = { [E in EntityName]: v.InferOutput<(typeof schemaBy
 
 export const RECORD_SCHEMAS: { [E in EntityName]: v.GenericSchema<unknown, RecordByEntity[E]> } =
   schemaByEntity;
+
+/** The default of a required field is undefined. */
+export const FIELD_DEFAULTS_BY_ENTITY = new Map<EntityName, Record<string, unknown>>(
+  ENTITY_NAMES.map((entity) => [entity, v.getDefaults(schemaByEntity[entity])]),
+);
 
 /** The new state of one record. `record` is null when the record is deleted. */
 export type RecordChange<Entity extends EntityName = EntityName> = {
