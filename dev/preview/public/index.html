@@ -25,6 +25,14 @@
       #root {
         display: flex;
       }
+      /*
+       * A phone keeps the layout of a covered screen. Under `display: none`, FlashList would
+       * measure its rows as empty and mount hundreds more.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #000;
