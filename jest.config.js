@@ -16,6 +16,7 @@ const ESBUILD_PACKAGES = [
   '@expo',
   'standard-navigation',
   'lucide-react-native',
+  '@shopify/flash-list',
 ];
 
 function createPhoneProject(platform, testMatch) {
