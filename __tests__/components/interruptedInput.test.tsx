@@ -57,6 +57,15 @@ describe('a notification tap', () => {
     expect(screen.queryByText('Sign out?')).toBeNull();
   });
 
+  it('asks before the gear list replaces a form with input', async () => {
+    const app = await renderApp({ server, account: owner, url: '/client-edit' });
+    await fillField('Client name', 'Typed text');
+
+    await tapNotification(app, { screen: 'gearList' });
+
+    await expectText('Discard your changes?');
+  });
+
   it('keeps the input of a form sheet until the user returns', async () => {
     const app = await renderApp({ server, account: owner, url: '/settings' });
     await fillNameSheet();

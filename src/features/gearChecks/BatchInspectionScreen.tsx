@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -19,7 +18,7 @@ const TITLE = 'Batch inspection';
 export function BatchInspectionScreen(): ReactNode {
   const awaitWrite = useWriteResult();
   const requestConfirmation = useConfirmation();
-  const isFocused = useIsFocused();
+  const [isFinished, setIsFinished] = useState(false);
   const {
     loadStatus,
     draft,
@@ -40,6 +39,13 @@ export function BatchInspectionScreen(): ReactNode {
       glyph: Trash,
     });
     if (isConfirmed) await awaitWrite(removeDraft());
+  }
+
+  async function closeDraft(): Promise<boolean> {
+    setIsFinished(true);
+    const isRemoved = await awaitWrite(removeDraft());
+    setIsFinished(isRemoved);
+    return isRemoved;
   }
 
   const menu = (
@@ -64,7 +70,7 @@ export function BatchInspectionScreen(): ReactNode {
   }
   if (draft === null) {
     // After Finish, the screen is only visible while it slides away.
-    return loadStatus === 'ready' && isFocused ? (
+    return loadStatus === 'ready' && !isFinished ? (
       <BatchSetupScreen title={TITLE} onStart={(newDraft) => awaitWrite(saveDraft(newDraft))} />
     ) : (
       <Screen title={TITLE} variant="modal">
@@ -78,7 +84,7 @@ export function BatchInspectionScreen(): ReactNode {
     results,
     saveResult: (result) => awaitWrite(saveResult(result)),
     removeResult: (inspectionId) => awaitWrite(removeResult(inspectionId)),
-    closeDraft: () => awaitWrite(removeDraft()),
+    closeDraft,
   };
   return (
     <ChecklistScreen title={TITLE} editor={editor} headerActions={menu}>

@@ -11,9 +11,8 @@ export function openReminderTarget(target: NotificationTarget): void {
     case 'gearItem':
       return router.navigate(`/gear/${target.id}`);
     case 'gearList':
-      // From a screen above the tabs, `navigate` alone would push a second set of tabs.
-      if (router.canDismiss()) router.dismissAll();
-      return router.navigate('/gear');
+      // From a screen above the tabs, `navigate` would push a second set of tabs.
+      return router.canDismiss() ? router.dismissTo('/gear') : router.navigate('/gear');
   }
 }
 
