@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { GearEntriesProvider } from '../features/gear';
 import { useReminderTaps } from '../features/reminders';
 import { findMemberOfUser } from '../stores/replayMutations';
 import { ActiveSessionContext, useSessionState } from '../sync/sessionHooks';
@@ -12,7 +13,12 @@ function TeamRoutes(): ReactNode {
   // A pull that races the user's removal ends with records but without their member.
   const hasMember = useTeamState((state) => findMemberOfUser(state.records, userId) !== undefined);
   useReminderTaps(hasMember);
-  return hasMember ? <RouteStack /> : <FirstDownloadScreen />;
+  if (!hasMember) return <FirstDownloadScreen />;
+  return (
+    <GearEntriesProvider>
+      <RouteStack />
+    </GearEntriesProvider>
+  );
 }
 
 export function TeamLayout(): ReactNode {

@@ -26,13 +26,17 @@ function ClientRow({ client }: { client: Client }): ReactNode {
   );
 }
 
+/** A hook of its own, so that a keystroke does not sort again. */
+function useSortedClients(): Client[] {
+  return sortByName(useTable('client').values(), (client) => client.name);
+}
+
 export function ClientListScreen(): ReactNode {
   const isOwner = useIsOwner();
-  const clientTable = useTable('client');
+  const clients = useSortedClients();
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
 
-  const clients = sortByName(clientTable.values(), (client) => client.name);
   const matchesQuery = createSearchMatcher(query);
   const items = clients.filter(({ name, address, phone }) => matchesQuery(name, address, phone));
   const hasClients = clients.length > 0;

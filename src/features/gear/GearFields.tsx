@@ -14,7 +14,7 @@ import { useTable } from '../../sync/workspaceHooks';
 import type { GearInput, GearValues } from './gearFormSchemas';
 import { listKits } from './gearScopes';
 import { findSerialDuplicate } from './serials';
-import { useGearEntries } from './useGearEntries';
+import { useGearEntries } from './GearEntriesProvider';
 
 const MAX_KIT_SUGGESTION_COUNT = 6;
 

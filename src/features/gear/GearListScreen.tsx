@@ -30,7 +30,7 @@ import { GearItemRow } from './GearItemRow';
 import { listGearScopes, REGISTER_SCOPE_KEY } from './gearScopes';
 import { ScopePicker } from './ScopePicker';
 import { useBatchDraft } from './useBatchDraft';
-import { useGearEntries } from './useGearEntries';
+import { useGearEntries } from './GearEntriesProvider';
 
 function EmptyRegister(): ReactNode {
   const isOwner = useIsOwner();
@@ -65,6 +65,8 @@ function NoFilterResults({ onReset }: { onReset: () => void }): ReactNode {
 }
 
 function UnfinishedBatchNotice(): ReactNode {
+  const { draft } = useBatchDraft();
+  if (draft === null) return null;
   return (
     <Notice
       tone="warning"
@@ -86,13 +88,13 @@ function setFilters(params: FilterParams): void {
 export function GearListScreen(): ReactNode {
   const isOwner = useIsOwner();
   const entries = useGearEntries();
-  const scopes = listGearScopes(entries, useCurrentMember().id);
-  const { draft } = useBatchDraft();
+  const memberId = useCurrentMember().id;
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
   const { status: statusFilter = 'all', scopeKey } = useLocalSearchParams<FilterParams>();
 
   const hasGear = entries.length > 0;
+  const scopes = listGearScopes(entries, memberId);
   const scope = scopes.find(({ key }) => key === scopeKey) ?? scopes[0];
   const matches = searchGear(scope.entries, query);
 
@@ -141,7 +143,7 @@ export function GearListScreen(): ReactNode {
           <Button {...preUseProps} variant="outlined" size="standard" style={styles.columnButton} />
         )}
       </Columns>
-      {draft && <UnfinishedBatchNotice />}
+      <UnfinishedBatchNotice />
     </>
   );
   const footer = isOwner ? (

@@ -17,4 +17,8 @@ export { planQuarantineRelease } from './quarantineRelease';
 export { ResultButtons } from './ResultButtons';
 export { ScopePicker } from './ScopePicker';
 export { useBatchDraft } from './useBatchDraft';
-export { useGearEntries, useGearNeedingAttention } from './useGearEntries';
+export {
+  GearEntriesProvider,
+  useGearEntries,
+  useGearNeedingAttention,
+} from './GearEntriesProvider';

@@ -38,7 +38,7 @@ function useJobEntries(): JobEntry[] {
   return listJobEntries({ job, client, appointment }, currentTime);
 }
 
-function useAssignedJobIds(): Set<string> {
+function useAssignedJobIds(): ReadonlySet<string> {
   const task = useTable('task');
   const appointment = useTable('appointment');
   const member = useCurrentMember();

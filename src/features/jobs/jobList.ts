@@ -15,6 +15,9 @@ export interface JobEntry {
   nextAppointment: Appointment | undefined;
 }
 
+// A constant, so that a change of tasks does not render the owner's list again.
+const NO_JOB_IDS: ReadonlySet<string> = new Set();
+
 function getSortTimeMs({ job, nextAppointment }: JobEntry): number {
   if (nextAppointment && isOpenStatus(job.status)) return Date.parse(nextAppointment.start);
   return job.status === 'in_progress' ? -Infinity : Infinity;
@@ -64,9 +67,9 @@ export function searchJobEntries(
 export function collectAssignedJobIds(
   records: Pick<RecordSet, 'task' | 'appointment'>,
   member: Member,
-): Set<string> {
+): ReadonlySet<string> {
+  if (member.role === 'owner') return NO_JOB_IDS;
   const jobIds = new Set<string>();
-  if (member.role === 'owner') return jobIds;
   records.task.forEach((task) => {
     if (task.assigneeId === member.id) jobIds.add(task.jobId);
   });

@@ -14,6 +14,9 @@ import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshCon
 import { useFormatter } from '../../components/useFormatter';
 import { formatCount, joinDetails } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
+import type { IsoDate } from '../../domain/dates';
+import type { Member } from '../../domain/records/team';
+import type { AgendaEntry, AgendaRecords } from '../../domain/rules/agenda';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember, useTable } from '../../sync/workspaceHooks';
 import { AgendaRow } from './AgendaRow';
@@ -27,19 +30,26 @@ const CREW_FILTER_OPTIONS = [
   { value: true, label: 'Mine' },
 ];
 
+function useAgendaRecords(): AgendaRecords {
+  return { appointment: useTable('appointment'), job: useTable('job') };
+}
+
+/** A hook of its own, so that choosing a day does not scan the appointments again. */
+function useMonthEntries(member: Member | null, monthStart: IsoDate): Map<IsoDate, AgendaEntry[]> {
+  return mapMonthEntries(useAgendaRecords(), member, monthStart);
+}
+
 export function ScheduleScreen(): ReactNode {
   const { formatLongDay } = useFormatter();
   const currentDate = useCurrentDate();
   const member = useCurrentMember();
-  const appointments = useTable('appointment');
-  const jobs = useTable('job');
+  const records = useAgendaRecords();
   const refreshControl = useSyncRefreshControl();
   const [date, setDate] = useState(currentDate);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
 
-  const records = { appointment: appointments, job: jobs };
   const filteredMember = isOwnOnly ? member : null;
-  const entriesByDate = mapMonthEntries(records, filteredMember, getMonthStart(date));
+  const entriesByDate = useMonthEntries(filteredMember, getMonthStart(date));
   const entries = entriesByDate.get(date) ?? [];
   const hasEntries = entries.length > 0;
   const dayTitle = date === currentDate ? 'Today' : formatLongDay(date);
