@@ -5,6 +5,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { AppProviders } from '../../src/bootstrap/AppProviders';
 import { saveSession } from '../../src/db/sessionStorage';
+import { waitForDeferredRenders } from './waitForDeferredRenders';
 import { WAIT_TIMEOUT_MS } from './waitUntil';
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
@@ -35,6 +36,7 @@ export async function renderApp({
     expect(services.systemUi.isSplashScreenVisible).toBe(false);
     expect(screen.queryAllByText('Getting your team’s work').length).toBe(0);
   });
+  await waitForDeferredRenders();
 
   return {
     services,

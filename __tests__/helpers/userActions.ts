@@ -1,5 +1,7 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { waitForDeferredRenders } from './waitForDeferredRenders';
+
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
@@ -40,6 +42,7 @@ export async function pickDate(label, date, time = undefined) {
 
 export async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
+  await waitForDeferredRenders();
 }
 
 export async function expectTexts(...texts) {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -28,9 +29,12 @@ export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): V
   return useStore(useWorkspace().syncEngine.statusStore, selector);
 }
 
-/** Renders the component again when any record of `entity` changes. */
+/**
+ * Renders the component again when any record of `entity` changes. That render is deferred, so a
+ * covered screen that scans the table does not delay the response to a tap.
+ */
 export function useTable<E extends EntityName>(entity: E): RecordSet[E] {
-  return useTeamState((state) => state.records[entity]);
+  return useDeferredValue(useTeamState((state) => state.records[entity]));
 }
 
 export function useRecord<E extends EntityName>(

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 // Android selects a custom font by family only, so each weight is its own family.
 export const FONT_FAMILY = {
@@ -8,7 +8,7 @@ export const FONT_FAMILY = {
   serif: 'SourceSerif4_600SemiBold',
 };
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONT_FAMILY.serif, fontSize: 44, lineHeight: 54 },
   largeTitle: { fontFamily: FONT_FAMILY.serif, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: FONT_FAMILY.serif, fontSize: 26, lineHeight: 32 },
@@ -30,6 +30,6 @@ export const TEXT_STYLES = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;

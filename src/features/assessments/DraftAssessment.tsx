@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { goBack } from '../../components/screen/goBack';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
@@ -52,8 +53,10 @@ export function DraftAssessment({ assessment, hazards }: DraftAssessmentProps): 
       <HazardReportNotices jobId={assessment.jobId} draftId={assessment.id} />
       <RiskSummaryCard groups={groups} />
       <HazardChecklist editor={editor} groups={groups} />
-      <EmergencyFields editor={editor} />
-      <EarlierRevisionsSection assessment={assessment} />
+      <DeferredContent>
+        <EmergencyFields editor={editor} />
+        <EarlierRevisionsSection assessment={assessment} />
+      </DeferredContent>
     </Screen>
   );
 }

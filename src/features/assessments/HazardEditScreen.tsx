@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { DeferredContent } from '../../components/DeferredContent';
 import { DeleteMenu } from '../../components/DeleteMenu';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useFormRecord } from '../../components/form/useFormRecord';
@@ -81,8 +82,10 @@ function HazardEditForm({
     >
       <DescriptionFields form={form} initialHazard={initialHazard} />
       <ScoreFields form={form} isReport={isReport} />
-      <ControlFields form={form} />
-      {initialStatus === 'draft' && <ResidualScoreFields form={form} />}
+      <DeferredContent>
+        <ControlFields form={form} />
+        {initialStatus === 'draft' && <ResidualScoreFields form={form} />}
+      </DeferredContent>
     </FormScreen>
   );
 }

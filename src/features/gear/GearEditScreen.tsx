@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
+import { DeferredContent } from '../../components/DeferredContent';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -99,12 +100,14 @@ function GearEditForm({ gearItem, template, repeatOption, onSaved }: GearEditFor
         isOptional
       />
       <PhotoPickerField control={control} name="photoId" picker={photoPicker} />
-      <FieldGroupHeading title="Inspection and service" />
-      <ScheduleFields control={control} />
-      <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
-      <FieldGroupHeading title="Who uses it" />
-      <KitField control={control} />
-      <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
+      <DeferredContent>
+        <FieldGroupHeading title="Inspection and service" />
+        <ScheduleFields control={control} />
+        <TextField control={control} name="notes" label="Service notes" kind="note" isOptional />
+        <FieldGroupHeading title="Who uses it" />
+        <KitField control={control} />
+        <MemberField control={control} name="issuedToId" label="Issued to" nullLabel="Nobody" />
+      </DeferredContent>
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
+import { DeferredContent } from '../../components/DeferredContent';
 import { ListRow } from '../../components/ListRow';
 import { DeletedRecordScreen } from '../../components/screen/DeletedRecordScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -81,19 +82,21 @@ function JobDetail({ job }: { job: Job }): ReactNode {
       {job.status === 'in_progress' && <EmergencyButton jobId={job.id} />}
       <ConsentNotice job={job} />
       <AssessmentSection jobId={job.id} />
-      <JobAppointmentsSection jobId={job.id} />
-      <JobTasksSection jobId={job.id} />
-      {job.description !== '' && (
-        <Section title="Description">
-          <Card>
-            <AppText selectable>{job.description}</AppText>
-          </Card>
-        </Section>
-      )}
-      <SitePhotosSection jobId={job.id} />
-      <JobInvoicesSection job={job} />
-      <TreeProtectionSection job={job} />
-      {client && <ClientSection client={client} />}
+      <DeferredContent>
+        <JobAppointmentsSection jobId={job.id} />
+        <JobTasksSection jobId={job.id} />
+        {job.description !== '' && (
+          <Section title="Description">
+            <Card>
+              <AppText selectable>{job.description}</AppText>
+            </Card>
+          </Section>
+        )}
+        <SitePhotosSection jobId={job.id} />
+        <JobInvoicesSection job={job} />
+        <TreeProtectionSection job={job} />
+        {client && <ClientSection client={client} />}
+      </DeferredContent>
     </Screen>
   );
 }

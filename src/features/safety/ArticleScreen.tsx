@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmergencyCallButton } from '../../components/EmergencyCallButton';
 import { Icon } from '../../components/icons/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -45,13 +46,15 @@ export function ArticleScreen(): ReactNode {
         </AppText>
       </View>
       <ArticleBody markdown={body} isEmergency={article.isEmergency} />
-      <Section title="Sources">
-        <RowGroup>
-          {sources.map((source) => (
-            <SourceRow key={source.url} source={source} />
-          ))}
-        </RowGroup>
-      </Section>
+      <DeferredContent>
+        <Section title="Sources">
+          <RowGroup>
+            {sources.map((source) => (
+              <SourceRow key={source.url} source={source} />
+            ))}
+          </RowGroup>
+        </Section>
+      </DeferredContent>
     </Screen>
   );
 }

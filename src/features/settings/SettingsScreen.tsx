@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { DeferredContent } from '../../components/DeferredContent';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { Section } from '../../components/Section';
@@ -30,14 +31,16 @@ export function SettingsScreen(): ReactNode {
         <MemberList members={members} />
       </Section>
       {inviteCode !== null && <InviteCodeSection teamName={name} inviteCode={inviteCode} />}
-      <TeamSection />
-      <PreferencesSection />
-      <AlertStatusSection />
-      <SyncSection />
-      <AccountSection />
-      <AppText variant="secondary" isCentered>
-        Throwline {appVersion}
-      </AppText>
+      <DeferredContent>
+        <TeamSection />
+        <PreferencesSection />
+        <AlertStatusSection />
+        <SyncSection />
+        <AccountSection />
+        <AppText variant="secondary" isCentered>
+          Throwline {appVersion}
+        </AppText>
+      </DeferredContent>
     </Screen>
   );
 }
