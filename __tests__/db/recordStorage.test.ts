@@ -35,6 +35,21 @@ it('loads what an update stored, tombstones included', async () => {
   expect((await storage.loadSnapshot()).records).toEqual(applyChanges(records, changes));
 });
 
+it('keeps the other rows of a bucket through two updates of a loaded snapshot', async () => {
+  const tasks = Array.from({ length: 200 }, () => buildTask());
+  const { storage } = await storeRecords(buildRecordSet({ task: tasks.slice(0, 40) }));
+  let previous = await storage.loadSnapshot();
+
+  for (const newTasks of [tasks.slice(40, 120), tasks.slice(120)]) {
+    const changes = newTasks.map((task) => createUpsert('task', task));
+    const snapshot = { ...previous, records: applyChanges(previous.records, changes) };
+    await storage.updateSnapshot(snapshot, previous, changes);
+    previous = snapshot;
+  }
+
+  expect((await storage.loadSnapshot()).records.task.size).toBe(200);
+});
+
 it('spreads an entity over 64 keys', async () => {
   const tasks = Array.from({ length: 2_000 }, () => buildTask());
 

@@ -12,7 +12,7 @@ export interface Row {
 /** The rows of one table, by bucket index. */
 export type Buckets = Map<number, Row[]>;
 
-export function getBucketIndex(id: string): number {
+function getBucketIndex(id: string): number {
   let hash = 0;
   for (let index = 0; index < id.length; index++) {
     hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
@@ -22,6 +22,22 @@ export function getBucketIndex(id: string): number {
 
 export function splitIntoBuckets(records: RecordSet, tableName: TableName): Buckets {
   return groupBy<Row, number>(records[tableName].values(), ({ id }) => getBucketIndex(id));
+}
+
+/** Returns the new content of each of `previousBuckets` that one of `changedIds` falls in. */
+export function rebuildChangedBuckets(
+  previousBuckets: Buckets | undefined,
+  table: ReadonlyMap<string, Row>,
+  changedIds: ReadonlySet<string>,
+): Buckets {
+  const buckets: Buckets = new Map();
+  for (const [index, ids] of groupBy(changedIds, getBucketIndex)) {
+    const previousRows = previousBuckets?.get(index) ?? [];
+    const unchangedRows = previousRows.filter(({ id }) => !changedIds.has(id));
+    const changedRows = ids.flatMap((id) => table.get(id) ?? []);
+    buckets.set(index, [...unchangedRows, ...changedRows]);
+  }
+  return buckets;
 }
 
 /** `records` is `previousRecords` with `changes` applied. */

@@ -1,4 +1,3 @@
-import { groupBy } from '../core/collections';
 import type { RecordChange } from '../domain/records/entities';
 import type { Role } from '../domain/records/team';
 import {
@@ -9,8 +8,8 @@ import {
 } from '../domain/recordSet';
 import type { AppServices } from '../services/appServices';
 import {
-  getBucketIndex,
   listChangedIds,
+  rebuildChangedBuckets,
   splitIntoBuckets,
   type Buckets,
   type Row,
@@ -56,14 +55,25 @@ interface Manifest {
   bucketVersions: BucketVersions;
 }
 
+type BucketsByTable = Map<TableName, Buckets>;
+
 interface Update {
   previousVersions: BucketVersions;
-  changedTables: Map<TableName, Buckets>;
+  previousTables: BucketsByTable;
+  changedTables: BucketsByTable;
 }
 
 function createFullUpdate({ records }: Snapshot): Update {
   const changedTables = new Map(TABLE_NAMES.map((name) => [name, splitIntoBuckets(records, name)]));
-  return { previousVersions: {}, changedTables };
+  return { previousVersions: {}, previousTables: new Map(), changedTables };
+}
+
+function mergeTables({ previousTables, changedTables }: Update): BucketsByTable {
+  const tables: BucketsByTable = new Map();
+  for (const [tableName, changedBuckets] of changedTables) {
+    tables.set(tableName, new Map([...(previousTables.get(tableName) ?? []), ...changedBuckets]));
+  }
+  return tables;
 }
 
 export function createRecordStorage(
@@ -73,6 +83,8 @@ export function createRecordStorage(
   const storage = services.keyValueStorage;
   const manifestKey = `${getTeamKeyPrefix(scope)}manifest`;
   const bucketKeyPrefix = `${getTeamKeyPrefix(scope)}records/`;
+  // Spares an update from reading and parsing the buckets that it writes again.
+  const tablesBySnapshot = new WeakMap<Snapshot, BucketsByTable>();
 
   function getBucketKey(tableName: TableName, index: number | string, version: string): string {
     return `${bucketKeyPrefix}${tableName}/${index}/${version}`;
@@ -84,59 +96,55 @@ export function createRecordStorage(
     );
   }
 
+  async function readBuckets(manifest: Manifest, tableName: TableName): Promise<Buckets> {
+    const indexes = Object.keys(manifest.bucketVersions[tableName] ?? {});
+    const rowLists = await readAllJson<Row[]>(storage, listBucketKeys(manifest, tableName));
+    return new Map(rowLists.map((rows, position) => [Number(indexes[position]), rows]));
+  }
+
   async function loadSnapshot(): Promise<Snapshot | null> {
     const manifest = await readJson<Manifest>(storage, manifestKey);
     if (manifest === null) return null;
 
     const records = createEmptyRecordSet();
+    const tables: BucketsByTable = new Map();
     for (const tableName of TABLE_NAMES) {
       const table: Map<string, Row> = records[tableName];
-      for (const rows of await readAllJson<Row[]>(storage, listBucketKeys(manifest, tableName))) {
-        rows.forEach((row) => table.set(row.id, row));
-      }
+      const buckets = await readBuckets(manifest, tableName);
+      buckets.forEach((rows) => rows.forEach((row) => table.set(row.id, row)));
+      tables.set(tableName, buckets);
     }
-    return { records, checkpoint: manifest.checkpoint };
+    const snapshot = { records, checkpoint: manifest.checkpoint };
+    tablesBySnapshot.set(snapshot, tables);
+    return snapshot;
   }
 
-  async function mergeChangedRows(
-    manifest: Manifest,
-    records: RecordSet,
-    tableName: TableName,
-    changedIds: ReadonlySet<string>,
-  ): Promise<Buckets> {
-    const buckets: Buckets = new Map();
-    for (const [index, ids] of groupBy(changedIds, getBucketIndex)) {
-      const version = manifest.bucketVersions[tableName]?.[index];
-      const storedKeys = version === undefined ? [] : [getBucketKey(tableName, index, version)];
-      const [storedRows = []] = await readAllJson<Row[]>(storage, storedKeys);
-      const unchangedRows = storedRows.filter(({ id }) => !changedIds.has(id));
-      const changedRows = ids.flatMap<Row>((id) => records[tableName].get(id) ?? []);
-      buckets.set(index, [...unchangedRows, ...changedRows]);
-    }
-    return buckets;
-  }
-
-  /** Rejects when storage does not hold a readable copy of `previous`. */
+  /** Rejects when storage does not hold `previous`. */
   async function createPartialUpdate(
     { records }: Snapshot,
     previous: Snapshot,
     changes: readonly RecordChange[],
   ): Promise<Update> {
     const manifest = await readJson<Manifest>(storage, manifestKey);
+    const previousTables = tablesBySnapshot.get(previous);
     const expectedCheckpoint = JSON.stringify(previous.checkpoint);
-    if (manifest === null || JSON.stringify(manifest.checkpoint) !== expectedCheckpoint) {
+    if (
+      !manifest ||
+      !previousTables ||
+      JSON.stringify(manifest.checkpoint) !== expectedCheckpoint
+    ) {
       throw new Error(`key ${manifestKey} does not hold checkpoint ${expectedCheckpoint}`);
     }
 
-    const changedTables = new Map<TableName, Buckets>();
+    const changedTables: BucketsByTable = new Map();
     for (const tableName of TABLE_NAMES) {
       const changedIds = new Set(listChangedIds(records, previous.records, changes, tableName));
       changedTables.set(
         tableName,
-        await mergeChangedRows(manifest, records, tableName, changedIds),
+        rebuildChangedBuckets(previousTables.get(tableName), records[tableName], changedIds),
       );
     }
-    return { previousVersions: manifest.bucketVersions, changedTables };
+    return { previousVersions: manifest.bucketVersions, previousTables, changedTables };
   }
 
   async function removeUnreferencedBuckets(): Promise<void> {
@@ -150,7 +158,8 @@ export function createRecordStorage(
 
   // Buckets go to new keys, because overwriting them is not atomic: a kill could store a pass
   // without the fail that came with it.
-  async function commitUpdate(update: Update, checkpoint: SyncCheckpoint): Promise<void> {
+  async function commitUpdate(update: Update, snapshot: Snapshot): Promise<void> {
+    const { checkpoint } = snapshot;
     const version = services.generateId().slice(0, BUCKET_VERSION_LENGTH);
     const bucketVersions = { ...update.previousVersions };
     try {
@@ -166,6 +175,7 @@ export function createRecordStorage(
         );
       }
       await writeJson(storage, manifestKey, { checkpoint, bucketVersions } satisfies Manifest);
+      tablesBySnapshot.set(snapshot, mergeTables(update));
     } finally {
       await removeUnreferencedBuckets();
     }
@@ -177,16 +187,16 @@ export function createRecordStorage(
       await storage.removeKeys([manifestKey]);
       await removeUnreferencedBuckets();
     },
-    replaceSnapshot: (snapshot) => commitUpdate(createFullUpdate(snapshot), snapshot.checkpoint),
+    replaceSnapshot: (snapshot) => commitUpdate(createFullUpdate(snapshot), snapshot),
     async updateSnapshot(snapshot, previous, changes) {
-      // `snapshot` holds every record, so it can replace stored ones that have become unreadable.
+      // `snapshot` holds every record, so it can replace whatever storage holds instead.
       const update = await createPartialUpdate(snapshot, previous, changes).catch(
         (error: unknown) => {
           services.logError(error);
           return createFullUpdate(snapshot);
         },
       );
-      await commitUpdate(update, snapshot.checkpoint);
+      await commitUpdate(update, snapshot);
     },
   };
 }
