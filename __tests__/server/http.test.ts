@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
 
 import { createTestClient, signUpOwner } from '../helpers/testAccounts';
 import { createTestServer } from '../helpers/testServer';
+import { waitUntil } from '../helpers/waitUntil';
 import { expectError, setUpServer } from './apiSuite';
 import { sendRawRequest } from './sendRawRequest';
 
@@ -66,6 +69,45 @@ describe('requests', () => {
     for (const secret of [linkToken, owner.token, owner.email, owner.password]) {
       expect(logLines.join('')).not.toContain(secret);
     }
+  });
+});
+
+describe('the request log', () => {
+  let logLines = [];
+  const server = setUpServer('memory', { logStream: { write: (line) => logLines.push(line) } });
+  beforeEach(() => {
+    logLines = [];
+  });
+
+  async function waitForLogEntries() {
+    await waitUntil(() => logLines.length > 0);
+    return logLines.map((line) => JSON.parse(line));
+  }
+
+  it.each([
+    ['/account', 401],
+    ['/unknown', 404],
+    ['/photos/%zz', 400],
+  ])('has one line for GET %s', async (path, statusCode) => {
+    await sendRawRequest(server, 'token', { method: 'GET', path });
+
+    expect(await waitForLogEntries()).toMatchObject([
+      { msg: 'request completed', res: { statusCode } },
+    ]);
+  });
+
+  it('has one line for a request that the client abandons', async () => {
+    const request = http.request(`${server.url}/auth/login`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+    });
+    await once(request, 'continue');
+
+    await once(request.destroy(), 'error');
+
+    expect(await waitForLogEntries()).toMatchObject([
+      { msg: 'request aborted', req: { route: '/auth/login' } },
+    ]);
   });
 });
 

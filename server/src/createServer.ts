@@ -8,7 +8,12 @@ import { registerSignInRoutes } from './auth/signInRoutes';
 import { registerAuthentication } from './http/authentication';
 import { handleError, handleUnknownRoute } from './http/errorResponses';
 import { registerHealthRoute } from './http/healthRoute';
-import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
+import {
+  createLoggerOptions,
+  logRequestOnClose,
+  registerRequestLog,
+  type LogStream,
+} from './http/logging';
 import { registerRateLimit } from './http/rateLimit';
 import { registerBodyParsers } from './http/requestParsing';
 import { registerSecurityHeaders } from './http/securityHeaders';
@@ -40,7 +45,11 @@ export async function createServer({
     trustProxy: trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: handleError,
+    // The router rejects a malformed URL before any hook runs.
+    frameworkErrors(error, request, reply) {
+      logRequestOnClose(request, reply);
+      handleError(error, request, reply);
+    },
   });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);

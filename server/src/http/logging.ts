@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify';
 
 export interface LogStream {
   write: (line: string) => void;
@@ -29,10 +29,21 @@ export function createLoggerOptions(stream: LogStream | null): FastifyServerOpti
   };
 }
 
-/** Replaces Fastify's two lines a request with one, because each line is a blocking write. */
+/**
+ * Replaces Fastify's two lines a request with one, because each line is a blocking write. An
+ * `onResponse` hook would miss a request whose connection closes before the response.
+ */
+export function logRequestOnClose(request: FastifyRequest, reply: FastifyReply): void {
+  reply.raw.once('close', () => {
+    const details = { req: request, responseTime: reply.elapsedTime };
+    if (reply.raw.writableEnded) request.log.info({ ...details, res: reply }, 'request completed');
+    else request.log.info(details, 'request aborted');
+  });
+}
+
 export function registerRequestLog(server: FastifyInstance): void {
-  server.addHook('onResponse', async (request, reply) => {
-    const details = { req: request, res: reply, responseTime: reply.elapsedTime };
-    request.log.info(details, 'request completed');
+  server.addHook('onRequest', (request, reply, done) => {
+    logRequestOnClose(request, reply);
+    done();
   });
 }
