@@ -1,5 +1,5 @@
-import { act, renderAsync, renderHookAsync } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { act, renderAsync, renderHookAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { FieldFrame } from '../../src/components/form/FieldFrame';
@@ -79,4 +79,30 @@ it('sends Android’s Back to the top overlay after a lower one renders again', 
   newestListener();
 
   expect(dismissTopOverlay).toHaveBeenCalledTimes(1);
+});
+
+describe('an overlay under another', () => {
+  const buildOverlays = (hasTopOverlay) => (
+    <>
+      {hasTopOverlay && <Overlay />}
+      <Overlay>
+        <Text>Lower content</Text>
+      </Overlay>
+    </>
+  );
+
+  beforeEach(async () => {
+    await renderAsync(buildOverlays(false), { wrapper: Providers });
+    await screen.rerenderAsync(buildOverlays(true));
+  });
+
+  it('is hidden from screen readers', () => {
+    expect(screen.queryByText('Lower content')).toBeNull();
+  });
+
+  it('is exposed again when the top one closes', async () => {
+    await screen.rerenderAsync(buildOverlays(false));
+
+    expect(screen.getByText('Lower content')).toBeOnTheScreen();
+  });
 });

@@ -26,7 +26,7 @@ interface OverlayProps {
 
 function OverlayLayer({ onDismiss, style, children }: OverlayProps): ReactNode {
   const { palette } = useAppTheme();
-  useOverlayRegistration();
+  const { isCovered } = useOverlayRegistration();
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -44,6 +44,7 @@ function OverlayLayer({ onDismiss, style, children }: OverlayProps): ReactNode {
   return (
     <Portal>
       <Animated.View
+        aria-hidden={isCovered}
         entering={FadeIn.duration(FADE_DURATION_MS)}
         onAccessibilityEscape={onDismiss}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, style]}
