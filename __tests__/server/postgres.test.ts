@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { Client } from 'pg';
 
 import { createTemporaryDatabase } from '../../dev/server/temporaryDatabase';
@@ -7,6 +8,7 @@ import {
   applyMigrations,
   createPostgresDatabase,
 } from '../../server/src/postgres/createPostgresDatabase';
+import { createPhotoRepository } from '../../server/src/postgres/createPhotoRepository';
 import { createRecordRepository } from '../../server/src/postgres/createRecordRepository';
 import { PLANNER_SETTINGS } from '../../server/src/postgres/preparedStatements';
 import { MIGRATIONS_DIRECTORY } from '../helpers/postgresDatabase';
@@ -21,14 +23,26 @@ function buildClientMutations(clientCount, fields = {}) {
   );
 }
 
-async function countClientRowReads(connection, operation) {
+async function countRowReads(connection, tableName, operation) {
   const countQuery = `
     select (seq_tup_read + idx_tup_fetch)::integer as count
-    from pg_stat_xact_user_tables where relname = 'clients'`;
+    from pg_stat_xact_user_tables where relname = '${tableName}'`;
   await connection.query('begin');
   const initialCount = (await connection.query(countQuery)).rows[0].count;
   await operation();
   return (await connection.query(countQuery)).rows[0].count - initialCount;
+}
+
+function insertGearWithPhotos(connection, teamId, itemCount) {
+  return connection.query(
+    `with new_photos as (
+       insert into photos (team_id, id, content, uploaded_at)
+       select $1, gen_random_uuid(), '', 'epoch' from generate_series(1, $2) returning *
+     )
+     insert into gear_items (team_id, version, id, name, category, inspection_interval_days, created_at, photo_id)
+     select team_id, 1, id, 'Rope', 'rope', 180, uploaded_at, id from new_photos`,
+    [teamId, itemCount],
+  );
 }
 
 describe('migrations', () => {
@@ -113,7 +127,23 @@ describe('the server on PostgreSQL', () => {
       await loadClient();
       await owner.pushMutations(...laterMutations);
 
-      expect(await countClientRowReads(connection, loadClient)).toBe(1);
+      expect(await countRowReads(connection, 'clients', loadClient)).toBe(1);
+    } finally {
+      await connection.end();
+    }
+  });
+
+  it('reads each gear item once to prune photos with outdated statistics', async () => {
+    const connection = new Client({ connectionString: server.database.url });
+    const photos = createPhotoRepository(drizzle(connection, { casing: 'snake_case' }));
+    const prunePhotos = () => photos.pruneUnreferencedPhotos(new Date());
+    await connection.connect();
+    try {
+      await insertGearWithPhotos(connection, owner.teamId, 1);
+      await connection.query(`${PLANNER_SETTINGS}; analyze gear_items, photos`);
+      await insertGearWithPhotos(connection, owner.teamId, 49);
+
+      expect(await countRowReads(connection, 'gear_items', prunePhotos)).toBe(50);
     } finally {
       await connection.end();
     }

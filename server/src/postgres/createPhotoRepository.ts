@@ -6,12 +6,19 @@ import { gearItems } from './schema/gearTables';
 import { sitePhotos } from './schema/jobTables';
 import { photos } from './schema/syncTables';
 
+const REFERENCING_TABLES = [gearItems, sitePhotos];
+
 const IS_UNREFERENCED = and(
-  ...[gearItems, sitePhotos].map(
+  ...REFERENCING_TABLES.map(
     (table) => sql`not exists (
       select from ${table} where ${table.teamId} = ${photos.teamId} and ${table.photoId} = ${photos.id}
     )`,
   ),
+);
+
+const REFERENCED_KEYS = sql.join(
+  REFERENCING_TABLES.map((table) => sql`select ${table.teamId}, ${table.photoId} from ${table}`),
+  sql` union all `,
 );
 
 export function createPhotoRepository(connection: NodePgDatabase): PhotoRepository {
@@ -36,9 +43,15 @@ export function createPhotoRepository(connection: NodePgDatabase): PhotoReposito
         .where(and(eq(photos.teamId, teamId), isListed, IS_UNREFERENCED));
     },
     async pruneUnreferencedPhotos(uploadedBefore) {
+      // `except` reads each table once. Without sequential scans, `not exists` can be planned as a
+      // nested loop that reads a team's rows again for each of its photos.
+      const unreferencedKeys = sql`
+        select ${photos.teamId}, ${photos.id} from ${photos}
+        where ${lt(photos.uploadedAt, uploadedBefore)}
+        except (${REFERENCED_KEYS})`;
       await connection
         .delete(photos)
-        .where(and(lt(photos.uploadedAt, uploadedBefore), IS_UNREFERENCED));
+        .where(sql`(${photos.teamId}, ${photos.id}) in (${unreferencedKeys})`);
     },
   };
 }
