@@ -58,8 +58,8 @@ export const scenarios: Scenario[] = [
     account: 'member',
     path: getBlockedPath,
     async prepare(page) {
-      await pressButtons(page, /^Equipment/);
-      await page.getByRole('dialog').getByRole('button').last().click();
+      await pressButtons(page, /^Equipment/, /^Chainsaw basics/);
+      await page.getByRole('heading', { name: 'Chainsaw basics' }).waitFor();
       await pressButtons(page, /^Back$/);
       await page.getByRole('dialog').waitFor();
     },
