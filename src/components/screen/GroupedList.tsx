@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 
 import { useAppTheme } from '../../core/theme/appTheme';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
-import { DeferredContent } from '../DeferredContent';
 import { SectionHeader } from '../Section';
 
 export interface ListGroup<Item> {
@@ -89,11 +88,7 @@ export function GroupedList<Item>({
   }
 
   const headerView = header ? <View style={styles.header}>{header}</View> : null;
-  const footerView = footer ? (
-    <View style={styles.footer}>
-      <DeferredContent>{footer}</DeferredContent>
-    </View>
-  ) : null;
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
   const contentStyle = { padding: SPACE.lg, paddingTop: toolbar ? SPACE.xs : SPACE.lg };
 
   return (

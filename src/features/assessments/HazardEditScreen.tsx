@@ -82,8 +82,8 @@ function HazardEditForm({
     >
       <DescriptionFields form={form} initialHazard={initialHazard} />
       <ScoreFields form={form} isReport={isReport} />
+      <ControlFields form={form} />
       <DeferredContent>
-        <ControlFields form={form} />
         {initialStatus === 'draft' && <ResidualScoreFields form={form} />}
       </DeferredContent>
     </FormScreen>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '../../components/Card';
+import { DeferredContent } from '../../components/DeferredContent';
 import { DetailRow } from '../../components/DetailRow';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
@@ -96,10 +97,10 @@ export function SignedContent({
       getKey={(entry) => ('record' in entry ? `${entry.kind}/${entry.record.id}` : entry.kind)}
       renderItem={renderEntry}
       footer={
-        <>
+        <DeferredContent>
           <EmergencyDetailsSection assessment={assessment} />
           {footer}
-        </>
+        </DeferredContent>
       }
       refreshControl={refreshControl}
     />

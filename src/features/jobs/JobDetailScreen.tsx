@@ -82,9 +82,9 @@ function JobDetail({ job }: { job: Job }): ReactNode {
       {job.status === 'in_progress' && <EmergencyButton jobId={job.id} />}
       <ConsentNotice job={job} />
       <AssessmentSection jobId={job.id} />
+      <JobAppointmentsSection jobId={job.id} />
+      <JobTasksSection jobId={job.id} />
       <DeferredContent>
-        <JobAppointmentsSection jobId={job.id} />
-        <JobTasksSection jobId={job.id} />
         {job.description !== '' && (
           <Section title="Description">
             <Card>
