@@ -100,14 +100,13 @@ describe('losing the owner role', () => {
     await resumeApp();
   }
 
-  it('keeps a form with input open, and refuses to save it', async () => {
+  it('keeps a form with input open, without its Save button', async () => {
     await fillField('Notes', 'Typed text');
 
     await transferOwnership(app);
-    await expectText(/You’re no longer the owner/);
-    await pressButton('Save invoice');
 
-    await expectText(/You don’t have permission/);
+    await expectText(/You’re no longer the owner/);
+    expect(screen.queryByText('Save invoice')).toBeNull();
     expect(screen.getByDisplayValue('Typed text')).toBeOnTheScreen();
   });
 

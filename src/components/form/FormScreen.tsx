@@ -29,10 +29,15 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-function RoleLossNotice(): ReactNode {
+function RoleLossFooter(): ReactNode {
   const message = 'You’re no longer the owner, so this can’t be saved. Copy anything you need.';
   useAnnouncement(message);
-  return <Notice tone="warning" message={message} />;
+  return (
+    <>
+      <Notice tone="warning" message={message} />
+      <Button label="Close form" variant="outlined" onPress={goBack} />
+    </>
+  );
 }
 
 /** A modal form with a pinned Save, which scrolls to the first error and asks before discarding. */
@@ -61,9 +66,10 @@ export function FormScreen<Input extends FieldValues, Output>({
     onSaved();
   }
 
-  const footer = (
+  const footer = isRoleLost ? (
+    <RoleLossFooter />
+  ) : (
     <>
-      {isRoleLost && <RoleLossNotice />}
       {footerContent}
       <Button
         label={saveLabel}
