@@ -12,7 +12,7 @@ const PROMPT_TITLE = 'Your earlier work is on this phone';
 const ACTION_LABEL = 'Confirm my email';
 
 function formatPromptMessage(email: string): string {
-  return `It’s from an earlier account for ${email}. To see it, confirm that this email is yours.`;
+  return `It’s from your old account. To see it, confirm your email with a code that we’ll send to ${email}.`;
 }
 
 export function FormerAccountNotice(): ReactNode {

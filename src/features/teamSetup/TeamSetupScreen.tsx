@@ -47,8 +47,6 @@ function isLostTeamEntry({ content }: UnsavedEntry): boolean {
 }
 
 function ServerRestoreNotice(): ReactNode {
-  const isTeamLost = useUnsavedWork((state) => state.entries.some(isLostTeamEntry));
-  if (!isTeamLost) return null;
   return (
     <Notice
       title="The server was restored from a backup"
@@ -61,11 +59,12 @@ export function TeamSetupScreen(): ReactNode {
   const { session, hasFormerAccountWork } = useActiveSession();
   const setTeamId = useSessionState((state) => state.setTeamId);
   const isRemoved = useSessionState((state) => state.accessLoss?.reason === 'not_a_member');
+  const isTeamLost = useUnsavedWork((state) => state.entries.some(isLostTeamEntry));
   const { account, failure, reloadAccount } = useAccount();
   const { sendRequest } = useApiRequest();
   // When the account fails to load, it is unknown whether it has a name.
   const isNameRequired = failure !== null || account?.displayName === null;
-  const form = useTeamSetupForm(isNameRequired);
+  const form = useTeamSetupForm(isTeamLost ? 'join' : 'create', isNameRequired);
   const { control } = form;
   const mode = useWatch({ control, name: 'mode' });
   const { submitLabel, hint } = TEXTS_BY_MODE[mode];
@@ -95,7 +94,7 @@ export function TeamSetupScreen(): ReactNode {
       submitLabel={submitLabel}
       onSubmit={submitForm}
     >
-      {isRemoved ? <RemovalNotice /> : <ServerRestoreNotice />}
+      {isRemoved ? <RemovalNotice /> : isTeamLost && <ServerRestoreNotice />}
       {hasFormerAccountWork && <FormerAccountNotice />}
       {failure && (
         <Notice

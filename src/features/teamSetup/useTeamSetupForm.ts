@@ -30,6 +30,7 @@ const omittedNameSchema = v.pipe(
 
 /** One form for both modes, so that switching `mode` keeps the input. */
 export function useTeamSetupForm(
+  initialMode: TeamSetupInput['mode'],
   isNameRequired: boolean,
 ): AppForm<TeamSetupInput, TeamSetupValues> {
   const { locale } = useServices();
@@ -45,7 +46,7 @@ export function useTeamSetupForm(
     v.object({ ...inputSchema.entries, mode: v.literal('join'), displayName, inviteCode }),
   ]);
   return useAppForm(schema, {
-    mode: 'create',
+    mode: initialMode,
     displayName: '',
     name: '',
     currency: locale.currencyCode,
