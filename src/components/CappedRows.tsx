@@ -8,7 +8,7 @@ import { useAddedKeys } from './useAddedKeys';
 export const MAX_ROW_COUNT = 20;
 const MAX_COMPACT_ROW_COUNT = 3;
 
-interface CappedRowsProps<Item> extends Omit<ListSheetProps<Item>, 'onDismiss'> {
+interface CappedRowsProps<Item> extends Omit<ListSheetProps<Item>, 'footer' | 'onDismiss'> {
   /** For a summary: only the first `MAX_COMPACT_ROW_COUNT` rows. */
   isCompact?: boolean;
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../core/theme/appTheme';
 import { RADIUS, SPACE } from '../core/theme/metrics';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { CheckRow } from './CheckRow';
 import { ListSheet } from './overlays/ListSheet';
 import { PickerSheet } from './overlays/PickerSheet';
@@ -177,6 +178,7 @@ export function MultiChoiceChips<Value>({
               onChange={() => toggleValue(value)}
             />
           )}
+          footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
           onDismiss={() => setIsSheetOpen(false)}
         />
       )}

@@ -9,6 +9,8 @@ export interface ListSheetProps<Item> extends Pick<
 > {
   title: string;
   items: readonly Item[];
+  /** Stays in view below the list. */
+  footer?: ReactNode;
   onDismiss: () => void;
 }
 
@@ -16,13 +18,14 @@ export interface ListSheetProps<Item> extends Pick<
 export function ListSheet<Item>({
   title,
   items,
+  footer,
   onDismiss,
   ...rowProps
 }: ListSheetProps<Item>): ReactNode {
   // The sheet's content unmounts under a screen that a row opens.
   const scrollIndexRef = useRef(0);
   return (
-    <Sheet title={title} onDismiss={onDismiss} isFullHeight>
+    <Sheet title={title} onDismiss={onDismiss} isFullHeight footer={footer}>
       <GroupedList groups={[{ items }]} scrollIndexRef={scrollIndexRef} {...rowProps} />
     </Sheet>
   );

@@ -39,11 +39,12 @@ export function Sheet({
   useAnnouncement(title);
   const sheetStyle = {
     flexGrow: isFullHeight ? 1 : 0,
-    marginTop: insets.top + SPACE.xl,
+    marginTop: insets.top + SPACE.sm,
     paddingBottom: insets.bottom,
     backgroundColor: palette.page,
     borderColor: palette.border,
   };
+  const headerStyle = isFullHeight && { borderBottomWidth: 1, borderColor: palette.border };
 
   return (
     <Overlay onDismiss={onDismiss}>
@@ -53,7 +54,7 @@ export function Sheet({
         style={styles.keyboardFrame}
       >
         <View role="dialog" aria-label={title} style={[styles.sheet, sheetStyle]}>
-          <View style={styles.header}>
+          <View style={[styles.header, headerStyle]}>
             <AppText variant="smallTitle" role="heading" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>

@@ -8,7 +8,7 @@ export function listActiveMembers(members: RecordSet['member']): Member[] {
   return listWhere(members, 'removedAt', null).sort(
     (a, b) =>
       Number(b.role === 'owner') - Number(a.role === 'owner') ||
-      a.displayName.localeCompare(b.displayName),
+      a.displayName.localeCompare(b.displayName, undefined, { numeric: true }),
   );
 }
 

@@ -8,7 +8,7 @@ import { GearItemRow, type GearEntry } from '../gear';
 import { sortGearForMember } from './homeContent';
 
 const SEE_ALL_ACTION = {
-  label: 'See all',
+  label: 'All gear',
   accessibilityLabel: 'See all gear',
   onPress: () => router.navigate('/gear'),
 };
