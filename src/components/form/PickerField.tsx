@@ -7,9 +7,7 @@ import type { FieldProps } from './fieldProps';
 import { SelectBox } from './SelectBox';
 
 interface PickerFieldProps<Input extends FieldValues, Output, Value>
-  extends
-    FieldProps<Input, Output>,
-    Pick<PickerSheetProps<Value>, 'searchLabel' | 'createAction'> {
+  extends FieldProps<Input, Output>, Pick<PickerSheetProps<Value>, 'searchLabel' | 'createAction'> {
   /** Also the picker's title, such as "Choose a client". */
   placeholder: string;
   /** Called only while the sheet is open, because it may sort thousands of records. */
