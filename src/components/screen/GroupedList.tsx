@@ -6,6 +6,9 @@ import { useAppTheme } from '../../core/theme/appTheme';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
 import { SectionHeader } from '../Section';
 
+// By default, FlashList fills the viewport two rows at a time and lays out after each pair.
+const INITIAL_BATCH_ROW_COUNT = 10;
+
 export interface ListGroup<Item> {
   title?: string;
   items: readonly Item[];
@@ -118,6 +121,7 @@ export function GroupedList<Item>({
           onLoad={restoreScrollIndex}
           // Lets a keyboard scroll a list that contains no control.
           tabIndex={0}
+          overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_ROW_COUNT }}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
