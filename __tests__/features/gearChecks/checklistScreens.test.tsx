@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import * as appTextModule from '../../../src/components/AppText';
 import { expectServerEntries, seedFailure, seedGear } from '../../helpers/gearRecords';
 import { GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
@@ -96,6 +97,22 @@ describe('batch inspection', () => {
     await pressButton('Finish');
 
     await expectServerEntries(owner, [{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
+  });
+
+  it('renders the label of only the pressed result button again', async () => {
+    const appTextSpy = jest.spyOn(appTextModule, 'AppText');
+    await seedGear(owner, { id: randomUUID(), name: 'Sling' });
+    await renderApp({ server, account: owner, url: '/batch-inspection' });
+    await pressButtons(/^Everything due/, 'Start inspection');
+    await expectText('0 of 2 checked');
+    appTextSpy.mockClear();
+
+    await fireEventAsync.press(screen.getByLabelText('Pass: Sling'));
+    await expectText('1 of 2 checked');
+
+    const renderedTexts = appTextSpy.mock.calls.map(([{ children }]) => children);
+    appTextSpy.mockRestore();
+    expect(renderedTexts.filter((text) => /^(Pass|Monitor|Fail)$/.test(text))).toEqual(['Pass']);
   });
 
   it('inspects 80 items offline in at most 90 taps, and a second device agrees', async () => {

@@ -27,42 +27,50 @@ interface ResultButtonsProps {
   onPress: (result: InspectionResult) => void;
 }
 
+interface ResultButtonProps extends Pick<ResultButtonsProps, 'itemName' | 'onPress'> {
+  result: InspectionResult;
+  isSelected: boolean;
+}
+
+function ResultButton({ itemName, result, isSelected, onPress }: ResultButtonProps): ReactNode {
+  const { palette } = useAppTheme();
+  const label = INSPECTION_RESULT_LABELS[result];
+  const toneColor = palette.tones[INSPECTION_RESULT_TONES[result]].text;
+  const textColor = isSelected ? palette.onPrimary : toneColor;
+  const frameColors = isSelected
+    ? { backgroundColor: toneColor, borderColor: toneColor }
+    : { backgroundColor: palette.surface, borderColor: palette.outline };
+  return (
+    <Touchable
+      role="radio"
+      aria-label={itemName === undefined ? label : `${label}: ${itemName}`}
+      aria-checked={isSelected}
+      onPress={() => onPress(result)}
+      style={[styles.button, frameColors]}
+    >
+      <Icon glyph={RESULT_GLYPHS[result]} size={18} color={textColor} />
+      <AppText variant="smallButton" color={textColor}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function ResultButtons({
   itemName,
   results = INSPECTION_RESULTS,
   value,
   onPress,
 }: ResultButtonsProps): ReactNode {
-  const { palette } = useAppTheme();
-
-  function renderButton(result: InspectionResult): ReactNode {
-    const label = INSPECTION_RESULT_LABELS[result];
-    const isSelected = result === value;
-    const toneColor = palette.tones[INSPECTION_RESULT_TONES[result]].text;
-    const textColor = isSelected ? palette.onPrimary : toneColor;
-    const frameColors = isSelected
-      ? { backgroundColor: toneColor, borderColor: toneColor }
-      : { backgroundColor: palette.surface, borderColor: palette.outline };
-    return (
-      <Touchable
-        key={result}
-        role="radio"
-        aria-label={itemName === undefined ? label : `${label}: ${itemName}`}
-        aria-checked={isSelected}
-        onPress={() => onPress(result)}
-        style={[styles.button, frameColors]}
-      >
-        <Icon glyph={RESULT_GLYPHS[result]} size={18} color={textColor} />
-        <AppText variant="smallButton" color={textColor}>
-          {label}
-        </AppText>
-      </Touchable>
-    );
-  }
-
   return (
     <View role="radiogroup" aria-label="Result" style={styles.group}>
-      {results.map(renderButton)}
+      {results.map((result) => (
+        <ResultButton
+          key={result}
+          {...{ itemName, result, onPress }}
+          isSelected={result === value}
+        />
+      ))}
     </View>
   );
 }
