@@ -17,7 +17,7 @@ import {
   buildTask,
   JOB_ID,
 } from '../helpers/recordBuilders';
-import { renderApp } from '../helpers/renderApp';
+import { createServicesAtTime, renderApp } from '../helpers/renderApp';
 import { signUpOwner, signUpUser } from '../helpers/testAccounts';
 import { setUpTestServer } from '../helpers/testServer';
 import {
@@ -36,8 +36,7 @@ const server = setUpTestServer();
 
 /** Each call is a new device with empty storage. */
 function launchApp(account) {
-  const services = createFakeServices({ apiUrl: server.url });
-  services.clock.setCurrentTime(`${CURRENT_DATE}T09:00:00Z`);
+  const services = createServicesAtTime(server, `${CURRENT_DATE}T09:00:00Z`);
   return renderApp({ server, account, services });
 }
 

@@ -2,15 +2,28 @@ import { getAssessmentId } from '../../src/domain/rules/assessmentRevisions';
 import { ASSESSMENT_ID, buildClient, buildJob, CREATION_TIME, JOB_ID } from './recordBuilders';
 import { signUpMember, signUpOwner } from './testAccounts';
 
-/** Signs up an owner and a member whose team has the default client and a scheduled job. */
-export async function signUpTeamWithJob(server) {
+/** Signs up an owner whose team has the default client and `job`. */
+export async function signUpOwnerWithJob(server, job) {
   const owner = await signUpOwner(server);
-  const member = await signUpMember(server, owner);
   await owner.pushMutations(
     { type: 'saveClient', payload: buildClient() },
-    { type: 'saveJob', payload: buildJob({ status: 'scheduled', quotedAmount: 860 }) },
+    { type: 'saveJob', payload: job },
   );
-  return { owner, member };
+  return owner;
+}
+
+/** As `signUpOwnerWithJob`, with a draft assessment for `job`. */
+export async function signUpOwnerWithDraft(server, job) {
+  const owner = await signUpOwnerWithJob(server, job);
+  await seedRecords(owner, 'startAssessment', { jobId: job.id });
+  return owner;
+}
+
+/** Signs up an owner and a member whose team has the default client and a scheduled job. */
+export async function signUpTeamWithJob(server) {
+  const job = buildJob({ status: 'scheduled', quotedAmount: 860 });
+  const owner = await signUpOwnerWithJob(server, job);
+  return { owner, member: await signUpMember(server, owner) };
 }
 
 /** Starts and signs the first revision of the job's assessment, with no hazards. */

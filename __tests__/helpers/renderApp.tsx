@@ -14,6 +14,12 @@ configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 const routeContext = getMockContext('./app');
 for (const routePath of routeContext.keys()) routeContext(routePath);
 
+export function createServicesAtTime(server, currentTime) {
+  const services = createFakeServices({ apiUrl: server.url });
+  services.clock.setCurrentTime(currentTime);
+  return services;
+}
+
 /**
  * Renders the real routes at `url` with fake services, and waits for the first real screen.
  * `account` starts the app signed in. Pass earlier `services` to restart the same phone.

@@ -4,18 +4,17 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { rateHazard, startHazard } from '../../helpers/hazardActions';
-import { seedDraft, seedRecords, signOnServer } from '../../helpers/jobTeam';
+import { seedDraft, seedRecords, signOnServer, signUpOwnerWithDraft } from '../../helpers/jobTeam';
 import { countRows, listNumberedNames, MAX_MOUNTED_ROW_COUNT } from '../../helpers/longLists';
 import {
   ASSESSMENT_ID,
-  buildClient,
   buildHazard,
   buildHazardReport,
   buildJob,
   JOB_ID,
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
-import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { signUpMember } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
@@ -30,9 +29,7 @@ const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {
-  owner = await signUpOwner(server);
-  await owner.pushMutations({ type: 'saveClient', payload: buildClient() });
-  await seedDraft(owner, buildJob());
+  owner = await signUpOwnerWithDraft(server, buildJob());
 });
 
 function openAssessment(account = owner) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getAssessmentId } from '../../../src/domain/rules/assessmentRevisions';
 import { drawSignature } from '../../helpers/drawSignature';
-import { seedDraft, seedRecords, signOnServer } from '../../helpers/jobTeam';
+import { seedRecords, signOnServer, signUpOwnerWithDraft } from '../../helpers/jobTeam';
 import {
   countRows,
   listNumberedNames,
@@ -12,14 +12,12 @@ import {
 } from '../../helpers/longLists';
 import {
   ASSESSMENT_ID,
-  buildClient,
   buildHazard,
   buildHazardReport,
   buildJob,
   JOB_ID,
 } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
-import { signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
@@ -34,9 +32,7 @@ const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {
-  owner = await signUpOwner(server);
-  await owner.pushMutations({ type: 'saveClient', payload: buildClient() });
-  await seedDraft(owner, buildJob({ siteLat: 52.3676, siteLng: -2.7139 }));
+  owner = await signUpOwnerWithDraft(server, buildJob({ siteLat: 52.3676, siteLng: -2.7139 }));
 });
 
 describe('crew briefing', () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { listSignOffMutations, seedRecords } from '../../helpers/jobTeam';
+import { listSignOffMutations, seedRecords, signUpOwnerWithJob } from '../../helpers/jobTeam';
 import {
   countRows,
   listNumberedNames,
@@ -13,15 +13,14 @@ import {
 } from '../../helpers/longLists';
 import {
   buildAppointment,
-  buildClient,
   buildGearItem,
   buildJob,
   buildTask,
   GEAR_ID,
   JOB_ID,
 } from '../../helpers/recordBuilders';
-import { renderApp } from '../../helpers/renderApp';
-import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { createServicesAtTime, renderApp } from '../../helpers/renderApp';
+import { signUpMember } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
@@ -39,11 +38,8 @@ let owner;
 let services;
 
 beforeEach(async () => {
-  owner = await signUpOwner(server);
-  await seedRecords(owner, 'saveClient', buildClient());
-  await seedRecords(owner, 'saveJob', buildJob({ status: 'scheduled' }));
-  services = createFakeServices({ apiUrl: server.url });
-  services.clock.setCurrentTime('2027-01-12T07:41:00Z');
+  owner = await signUpOwnerWithJob(server, buildJob({ status: 'scheduled' }));
+  services = createServicesAtTime(server, '2027-01-12T07:41:00Z');
 });
 
 function openApp(url = '/', account = owner) {

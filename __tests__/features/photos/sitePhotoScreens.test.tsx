@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { MAX_SITE_PHOTO_COUNT } from '../../../src/domain/limits';
-import { seedRecords } from '../../helpers/jobTeam';
-import { buildClient, buildJob, buildSitePhoto, JOB_ID } from '../../helpers/recordBuilders';
-import { renderApp } from '../../helpers/renderApp';
-import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
+import { seedRecords, signUpOwnerWithJob } from '../../helpers/jobTeam';
+import { buildJob, buildSitePhoto, JOB_ID } from '../../helpers/recordBuilders';
+import { createServicesAtTime, renderApp } from '../../helpers/renderApp';
+import { signUpMember } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
 import {
   expectServerRecords,
@@ -21,11 +21,8 @@ let owner;
 let services;
 
 beforeEach(async () => {
-  owner = await signUpOwner(server);
-  await seedRecords(owner, 'saveClient', buildClient());
-  await seedRecords(owner, 'saveJob', buildJob({ status: 'scheduled' }));
-  services = createFakeServices({ apiUrl: server.url });
-  services.clock.setCurrentTime('2027-01-12T07:41:00Z');
+  owner = await signUpOwnerWithJob(server, buildJob({ status: 'scheduled' }));
+  services = createServicesAtTime(server, '2027-01-12T07:41:00Z');
 });
 
 function openApp(url = '/', account = owner) {
