@@ -4,7 +4,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import * as appTextModule from '../../src/components/AppText';
 import { addDaysToDate } from '../../src/domain/dates';
 import { rateHazard } from '../helpers/hazardActions';
 import { signUpTeamWithJob } from '../helpers/jobTeam';
@@ -20,6 +19,7 @@ import {
 import { createServicesAtTime, renderApp } from '../helpers/renderApp';
 import { signUpOwner, signUpUser } from '../helpers/testAccounts';
 import { setUpTestServer } from '../helpers/testServer';
+import { setUpTextRenderSpy } from '../helpers/textRenderSpy';
 import {
   expectServerRecords,
   expectTexts,
@@ -242,17 +242,8 @@ it('12. Member limits: delete and invoice actions are absent, and their own task
 });
 
 describe('saving one edit', () => {
-  let appTextSpy;
-
-  beforeEach(() => {
-    appTextSpy = jest.spyOn(appTextModule, 'AppText');
-  });
-  afterEach(() => appTextSpy.mockRestore());
-
-  function listRenderedTexts(pattern) {
-    const texts = appTextSpy.mock.calls.map(([{ children }]) => String(children));
-    return [...new Set(texts)].filter((text) => pattern.test(text));
-  }
+  const { clearRenderedTexts, listRenderedTexts } = setUpTextRenderSpy();
+  const listDistinctTexts = (pattern) => [...new Set(listRenderedTexts(pattern))];
 
   it('renders the content of only the affected task row again', async () => {
     const { owner } = await signUpTeamWithJob(server);
@@ -261,13 +252,13 @@ describe('saving one edit', () => {
     }
     await launchApp(owner);
     await openJob();
-    appTextSpy.mockClear();
+    clearRenderedTexts();
 
     await pressControl('checkbox', 'Task B');
     await expectTexts('Tasks · 1 of 3 done');
     await expectServerRecords(owner, 'task', [{}, {}, { done: true }]);
 
-    expect(listRenderedTexts(/^Task /)).toEqual(['Task B']);
+    expect(listDistinctTexts(/^Task /)).toEqual(['Task B']);
   });
 
   it('renders the content of only the affected job card again', async () => {
@@ -285,12 +276,12 @@ describe('saving one edit', () => {
     await pressButton('More actions');
     await pressButton('Edit job');
     await fillField('Job title', 'Job A, phase 2');
-    appTextSpy.mockClear();
+    clearRenderedTexts();
 
     await pressButton('Save job');
     await pressButton('Back');
     await expectRowText(/^Job A/, 'Job A, phase 2');
 
-    expect(listRenderedTexts(/^Job [A-C]/)).toEqual(['Job A, phase 2']);
+    expect(listDistinctTexts(/^Job [A-C]/)).toEqual(['Job A, phase 2']);
   });
 });

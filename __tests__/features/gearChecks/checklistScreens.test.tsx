@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import * as appTextModule from '../../../src/components/AppText';
 import { expectServerEntries, seedFailure, seedGear } from '../../helpers/gearRecords';
 import { GEAR_ID } from '../../helpers/recordBuilders';
 import { renderApp } from '../../helpers/renderApp';
 import { signUpMember, signUpOwner } from '../../helpers/testAccounts';
 import { setUpTestServer } from '../../helpers/testServer';
+import { setUpTextRenderSpy } from '../../helpers/textRenderSpy';
 import {
   expectServerRecords,
   expectText,
@@ -99,22 +99,6 @@ describe('batch inspection', () => {
     await expectServerEntries(owner, [{ unresolvedFailures: [{ notes: 'Cracked' }] }]);
   });
 
-  it('renders the label of only the pressed result button again', async () => {
-    const appTextSpy = jest.spyOn(appTextModule, 'AppText');
-    await seedGear(owner, { id: randomUUID(), name: 'Sling' });
-    await renderApp({ server, account: owner, url: '/batch-inspection' });
-    await pressButtons(/^Everything due/, 'Start inspection');
-    await expectText('0 of 2 checked');
-    appTextSpy.mockClear();
-
-    await fireEventAsync.press(screen.getByLabelText('Pass: Sling'));
-    await expectText('1 of 2 checked');
-
-    const renderedTexts = appTextSpy.mock.calls.map(([{ children }]) => children);
-    appTextSpy.mockRestore();
-    expect(renderedTexts.filter((text) => /^(Pass|Monitor|Fail)$/.test(text))).toEqual(['Pass']);
-  });
-
   it('inspects 80 items offline in at most 90 taps, and a second device agrees', async () => {
     const names = Array.from({ length: 79 }, (_, index) => `Sling ${index + 1}`);
     await seedGear(owner, ...names.map((name) => ({ id: randomUUID(), name })));
@@ -190,5 +174,21 @@ describe('pre-use check', () => {
     await failItem();
 
     await expectServerEntries(owner, [{ status: 'quarantined' }, { status: 'due_soon' }]);
+  });
+});
+
+describe('choosing a result', () => {
+  const { clearRenderedTexts, listRenderedTexts } = setUpTextRenderSpy();
+
+  it('renders the label of only the pressed button again', async () => {
+    await seedGear(owner, { id: randomUUID(), name: 'Sling' });
+    await startBatch();
+    await expectText('0 of 2 checked');
+    clearRenderedTexts();
+
+    await pressControl('radio', 'Pass: Sling');
+    await expectText('1 of 2 checked');
+
+    expect(listRenderedTexts(/^(Pass|Monitor|Fail)$/)).toEqual(['Pass']);
   });
 });
