@@ -97,9 +97,9 @@ export function createRecordStorage(
   }
 
   async function readBuckets(manifest: Manifest, tableName: TableName): Promise<Buckets> {
-    const indexes = Object.keys(manifest.bucketVersions[tableName] ?? {});
+    const bucketIndexes = Object.keys(manifest.bucketVersions[tableName] ?? {});
     const rowLists = await readAllJson<Row[]>(storage, listBucketKeys(manifest, tableName));
-    return new Map(rowLists.map((rows, position) => [Number(indexes[position]), rows]));
+    return new Map(rowLists.map((rows, index) => [Number(bucketIndexes[index]), rows]));
   }
 
   async function loadSnapshot(): Promise<Snapshot | null> {
