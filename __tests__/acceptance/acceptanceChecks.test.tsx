@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { addDaysToDate } from '../../src/domain/dates';
 import { rateHazard } from '../helpers/hazardActions';
 import { signUpTeamWithJob } from '../helpers/jobTeam';

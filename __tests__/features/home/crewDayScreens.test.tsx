@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { listSignOffMutations, seedRecords, signUpOwnerWithJob } from '../../helpers/jobTeam';
 import {
   countRows,

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { MAX_SITE_PHOTO_COUNT } from '../../../src/domain/limits';
 import { seedRecords, signUpOwnerWithJob } from '../../helpers/jobTeam';
 import { buildJob, buildSitePhoto, JOB_ID } from '../../helpers/recordBuilders';
