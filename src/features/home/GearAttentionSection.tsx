@@ -8,7 +8,7 @@ import { GearItemRow, type GearEntry } from '../gear';
 import { sortGearForMember } from './homeContent';
 
 const SEE_ALL_ACTION = {
-  label: 'All gear',
+  label: 'See all',
   accessibilityLabel: 'See all gear',
   onPress: () => router.navigate('/gear'),
 };
