@@ -45,6 +45,7 @@ export function Sheet({
     borderColor: palette.border,
   };
   const headerStyle = isFullHeight && { borderBottomWidth: 1, borderColor: palette.border };
+  const footerStyle = isFullHeight && { borderTopWidth: 1, borderColor: palette.border };
 
   return (
     <Overlay onDismiss={onDismiss}>
@@ -73,7 +74,7 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
-          {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+          {Boolean(footer) && <View style={[styles.content, footerStyle]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
