@@ -5,7 +5,7 @@ import type {
   User,
   UserRepository,
 } from '../../server/src/auth/authRepositories';
-import type { Membership } from '../../server/src/teams/teamRepository';
+import type { Member } from '../../src/domain/records/team';
 import { deleteWhere, listTeamChanges, type InMemoryTables } from './inMemoryTables';
 
 export function createUserRepository({
@@ -38,7 +38,7 @@ export function createUserRepository({
 function findMembership(
   { teamById }: InMemoryTables,
   userId: string,
-): { membership: Membership | null; teamVersion: number } {
+): { membership: Member | null; teamVersion: number } {
   for (const team of teamById.values()) {
     for (const { entity, record } of listTeamChanges(team)) {
       if (entity === 'member' && record?.userId === userId) {
@@ -57,10 +57,15 @@ export function createSessionRepository(tables: InMemoryTables): SessionReposito
     },
     async findCaller(tokenHash) {
       const session = sessionByTokenHash.get(tokenHash);
+      if (session === undefined) return undefined;
+      const { databaseEpoch } = tables;
+      return { ...session, databaseEpoch, ...findMembership(tables, session.userId) };
+    },
+    async findAccount(tokenHash) {
+      const session = sessionByTokenHash.get(tokenHash);
       const user = session && userById.get(session.userId);
       if (session === undefined || user === undefined) return undefined;
-      const { databaseEpoch } = tables;
-      return { session, user, databaseEpoch, ...findMembership(tables, user.id) };
+      return { session, user, membership: findMembership(tables, user.id).membership };
     },
     async setLastUsedTime(tokenHash, lastUsedAt) {
       const session = sessionByTokenHash.get(tokenHash);

@@ -5,7 +5,7 @@ import {
   type AccountResponse,
 } from '../../../src/domain/api/accountSchemas';
 import { parseInput } from '../../../src/domain/errors';
-import { getCaller } from '../http/authentication';
+import { getCaller, loadAccount } from '../http/authentication';
 import { RATE_LIMITED_ROUTE } from '../http/rateLimit';
 import type { ServerContext } from '../serverContext';
 import { leaveOrDeleteTeam } from '../teams/memberRemoval';
@@ -15,32 +15,32 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
   const { database, getCurrentTime } = context;
 
   server.post('/auth/logout', async (request, reply) => {
-    await database.sessions.deleteSession(getCaller(request).session.tokenHash);
+    await database.sessions.deleteSession(getCaller(request).tokenHash);
     return reply.code(204).send();
   });
 
   server.get('/account', async (request): Promise<AccountResponse> => {
-    const caller = getCaller(request);
-    const { user, membership, databaseEpoch } = caller;
+    const account = await loadAccount(context, request);
+    const { user, membership } = account;
     return {
       userId: user.id,
       teamId: membership?.teamId ?? null,
       email: user.email,
       isEmailVerified: user.isEmailVerified,
       displayName: membership?.displayName ?? user.displayName,
-      isCurrentPasswordRequired: isCurrentPasswordRequired(caller, getCurrentTime()),
-      databaseEpoch,
+      isCurrentPasswordRequired: isCurrentPasswordRequired(account, getCurrentTime()),
+      databaseEpoch: getCaller(request).databaseEpoch,
     };
   });
 
   server.put('/account/password', RATE_LIMITED_ROUTE, async (request, reply) => {
     const body = parseInput(setPasswordRequestSchema, request.body);
-    await setPassword(context, getCaller(request), body);
+    await setPassword(context, await loadAccount(context, request), body);
     return reply.code(204).send();
   });
 
   server.delete('/account', async (request, reply) => {
-    const { user, membership } = getCaller(request);
+    const { user, membership } = await loadAccount(context, request);
     await database.runTransaction(async (transaction) => {
       if (membership !== null) await leaveOrDeleteTeam(transaction, membership, getCurrentTime());
       await transaction.users.deleteUser(user.id);

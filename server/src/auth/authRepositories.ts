@@ -28,19 +28,25 @@ export interface StoredSession {
   passwordResetExpiresAt: Date | null;
 }
 
-/** Everything that one query tells about the sender of a request. */
-export interface Caller {
-  session: StoredSession;
-  user: User;
+/** What every request reads about its sender. Each further column would slow every sync. */
+export interface Caller extends Pick<StoredSession, 'tokenHash' | 'lastUsedAt'> {
   membership: Membership | null;
   /** 0 without a membership. */
   teamVersion: number;
   databaseEpoch: string;
 }
 
+/** What the routes that manage an account or set up a team read about a `Caller`. */
+export interface Account {
+  session: StoredSession;
+  user: User;
+  membership: (Membership & { displayName: string }) | null;
+}
+
 export interface SessionRepository {
   insertSession: (session: StoredSession) => Promise<void>;
   findCaller: (tokenHash: string) => Promise<Caller | undefined>;
+  findAccount: (tokenHash: string) => Promise<Account | undefined>;
   setLastUsedTime: (tokenHash: string, lastUsedAt: Date) => Promise<void>;
   deleteSession: (tokenHash: string) => Promise<void>;
   deleteUserSessions: (userId: string) => Promise<void>;

@@ -11,8 +11,8 @@ import type {
 import { RuleError } from '../../../src/domain/errors';
 import type { ServerContext } from '../serverContext';
 import { countAttempt, resetAttempts } from './attemptLimits';
-import type { Caller } from './authRepositories';
-import { createSession, lockCaller } from './sessions';
+import type { Account } from './authRepositories';
+import { createSession, lockAccount } from './sessions';
 
 // The algorithm defaults to Argon2id. `memoryCost` is in KiB.
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -71,21 +71,21 @@ export async function logIn(context: ServerContext, request: LoginRequest): Prom
   });
 }
 
-export function isCurrentPasswordRequired({ user, session }: Caller, currentTime: Date): boolean {
+export function isCurrentPasswordRequired({ user, session }: Account, currentTime: Date): boolean {
   const { passwordResetExpiresAt } = session;
   const canReset = passwordResetExpiresAt !== null && currentTime < passwordResetExpiresAt;
   return user.passwordHash !== null && !canReset;
 }
 
-/** Ends every session of the user except the caller's. */
+/** Ends every session of the user except `account.session`. */
 export async function setPassword(
   context: ServerContext,
-  caller: Caller,
+  account: Account,
   { password, currentPassword }: SetPasswordRequest,
 ): Promise<void> {
-  const { user, session } = caller;
+  const { user, session } = account;
   const currentTime = context.getCurrentTime();
-  if (isCurrentPasswordRequired(caller, currentTime)) {
+  if (isCurrentPasswordRequired(account, currentTime)) {
     const credentials = { email: user.email, password: currentPassword ?? '' };
     if (!(await verifyPassword(context, credentials, user.passwordHash))) {
       throw new RuleError('wrong_password', 'currentPassword is missing or does not match');
@@ -94,7 +94,7 @@ export async function setPassword(
 
   const passwordHash = await hashPassword(password);
   await context.database.runTransaction(async (transaction) => {
-    await lockCaller(transaction, caller);
+    await lockAccount(transaction, account);
     await transaction.users.updateUser(user.id, { passwordHash });
     await transaction.sessions.deleteUserSessions(user.id);
     await transaction.sessions.insertSession({

@@ -4,17 +4,22 @@ import type { Session } from '../../../src/domain/api/accountSchemas';
 import { RuleError } from '../../../src/domain/errors';
 import type { Repositories } from '../database';
 import type { ServerContext } from '../serverContext';
-import type { Caller } from './authRepositories';
+import type { Account, Caller } from './authRepositories';
 import { computeSha256, generateToken } from './tokens';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
-async function requireCaller({ sessions }: Repositories, tokenHash: string): Promise<Caller> {
-  const caller = await sessions.findCaller(tokenHash);
-  if (caller === undefined) {
-    throw new RuleError('unauthenticated', 'bearer token does not match a session');
-  }
-  return caller;
+function createUnknownTokenError(): RuleError {
+  return new RuleError('unauthenticated', 'bearer token does not match a session');
+}
+
+export async function requireAccount(
+  { sessions }: Repositories,
+  tokenHash: string,
+): Promise<Account> {
+  const account = await sessions.findAccount(tokenHash);
+  if (account === undefined) throw createUnknownTokenError();
+  return account;
 }
 
 export async function createSession(
@@ -31,7 +36,7 @@ export async function createSession(
     lastUsedAt: currentTime,
     passwordResetExpiresAt,
   });
-  const { user, membership } = await requireCaller(transaction, tokenHash);
+  const { user, membership } = await requireAccount(transaction, tokenHash);
   return { token, userId, teamId: membership?.teamId ?? null, email: user.email };
 }
 
@@ -39,8 +44,10 @@ export async function authenticateToken(
   { database, getCurrentTime }: ServerContext,
   token: string,
 ): Promise<Caller> {
-  const caller = await requireCaller(database, computeSha256(token));
-  const { tokenHash, lastUsedAt } = caller.session;
+  const caller = await database.sessions.findCaller(computeSha256(token));
+  if (caller === undefined) throw createUnknownTokenError();
+
+  const { tokenHash, lastUsedAt } = caller;
   const currentTime = getCurrentTime();
   if (lastUsedAt < subDays(currentTime, SESSION_IDLE_TIMEOUT_DAYS)) {
     throw new RuleError(
@@ -55,8 +62,8 @@ export async function authenticateToken(
   return caller;
 }
 
-/** Locks the user and returns the caller's current state, or throws if the session has ended. */
-export async function lockCaller(transaction: Repositories, caller: Caller): Promise<Caller> {
-  await transaction.users.lockUser(caller.user.email);
-  return requireCaller(transaction, caller.session.tokenHash);
+/** Locks the user and returns the current state of `account`, or throws if its session has ended. */
+export async function lockAccount(transaction: Repositories, account: Account): Promise<Account> {
+  await transaction.users.lockUser(account.user.email);
+  return requireAccount(transaction, account.session.tokenHash);
 }

@@ -2,8 +2,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { TEAM_ID_HEADER } from '../../../src/domain/api/syncSchemas';
 import { RuleError } from '../../../src/domain/errors';
-import type { Caller } from '../auth/authRepositories';
-import { authenticateToken } from '../auth/sessions';
+import type { Account, Caller } from '../auth/authRepositories';
+import { authenticateToken, requireAccount } from '../auth/sessions';
 import type { ServerContext } from '../serverContext';
 import type { Membership } from '../teams/teamRepository';
 
@@ -23,6 +23,13 @@ export function registerAuthentication(scope: FastifyInstance, context: ServerCo
 
 export function getCaller(request: FastifyRequest): Caller {
   return request.getDecorator<Caller>(CALLER_DECORATOR);
+}
+
+export function loadAccount(
+  { database }: ServerContext,
+  request: FastifyRequest,
+): Promise<Account> {
+  return requireAccount(database, getCaller(request).tokenHash);
 }
 
 export function requireMembership(request: FastifyRequest): Membership {

@@ -38,23 +38,19 @@ export function createUserRepository(connection: NodePgDatabase): UserRepository
   };
 }
 
+const MEMBERSHIP_COLUMNS = { id: members.id, teamId: members.teamId, role: members.role };
+
 export function createSessionRepository(connection: NodePgDatabase): SessionRepository {
   const callerQuery = connection
     .select({
-      session: sessions,
-      user: users,
-      membership: {
-        id: members.id,
-        teamId: members.teamId,
-        role: members.role,
-        displayName: members.displayName,
-      },
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+      membership: MEMBERSHIP_COLUMNS,
       teamVersion: sql`coalesce(${teams.version}, 0)`.mapWith(Number),
       databaseEpoch: sql<string>`(select ${databaseEpoch.epoch} from ${databaseEpoch})`,
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(members, eq(members.userId, users.id))
+    .leftJoin(members, eq(members.userId, sessions.userId))
     .leftJoin(teams, eq(teams.id, members.teamId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('find_caller');
@@ -66,6 +62,19 @@ export function createSessionRepository(connection: NodePgDatabase): SessionRepo
     async findCaller(tokenHash) {
       const [caller] = await callerQuery.execute({ tokenHash });
       return caller;
+    },
+    async findAccount(tokenHash) {
+      const [account] = await connection
+        .select({
+          session: sessions,
+          user: users,
+          membership: { ...MEMBERSHIP_COLUMNS, displayName: members.displayName },
+        })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .leftJoin(members, eq(members.userId, users.id))
+        .where(eq(sessions.tokenHash, tokenHash));
+      return account;
     },
     async setLastUsedTime(tokenHash, lastUsedAt) {
       await connection

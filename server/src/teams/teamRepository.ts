@@ -1,6 +1,6 @@
 import type { Member } from '../../../src/domain/records/team';
 
-export type Membership = Pick<Member, 'id' | 'teamId' | 'role' | 'displayName'>;
+export type Membership = Pick<Member, 'id' | 'teamId' | 'role'>;
 
 export interface TeamCounters {
   /** The highest version of any record of the team. */

@@ -6,7 +6,7 @@ import {
   transferOwnershipRequestSchema,
 } from '../../../src/domain/api/teamSchemas';
 import { parseInput } from '../../../src/domain/errors';
-import { getCaller, requireMembership } from '../http/authentication';
+import { loadAccount, requireMembership } from '../http/authentication';
 import { RATE_LIMITED_ROUTE } from '../http/rateLimit';
 import { parseIdParameter } from '../http/requestParsing';
 import type { ServerContext } from '../serverContext';
@@ -17,13 +17,14 @@ import { createTeam, joinTeam } from './teamSetup';
 export function registerTeamRoutes(server: FastifyInstance, context: ServerContext): void {
   server.post('/teams', async (request, reply) => {
     const body = parseInput(createTeamRequestSchema, request.body);
-    const response = await createTeam(context, getCaller(request), body);
+    const response = await createTeam(context, await loadAccount(context, request), body);
     return reply.code(201).send(response);
   });
 
-  server.post('/teams/join', RATE_LIMITED_ROUTE, async (request) =>
-    joinTeam(context, getCaller(request), parseInput(joinTeamRequestSchema, request.body)),
-  );
+  server.post('/teams/join', RATE_LIMITED_ROUTE, async (request) => {
+    const body = parseInput(joinTeamRequestSchema, request.body);
+    return joinTeam(context, await loadAccount(context, request), body);
+  });
 
   server.post('/teams/invite-code', async (request) => ({
     inviteCode: await replaceInviteCode(context, requireMembership(request)),

@@ -11,8 +11,8 @@ import { parseRecord } from '../../../src/domain/mutations/recordEdits';
 import { createUpsert } from '../../../src/domain/records/entities';
 import type { Member } from '../../../src/domain/records/team';
 import { countAttempt, resetAttempts } from '../auth/attemptLimits';
-import type { Caller, User } from '../auth/authRepositories';
-import { lockCaller } from '../auth/sessions';
+import type { Account, User } from '../auth/authRepositories';
+import { lockAccount } from '../auth/sessions';
 import type { Repositories } from '../database';
 import type { ServerContext } from '../serverContext';
 import { redactTeam } from '../sync/redaction';
@@ -42,14 +42,14 @@ async function loadMembershipResponse(
   return { team: redactTeam(requireRecord(records, 'team', teamId), member.role), member };
 }
 
-/** Returns the existing membership when the caller has one, so that a retry succeeds. */
+/** Returns the existing membership when `account` has one, so that a retry succeeds. */
 export function createTeam(
   { database, getCurrentTime }: ServerContext,
-  caller: Caller,
+  account: Account,
   { displayName, ...teamFields }: CreateTeamRequest,
 ): Promise<MembershipResponse> {
   return database.runTransaction(async (transaction) => {
-    const { user, membership } = await lockCaller(transaction, caller);
+    const { user, membership } = await lockAccount(transaction, account);
     if (membership !== null) return loadMembershipResponse(transaction, membership);
 
     const currentTime = getCurrentTime();
@@ -70,19 +70,19 @@ export function createTeam(
   });
 }
 
-/** Returns the existing membership when the caller has one, so that a retry succeeds. */
+/** Returns the existing membership when `account` has one, so that a retry succeeds. */
 export async function joinTeam(
   context: ServerContext,
-  caller: Caller,
+  account: Account,
   { inviteCode, displayName }: JoinTeamRequest,
 ): Promise<MembershipResponse> {
-  await countAttempt(context, 'inviteCode', caller.user.email);
+  await countAttempt(context, 'inviteCode', account.user.email);
 
   const response = await context.database.runTransaction(async (transaction) => {
     const teamId = await transaction.teams.findTeamIdByInviteCode(inviteCode);
     const lockedTeam =
       teamId === undefined ? undefined : await lockAndLoadTeam(transaction, teamId);
-    const { user, membership } = await lockCaller(transaction, caller);
+    const { user, membership } = await lockAccount(transaction, account);
     if (membership !== null) return loadMembershipResponse(transaction, membership);
     // Compared under the lock, because the code may have been replaced since the look-up.
     if (lockedTeam?.team.inviteCode !== inviteCode) {
@@ -96,6 +96,6 @@ export async function joinTeam(
     return { team: redactTeam(team, member.role), member };
   });
 
-  await resetAttempts(context, 'inviteCode', caller.user.email);
+  await resetAttempts(context, 'inviteCode', account.user.email);
   return response;
 }
