@@ -96,13 +96,13 @@ describe('the server on PostgreSQL', () => {
     expect((await owner.pullRecords()).job.size).toBe(1);
   });
 
-  it('deletes the applied mutation ids with their team', async () => {
+  it('deletes the mutation results with their team', async () => {
     const { appliedMutationIds } = (await owner.pushMutations(...buildJobMutations())).body;
 
     await owner.sendRequest('DELETE', '/account');
 
     expect(
-      await server.database.records.listAppliedMutationIds(owner.teamId, appliedMutationIds),
+      await server.database.records.listMutationResults(owner.teamId, appliedMutationIds),
     ).toEqual([]);
   });
 

@@ -179,6 +179,18 @@ describe.each(DATABASE_TYPES)('sync on %s', (database) => {
       expect((await owner.pullRecords()).client.get(CLIENT_ID).name).toBe('Second');
     });
 
+    it('repeats its rejection of a retried mutation that would now be valid', async () => {
+      const mutations = [buildClientMutation(), buildMutation('saveTask', buildTask())];
+      const firstResponse = await owner.tryPushMutations(...mutations);
+      await owner.pushMutations(...buildJobMutations());
+
+      const response = await owner.tryPushMutations(...mutations);
+
+      expectError(response, 409, 'record_missing');
+      expect(response).toEqual(firstResponse);
+      expect((await owner.pullRecords()).task.size).toBe(0);
+    });
+
     it('applies a mutation once when a batch repeats it', async () => {
       const mutation = buildClientMutation({ name: 'First' });
 

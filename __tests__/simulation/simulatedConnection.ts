@@ -12,7 +12,6 @@ export const NETWORK_FAULTS = [
 export function createSimulatedConnection(server) {
   const pendingExchanges = [];
   const lastResponseByPath = new Map();
-  const repeatedMutationIds = new Set();
   let lastPush = null;
 
   function sendRequest(request) {
@@ -55,7 +54,6 @@ export function createSimulatedConnection(server) {
   /** A copy of the last push reaches the server late, and nothing receives its response. */
   async function repeatLastPush() {
     if (lastPush === null) return;
-    lastPush.body.mutations.forEach(({ id }) => repeatedMutationIds.add(id));
     await server.handleRequest(lastPush);
   }
 
@@ -63,7 +61,6 @@ export function createSimulatedConnection(server) {
     sendRequest,
     deliverRequest,
     repeatLastPush,
-    repeatedMutationIds,
     hasPendingRequest: () => pendingExchanges.length > 0,
     dropPendingRequests: () => pendingExchanges.splice(0),
   };

@@ -93,7 +93,6 @@ export function createSimulatedDevice(server, member, idSeed) {
       memberId: member.id,
       teamState: getTeamState(),
       unsavedEntries: getActiveSession().unsavedWorkStore.getState().entries,
-      repeatedMutationIds: connection.repeatedMutationIds,
     }),
   };
 }

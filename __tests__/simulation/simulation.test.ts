@@ -54,7 +54,7 @@ describe('in some history', () => {
 });
 
 it('finds a mutation applied twice when the server does not deduplicate retries', async () => {
-  jest.spyOn(server.database.records, 'listAppliedMutationIds').mockResolvedValue([]);
+  jest.spyOn(server.database.records, 'listMutationResults').mockResolvedValue([]);
 
   const violations = [];
   for (const history of HISTORIES.slice(0, 5)) {

@@ -39,10 +39,9 @@ export function listReappliedMutations({ appliedMutations }) {
   return appliedMutations.filter(({ id }, index) => appliedIds.indexOf(id) !== index);
 }
 
-/** The server stores no rejections, so a late copy of a push may apply what it first rejected. */
 export function listAppliedUnsavedEntries({ devices, appliedMutations }) {
   const appliedIds = new Set(appliedMutations.map(({ id }) => id));
-  return devices.flatMap(({ unsavedEntries, repeatedMutationIds }) =>
-    unsavedEntries.filter(({ id }) => appliedIds.has(id) && !repeatedMutationIds.has(id)),
+  return devices.flatMap(({ unsavedEntries }) =>
+    unsavedEntries.filter(({ id }) => appliedIds.has(id)),
   );
 }

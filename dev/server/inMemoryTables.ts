@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SignInLink, StoredSession, User } from '../../server/src/auth/authRepositories';
-import type { VersionedChange } from '../../server/src/sync/recordRepository';
+import type { MutationResult, VersionedChange } from '../../server/src/sync/recordRepository';
 import type { TeamCounters } from '../../server/src/teams/teamRepository';
 import type { RecordChange } from '../../src/domain/records/entities';
 
@@ -9,7 +9,7 @@ export interface InMemoryTeam {
   counters: TeamCounters;
   /** The last change of each record, by `getRecordKey`. */
   changes: Map<string, VersionedChange>;
-  appliedMutationIds: Set<string>;
+  mutationResultById: Map<string, MutationResult>;
   photos: Map<string, { content: Buffer; uploadedAt: Date }>;
 }
 

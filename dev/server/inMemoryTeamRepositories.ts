@@ -23,7 +23,7 @@ export function createTeamRepository({ teamById }: InMemoryTables): TeamReposito
       teamById.set(teamId, {
         counters,
         changes: new Map(),
-        appliedMutationIds: new Set(),
+        mutationResultById: new Map(),
         photos: new Map(),
       });
     },
@@ -66,7 +66,7 @@ export function createRecordRepository(tables: InMemoryTables): RecordRepository
       for (const row of changes) {
         team.changes.set(getRecordKey(row.change.entity, row.change.id), row);
       }
-      for (const mutationId of appliedMutationIds) team.appliedMutationIds.add(mutationId);
+      for (const id of appliedMutationIds) team.mutationResultById.set(id, { id, error: null });
     },
     async listChanges(teamId, since, limit) {
       const rows = [...requireTeam(tables, teamId).changes.values()]
@@ -79,9 +79,12 @@ export function createRecordRepository(tables: InMemoryTables): RecordRepository
         hasMore: rows.length > limit,
       };
     },
-    async listAppliedMutationIds(teamId, mutationIds) {
-      const { appliedMutationIds } = requireTeam(tables, teamId);
-      return mutationIds.filter((mutationId) => appliedMutationIds.has(mutationId));
+    async listMutationResults(teamId, mutationIds) {
+      const { mutationResultById } = requireTeam(tables, teamId);
+      return mutationIds.flatMap((id) => mutationResultById.get(id) ?? []);
+    },
+    async saveRejection(teamId, id, error) {
+      requireTeam(tables, teamId).mutationResultById.set(id, { id, error });
     },
   };
 }

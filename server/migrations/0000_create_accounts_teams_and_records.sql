@@ -234,10 +234,11 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_team_id_id_pk" PRIMARY KEY("team_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "applied_mutations" (
+CREATE TABLE "mutation_results" (
 	"team_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	CONSTRAINT "applied_mutations_team_id_id_pk" PRIMARY KEY("team_id","id")
+	"error" json,
+	CONSTRAINT "mutation_results_team_id_id_pk" PRIMARY KEY("team_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "database_epoch" (

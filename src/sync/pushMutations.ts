@@ -1,7 +1,7 @@
 import type { QueuedMutation } from '../db/mutationQueueStorage';
 import { MAX_PUSH_MUTATION_COUNT } from '../domain/limits';
 import { measureMutationBytes } from '../domain/mutations/mutationSize';
-import { dismissAppliedEntries, handleRejectedMutation } from './rejectedMutations';
+import { handleRejectedMutation } from './rejectedMutations';
 import { requireResponse, SyncInterruptedError, type SyncContext } from './syncContext';
 
 // Far below the server's limit, so that a batch fits the request timeout on a weak signal.
@@ -26,7 +26,6 @@ async function pushBatch(context: SyncContext, batch: QueuedMutation[]): Promise
 
   const acknowledgedIds = new Set(response.appliedMutationIds);
   const appliedIds = batch.map(({ id }) => id).filter((id) => acknowledgedIds.has(id));
-  await dismissAppliedEntries(context, appliedIds);
 
   const rejection = 'rejectedMutationId' in response ? response : undefined;
   const rejectedMutation = batch.find(({ id }) => id === rejection?.rejectedMutationId);

@@ -23,17 +23,6 @@ function convertToHazardReport(
   return { type: 'reportHazard', payload: payload.output };
 }
 
-/** After a crash in `handleRejectedMutation`, the mutation is sent again and may then succeed. */
-export async function dismissAppliedEntries(
-  { unsavedWorkStore }: SyncContext,
-  appliedIds: readonly string[],
-): Promise<void> {
-  const { entries, dismissEntries } = unsavedWorkStore.getState();
-  const entryIds = new Set(entries.map(({ id }) => id));
-  const obsoleteIds = appliedIds.filter((id) => entryIds.has(id));
-  if (obsoleteIds.length > 0) await dismissEntries(obsoleteIds);
-}
-
 /** Moves the mutation to "Not saved". It leaves the queue last, so a crash loses nothing. */
 export async function handleRejectedMutation(
   { teamStore, unsavedWorkStore }: SyncContext,

@@ -1,7 +1,7 @@
 import type { RecordChange } from '../../../src/domain/records/entities';
-import type { RecordRepository } from '../sync/recordRepository';
+import type { MutationResult, RecordRepository } from '../sync/recordRepository';
 import { runStatement, type Connection } from './preparedStatements';
-import { APPLIED_MUTATION_QUERY, buildFilterQuery, CHANGE_PAGE_QUERY } from './recordReadSql';
+import { buildFilterQuery, CHANGE_PAGE_QUERY, MUTATION_RESULT_QUERY } from './recordReadSql';
 import { buildSaveStatement } from './recordWriteSql';
 
 // pg returns a `bigint` as text.
@@ -31,13 +31,19 @@ export function createRecordRepository(connection: Connection): RecordRepository
         hasMore: lastRow?.hasMore ?? false,
       };
     },
-    async listAppliedMutationIds(teamId, mutationIds) {
-      const { rows } = await connection.query<{ id: string }>({
-        name: 'list_applied_mutations',
-        text: APPLIED_MUTATION_QUERY,
+    async listMutationResults(teamId, mutationIds) {
+      const { rows } = await connection.query<MutationResult>({
+        name: 'list_mutation_results',
+        text: MUTATION_RESULT_QUERY,
         values: [teamId, mutationIds],
       });
-      return rows.map(({ id }) => id);
+      return rows;
+    },
+    async saveRejection(teamId, mutationId, { code, message }) {
+      await connection.query(
+        'insert into mutation_results (team_id, id, error) values ($1, $2, $3)',
+        [teamId, mutationId, { code, message }],
+      );
     },
   };
 }

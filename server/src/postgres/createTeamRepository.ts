@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import type { TeamRepository } from '../teams/teamRepository';
-import { appliedMutations, teams } from './schema/syncTables';
+import { mutationResults, teams } from './schema/syncTables';
 import { teamDetails } from './schema/teamTables';
 
 export function createTeamRepository(connection: NodePgDatabase): TeamRepository {
@@ -29,7 +29,7 @@ export function createTeamRepository(connection: NodePgDatabase): TeamRepository
       return team?.id;
     },
     async deleteTeam(teamId) {
-      await connection.delete(appliedMutations).where(eq(appliedMutations.teamId, teamId));
+      await connection.delete(mutationResults).where(eq(mutationResults.teamId, teamId));
       await connection.delete(teams).where(eq(teams.id, teamId));
     },
   };

@@ -64,10 +64,10 @@ export function buildFilterQuery(
   return joinWithUnionAll(lookups);
 }
 
-/** Its parameters are those of `listAppliedMutationIds`. */
-export const APPLIED_MUTATION_QUERY = formatLookup(
+/** Its parameters are those of `listMutationResults`. */
+export const MUTATION_RESULT_QUERY = formatLookup(
   '$2::uuid[]',
-  'select id from applied_mutations where team_id = $1 and id = lookup_key',
+  'select id, error from mutation_results where team_id = $1 and id = lookup_key',
 );
 
 const CHANGE_SOURCES = [

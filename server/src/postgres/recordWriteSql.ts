@@ -63,7 +63,7 @@ export function buildSaveStatement(
     return [...buildUpserts(context, upserts), ...buildDeletions(context, deletions)];
   });
   const mutationIdWrite = `
-    insert into applied_mutations (team_id, id)
+    insert into mutation_results (team_id, id)
     select ${teamIdPlaceholder}, unnest(${bind(appliedMutationIds)}::uuid[])`;
   const namedWrites = [...recordWrites, mutationIdWrite].map(
     (write, index) => `write_${index} as (${write})`,

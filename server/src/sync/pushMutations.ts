@@ -52,8 +52,8 @@ export function pushMutations(
 
   return database.runTransaction(async (transaction) => {
     const counters = await transaction.teams.lockTeam(teamId);
-    const retriedIds = await transaction.records.listAppliedMutationIds(teamId, mutationIds);
-    const parseResult = parseNewMutations(mutations, retriedIds);
+    const previousResults = await transaction.records.listMutationResults(teamId, mutationIds);
+    const parseResult = parseNewMutations(mutations, previousResults);
     const records = await loadMutationRecords(transaction, teamId, parseResult.mutations);
     const lockedTeam = requireLockedMembership(membership, counters, records);
 
@@ -65,10 +65,15 @@ export function pushMutations(
       currentTime.toISOString(),
     );
     await saveTeamChanges(transaction, lockedTeam, changes, currentTime, appliedIds);
+    // Otherwise a late copy of this push could apply what the phone lists as not saved.
+    if (rejection !== null) {
+      await transaction.records.saveRejection(teamId, rejection.mutationId, rejection.error);
+    }
 
     const photoIds = [...listStoredPhotoIds(records), ...listPhotoIds(changes)];
     if (photoIds.length > 0) await transaction.photos.deleteUnreferencedPhotos(teamId, photoIds);
 
+    const retriedIds = previousResults.filter(({ error }) => error === null).map(({ id }) => id);
     const acknowledgedIds = new Set([...retriedIds, ...appliedIds]);
     return {
       appliedMutationIds: mutationIds.filter((id) => acknowledgedIds.has(id)),

@@ -1,4 +1,5 @@
 import type { PullResponse } from '../../../src/domain/api/syncSchemas';
+import type { RuleError } from '../../../src/domain/errors';
 import type { RecordQuery } from '../../../src/domain/mutations/recordQueries';
 import type { RecordChange } from '../../../src/domain/records/entities';
 import type { TeamCounters } from '../teams/teamRepository';
@@ -20,6 +21,12 @@ export interface ChangeBatch {
   appliedMutationIds: string[];
 }
 
+export interface MutationResult {
+  id: string;
+  /** Null for an applied mutation. */
+  error: Pick<RuleError, 'code' | 'message'> | null;
+}
+
 type ChangePage = Pick<PullResponse, 'changes' | 'cursor' | 'hasMore'>;
 
 export interface RecordRepository {
@@ -29,6 +36,8 @@ export interface RecordRepository {
   saveChanges: (teamId: string, batch: ChangeBatch) => Promise<void>;
   /** Returns at most `limit` changes that follow version `since`, in order, from one snapshot. */
   listChanges: (teamId: string, since: number, limit: number) => Promise<ChangePage>;
-  /** Returns those of `mutationIds` that an earlier batch stored. */
-  listAppliedMutationIds: (teamId: string, mutationIds: string[]) => Promise<string[]>;
+  /** Returns a result for each of `mutationIds` that an earlier push applied or rejected. */
+  listMutationResults: (teamId: string, mutationIds: string[]) => Promise<MutationResult[]>;
+  /** The caller must hold the team's lock. */
+  saveRejection: (teamId: string, mutationId: string, error: RuleError) => Promise<void>;
 }

@@ -6,6 +6,7 @@ import { requireRecord } from '../../../src/domain/mutations/preconditions';
 import { runMutation } from '../../../src/domain/mutations/runMutation';
 import type { RecordChange } from '../../../src/domain/records/entities';
 import { createRecordSetBuilder, type RecordSet } from '../../../src/domain/recordSet';
+import type { MutationResult } from './recordRepository';
 
 export interface ParsedMutation {
   id: string;
@@ -33,14 +34,20 @@ function processUntilRejection<Item extends { id: string }>(
   return null;
 }
 
-/** Parses `mutations` up to the first invalid one, leaving out `appliedIds` and repeated ids. */
+/**
+ * Parses `mutations` up to the first one that is invalid or that `previousResults` rejected. It
+ * leaves out those that were applied, and repeated ids.
+ */
 export function parseNewMutations(
   mutations: PushRequest['mutations'],
-  appliedIds: string[],
+  previousResults: MutationResult[],
 ): { mutations: ParsedMutation[]; rejection: Rejection | null } {
-  const seenIds = new Set(appliedIds);
+  const previousErrorById = new Map(previousResults.map(({ id, error }) => [id, error]));
+  const seenIds = new Set(previousErrorById.keys());
   const parsedMutations: ParsedMutation[] = [];
   const rejection = processUntilRejection(mutations, ({ id, type, payload }) => {
+    const previousError = previousErrorById.get(id);
+    if (previousError) throw new RuleError(previousError.code, previousError.message);
     if (seenIds.has(id)) return;
     seenIds.add(id);
     parsedMutations.push({ id, mutation: parseMutation({ type, payload }) });

@@ -15,6 +15,6 @@ export interface TeamRepository {
   /** Locks the team until the transaction ends. */
   lockTeam: (teamId: string) => Promise<TeamCounters | undefined>;
   findTeamIdByInviteCode: (inviteCode: string) => Promise<string | undefined>;
-  /** Also deletes the team's records, tombstones, applied mutation ids and photos. */
+  /** Also deletes the team's records, tombstones, mutation results and photos. */
   deleteTeam: (teamId: string) => Promise<void>;
 }

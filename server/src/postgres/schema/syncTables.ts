@@ -3,6 +3,7 @@ import {
   customType,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -37,10 +38,14 @@ export const tombstones = pgTable(
   ],
 );
 
-export const appliedMutations = pgTable(
-  'applied_mutations',
-  // No foreign key, which a push would check once per mutation. `deleteTeam` deletes these rows.
-  { teamId: uuid().notNull(), id: uuid().notNull() },
+export const mutationResults = pgTable(
+  'mutation_results',
+  {
+    // No foreign key, which a push would check once per mutation. `deleteTeam` deletes these rows.
+    teamId: uuid().notNull(),
+    id: uuid().notNull(),
+    error: json(),
+  },
   (table) => [primaryKey({ columns: [table.teamId, table.id] })],
 );
 
