@@ -55,8 +55,13 @@ export function DayCell({ date, appointmentCount, isSelected, onSelect }: DayCel
   );
 }
 
+export function EmptyDayCell(): ReactNode {
+  return <View style={styles.cell} />;
+}
+
 const styles = StyleSheet.create({
   cell: {
+    flex: 1,
     minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,7 +11,7 @@ import type { IsoDate } from '../../domain/dates';
 import type { AgendaEntry } from '../../domain/rules/agenda';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
-import { DayCell } from './DayCell';
+import { DayCell, EmptyDayCell } from './DayCell';
 import { DAYS_PER_WEEK, getMonthStart, listMonthWeeks } from './monthLayout';
 
 const MIN_DAY_WIDTH = 45;
@@ -37,17 +37,15 @@ export function MonthGrid({ selectedDate, entriesByDate, onSelect }: MonthGridPr
 
   function renderDate(date: IsoDate): ReactNode {
     const entries = entriesByDate.get(date);
+    if (entries === undefined) return <EmptyDayCell key={date} />;
     return (
-      <View key={date} style={styles.column}>
-        {entries && (
-          <DayCell
-            date={date}
-            appointmentCount={entries.length}
-            isSelected={date === selectedDate}
-            onSelect={onSelect}
-          />
-        )}
-      </View>
+      <DayCell
+        key={date}
+        date={date}
+        appointmentCount={entries.length}
+        isSelected={date === selectedDate}
+        onSelect={onSelect}
+      />
     );
   }
 

@@ -5,12 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CappedRows } from '../../components/CappedRows';
+import { RowGroup } from '../../components/Card';
 import { ChoiceChips } from '../../components/Chips';
 import { IconTile } from '../../components/icons/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
+import { Section } from '../../components/Section';
 import { useFormatter } from '../../components/useFormatter';
 import { formatCount, joinDetails } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
@@ -58,8 +60,21 @@ export function ScheduleScreen(): ReactNode {
     hasEntries && formatCount(entries.length, 'appointment'),
   );
 
-  const calendar = (
-    <>
+  const footer = member.role === 'owner' && (
+    <Button
+      label="Add appointment"
+      glyph={Plus}
+      onPress={() => router.navigate({ pathname: '/appointment-edit', params: { date } })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Schedule"
+      headerActions={<ScheduleExportButton records={records} member={filteredMember} />}
+      footer={footer}
+      refreshControl={refreshControl}
+    >
       <MonthGrid selectedDate={date} entriesByDate={entriesByDate} onSelect={setDate} />
       <View style={styles.filters}>
         <ChoiceChips
@@ -77,38 +92,24 @@ export function ScheduleScreen(): ReactNode {
           />
         )}
       </View>
-    </>
-  );
-  const emptyDayRow = (
-    <ListRow
-      title={isOwnOnly ? 'Nothing booked for you' : 'Nothing booked'}
-      subtitle="Days with a dot have appointments."
-      leading={<IconTile glyph={CalendarDays} tone="neutral" />}
-    />
-  );
-  const footer = member.role === 'owner' && (
-    <Button
-      label="Add appointment"
-      glyph={Plus}
-      onPress={() => router.navigate({ pathname: '/appointment-edit', params: { date } })}
-    />
-  );
-
-  return (
-    <Screen
-      title="Schedule"
-      isScrollable={false}
-      headerActions={<ScheduleExportButton records={records} member={filteredMember} />}
-      footer={footer}
-    >
-      <GroupedList
-        header={calendar}
-        // A null item stands for an empty day, because `emptyState` would remount the calendar.
-        groups={[{ title: agendaTitle, items: hasEntries ? entries : [null] }]}
-        getKey={(entry) => entry?.appointment.id ?? 'empty'}
-        renderItem={(entry) => (entry ? <AgendaRow entry={entry} date={date} /> : emptyDayRow)}
-        refreshControl={refreshControl}
-      />
+      <Section title={agendaTitle}>
+        {hasEntries ? (
+          <CappedRows
+            title={dayTitle}
+            items={entries}
+            getKey={({ appointment }) => appointment.id}
+            renderItem={(entry) => <AgendaRow entry={entry} date={date} />}
+          />
+        ) : (
+          <RowGroup>
+            <ListRow
+              title={isOwnOnly ? 'Nothing booked for you' : 'Nothing booked'}
+              subtitle="Days with a dot have appointments."
+              leading={<IconTile glyph={CalendarDays} tone="neutral" />}
+            />
+          </RowGroup>
+        )}
+      </Section>
     </Screen>
   );
 }
