@@ -1,12 +1,25 @@
 import { sortByName } from '../../src/core/collections';
-import { createSearchMatcher, joinDetails } from '../../src/core/text';
+import { createSearch, joinDetails } from '../../src/core/text';
+
+const searchTexts = createSearch((texts) => texts);
 
 it.each(['CAFE', 'noel cafe', "o'brien", 'cafe ludlow', ''])('matches the query %j', (query) => {
-  expect(createSearchMatcher(query)('Café Noël O’Brien', null, 'Ludlow')).toBe(true);
+  expect(searchTexts([['Café Noël O’Brien', null, 'Ludlow']], query)).toHaveLength(1);
 });
 
 it('requires every word of the query', () => {
-  expect(createSearchMatcher('mill farm')('Mill House')).toBe(false);
+  expect(searchTexts([['Mill House']], 'mill farm')).toEqual([]);
+});
+
+it('reads the texts of an item once for all queries', () => {
+  const listTexts = jest.fn(({ name }) => [name]);
+  const searchClients = createSearch(listTexts);
+  const clients = [{ name: 'Mill House' }];
+
+  searchClients(clients, 'mill');
+  searchClients(clients, 'mill house');
+
+  expect(listTexts).toHaveBeenCalledTimes(1);
 });
 
 it('joins details on one line and skips the absent ones', () => {

@@ -6,15 +6,24 @@ export function normalizeForSearch(text: string): string {
     .replace(/[\u0300-\u036f'‘’]/g, '');
 }
 
-/** Returns a test for whether every word of `query` occurs in one of the given texts. */
-export function createSearchMatcher(
-  query: string,
-): (...texts: (string | null | undefined)[]) => boolean {
-  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
-  return (...texts) => {
-    if (words.length === 0) return true;
-    const searchedText = normalizeForSearch(texts.join(' '));
-    return words.every((word) => searchedText.includes(word));
+/**
+ * Returns a function that lists the items whose texts contain every word of `query`. It keeps each
+ * item's normalised texts for later keystrokes, so items must be immutable.
+ */
+export function createSearch<Item extends object>(
+  listTexts: (item: Item) => (string | null | undefined)[],
+): <Match extends Item>(items: readonly Match[], query: string) => Match[] {
+  const searchedTextByItem = new WeakMap<Item, string>();
+
+  function getSearchedText(item: Item): string {
+    const text = searchedTextByItem.get(item) ?? normalizeForSearch(listTexts(item).join(' '));
+    searchedTextByItem.set(item, text);
+    return text;
+  }
+
+  return (items, query) => {
+    const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+    return items.filter((item) => words.every((word) => getSearchedText(item).includes(word)));
   };
 }
 

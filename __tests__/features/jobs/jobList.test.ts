@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
   collectAssignedJobIds,
   groupByAssignment,
+  groupByFilter,
   listJobEntries,
   searchJobEntries,
+  sortJobEntries,
 } from '../../../src/features/jobs/jobList';
 import {
   buildAppointment,
@@ -38,14 +40,14 @@ function listEntries(records) {
 
 function listGroups(records, member) {
   const assignedJobIds = collectAssignedJobIds(buildRecordSet(records), member);
-  return groupByAssignment(listEntries(records), assignedJobIds);
+  return groupByAssignment(sortJobEntries(listEntries(records)), assignedJobIds);
 }
 
 function listTitles(entries) {
   return entries.map(({ job }) => job.title);
 }
 
-describe('listJobEntries', () => {
+describe('sortJobEntries', () => {
   it('sorts by what is next, then by the last update', () => {
     const stale = createJob('stale');
     const recent = createJob('recent', { updatedAt: '2027-01-11T09:00:00Z' });
@@ -63,9 +65,17 @@ describe('listJobEntries', () => {
       ],
     });
 
-    expect(listTitles(entries)).toEqual(['started', 'ongoing', 'later', 'recent', 'stale']);
+    expect(listTitles(sortJobEntries(entries))).toEqual([
+      'started',
+      'ongoing',
+      'later',
+      'recent',
+      'stale',
+    ]);
   });
+});
 
+describe('listJobEntries', () => {
   it('gives a cancelled job no next appointment', () => {
     const job = buildJob({ status: 'cancelled' });
 
@@ -90,9 +100,11 @@ describe('searchJobEntries', () => {
       client: [buildClient({ name: 'Café Noël' })],
     });
 
-    expect(searchJobEntries(entries, query).get('all')).toHaveLength(expectedCount);
+    expect(searchJobEntries(entries, query)).toHaveLength(expectedCount);
   });
+});
 
+describe('groupByFilter', () => {
   it.each([
     ['open', ['quoted']],
     ['completed', ['completed']],
@@ -100,9 +112,7 @@ describe('searchJobEntries', () => {
   ])('lists the jobs of filter %s', (filter, expectedTitles) => {
     const job = ['quoted', 'completed', 'cancelled'].map((status) => createJob(status, { status }));
 
-    expect(listTitles(searchJobEntries(listEntries({ job }), '').get(filter))).toEqual(
-      expectedTitles,
-    );
+    expect(listTitles(groupByFilter(listEntries({ job })).get(filter))).toEqual(expectedTitles);
   });
 });
 

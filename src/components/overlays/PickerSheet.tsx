@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { groupBy } from '../../core/collections';
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import { Button } from '../Button';
 import { NoSearchResults } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
@@ -32,6 +32,11 @@ export interface PickerSheetProps<Value> {
   createAction?: { label: string; onPress: (query: string) => void };
 }
 
+const searchOptions = createSearch<PickerOption<unknown>>(({ label, description }) => [
+  label,
+  description,
+]);
+
 export function PickerSheet<Value>({
   title,
   searchLabel,
@@ -42,10 +47,8 @@ export function PickerSheet<Value>({
   createAction,
 }: PickerSheetProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
-  const matchesQuery = createSearchMatcher(query);
-  const matches = options.filter(({ label, description }) => matchesQuery(label, description));
   const groups = Array.from(
-    groupBy(matches, ({ groupTitle }) => groupTitle),
+    groupBy(searchOptions(options, query), ({ groupTitle }) => groupTitle),
     ([groupTitle, items]) => ({ title: groupTitle, items }),
   );
 

@@ -8,6 +8,8 @@ import { SectionHeader } from '../Section';
 
 // By default, FlashList fills the viewport two rows at a time and lays out after each pair.
 const INITIAL_BATCH_ROW_COUNT = 10;
+// FlashList's default on iOS and Android. Every row within this distance renders on each keystroke.
+const DRAW_DISTANCE = 250;
 
 export interface ListGroup<Item> {
   title?: string;
@@ -122,6 +124,7 @@ export function GroupedList<Item>({
           // Lets a keyboard scroll a list that contains no control.
           tabIndex={0}
           overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_ROW_COUNT }}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

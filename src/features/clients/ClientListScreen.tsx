@@ -11,9 +11,11 @@ import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
 import { sortByName } from '../../core/collections';
-import { createSearchMatcher, joinDetails } from '../../core/text';
+import { createSearch, joinDetails } from '../../core/text';
 import type { Client } from '../../domain/records/client';
 import { useIsOwner, useTable } from '../../sync/workspaceHooks';
+
+const searchClients = createSearch<Client>(({ name, address, phone }) => [name, address, phone]);
 
 function ClientRow({ client }: { client: Client }): ReactNode {
   return (
@@ -37,8 +39,7 @@ export function ClientListScreen(): ReactNode {
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
 
-  const matchesQuery = createSearchMatcher(query);
-  const items = clients.filter(({ name, address, phone }) => matchesQuery(name, address, phone));
+  const items = searchClients(clients, query);
   const hasClients = clients.length > 0;
 
   const footer = isOwner && (

@@ -7,7 +7,7 @@ import { ChoiceChips } from '../../components/Chips';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import { SPACE } from '../../core/theme/metrics';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useTable } from '../../sync/workspaceHooks';
@@ -47,16 +47,17 @@ export function SerialField({ control, gearId }: GearFieldProps & { gearId: stri
   );
 }
 
+const searchKits = createSearch<{ name: string }>(({ name }) => [name]);
+
 /** Takes a new kit's name as text, and suggests the kits that exist. */
 export function KitField({ control }: GearFieldProps): ReactNode {
   const { value, onChange } = useController({ control, name: 'kitName' }).field;
-  const kitNames = listKits(useGearEntries()).map(({ name }) => name);
+  const kits = listKits(useGearEntries());
   const kitName = value ?? '';
-  const matchesQuery = createSearchMatcher(kitName);
-  const options = kitNames
-    .filter((name) => kitNames.length <= MAX_KIT_SUGGESTION_COUNT || matchesQuery(name))
+  const suggestedKits = kits.length <= MAX_KIT_SUGGESTION_COUNT ? kits : searchKits(kits, kitName);
+  const options = suggestedKits
     .slice(0, MAX_KIT_SUGGESTION_COUNT)
-    .map((name) => ({ value: name, label: name }));
+    .map(({ name }) => ({ value: name, label: name }));
   return (
     <>
       <TextField

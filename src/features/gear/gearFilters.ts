@@ -1,6 +1,6 @@
 import { groupBy } from '../../core/collections';
 import { GEAR_CATEGORY_LABELS, GEAR_STATUS_LABELS } from '../../core/labels';
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import { GEAR_CATEGORIES, type GearItem } from '../../domain/records/gear';
 import type { GearStatus } from '../../domain/rules/gearStatus';
 import { isServiceDue, STATUSES_BY_URGENCY, type GearEntry } from './gearEntries';
@@ -29,15 +29,14 @@ export function listStatusFilterOptions(
   });
 }
 
-export function searchGear<Entry extends { gearItem: GearItem }>(
-  entries: readonly Entry[],
-  query: string,
-): Entry[] {
-  const matchesQuery = createSearchMatcher(query);
-  return entries.filter(({ gearItem: { name, serial, manufacturer } }) =>
-    matchesQuery(name, serial, normalizeSerial(serial), manufacturer),
-  );
-}
+export const searchGear = createSearch<{ gearItem: GearItem }>(
+  ({ gearItem: { name, serial, manufacturer } }) => [
+    name,
+    serial,
+    normalizeSerial(serial),
+    manufacturer,
+  ],
+);
 
 /** Entries keep their order within a category. */
 export function groupByCategory<Entry extends { gearItem: GearItem }>(

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../../core/collections';
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import type { IsoDate } from '../../domain/dates';
 import type { Invoice } from '../../domain/records/invoice';
 
@@ -11,10 +11,10 @@ export function sortInvoices(invoices: Iterable<Invoice>): Invoice[] {
   return sortBy(invoices, getSortKey, 'descending');
 }
 
-export function searchInvoices(invoices: readonly Invoice[], query: string): Invoice[] {
-  const matchesQuery = createSearchMatcher(query);
-  return invoices.filter(({ clientName, number }) => matchesQuery(clientName, number));
-}
+export const searchInvoices = createSearch<Invoice>(({ clientName, number }) => [
+  clientName,
+  number,
+]);
 
 /** The key is the first day of the month of issue. */
 export function groupInvoicesByMonth(invoices: readonly Invoice[]): Map<IsoDate, Invoice[]> {

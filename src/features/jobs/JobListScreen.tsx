@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/Chips';
@@ -20,8 +20,10 @@ import { JobCard } from './JobCard';
 import {
   collectAssignedJobIds,
   groupByAssignment,
+  groupByFilter,
   listJobEntries,
   searchJobEntries,
+  sortJobEntries,
   type JobEntry,
   type JobFilter,
 } from './jobList';
@@ -52,9 +54,13 @@ export function JobListScreen(): ReactNode {
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('open');
+  const sortedEntries = useMemo(
+    () => sortJobEntries(groupByFilter(entries).get(filter) ?? []),
+    [entries, filter],
+  );
 
   const hasJobs = entries.length > 0;
-  const matchesByFilter = searchJobEntries(entries, query);
+  const matchesByFilter = groupByFilter(searchJobEntries(entries, query));
   const matchCount = matchesByFilter.get('all')?.length ?? 0;
   const filterOptions = FILTERS.map((value) => ({
     value,
@@ -112,7 +118,7 @@ export function JobListScreen(): ReactNode {
       <GroupedList
         appearance="cards"
         toolbar={toolbar}
-        groups={groupByAssignment(matchesByFilter.get(filter) ?? [], assignedJobIds)}
+        groups={groupByAssignment(searchJobEntries(sortedEntries, query), assignedJobIds)}
         filterKey={`${filter}/${query}`}
         getKey={({ job }) => job.id}
         renderItem={(entry) => <JobCard {...entry} />}

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../../core/collections';
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import type { IsoInstant } from '../../domain/dates';
 import type { Appointment, Job, JobStatus } from '../../domain/records/job';
 import type { Member } from '../../domain/records/team';
@@ -23,10 +23,7 @@ function getSortTimeMs({ job, nextAppointment }: JobEntry): number {
   return job.status === 'in_progress' ? -Infinity : Infinity;
 }
 
-/**
- * Order: work in progress with no further appointment, open jobs by their next appointment, then
- * the rest by their last update.
- */
+/** Returns one entry per job, unordered. */
 export function listJobEntries(
   records: Pick<RecordSet, 'job' | 'client' | 'appointment'>,
   currentTime: IsoInstant,
@@ -38,28 +35,34 @@ export function listJobEntries(
     sortBy(upcomingAppointments, ({ start }) => start),
     ({ jobId }) => jobId,
   );
-  const entries = sortBy(records.job.values(), (job) => job.updatedAt, 'descending').map((job) => ({
+  return Array.from(records.job.values(), (job) => ({
     job,
     clientName: records.client.get(job.clientId)?.name,
     nextAppointment: job.status === 'cancelled' ? undefined : appointmentsByJobId.get(job.id)?.[0],
   }));
-  return sortBy(entries, getSortTimeMs);
 }
 
-/** Returns the entries that match `query` under each filter. A status with no match is absent. */
-export function searchJobEntries(
-  entries: readonly JobEntry[],
-  query: string,
-): Map<JobFilter, JobEntry[]> {
-  const matchesQuery = createSearchMatcher(query);
-  const matches = entries.filter(({ job, clientName }) =>
-    matchesQuery(job.title, clientName, job.siteAddress),
-  );
-  const openMatches = matches.filter(({ job }) => isOpenStatus(job.status));
+/**
+ * Order: work in progress with no further appointment, open jobs by their next appointment, then
+ * the rest by their last update.
+ */
+export function sortJobEntries(entries: readonly JobEntry[]): JobEntry[] {
+  const entriesByUpdate = sortBy(entries, ({ job }) => job.updatedAt, 'descending');
+  return sortBy(entriesByUpdate, getSortTimeMs);
+}
+
+export const searchJobEntries = createSearch<JobEntry>(({ job, clientName }) => [
+  job.title,
+  clientName,
+  job.siteAddress,
+]);
+
+/** A status without entries is absent. */
+export function groupByFilter(entries: JobEntry[]): Map<JobFilter, JobEntry[]> {
   return new Map<JobFilter, JobEntry[]>([
-    ['all', matches],
-    ['open', openMatches],
-    ...groupBy(matches, ({ job }) => job.status),
+    ['all', entries],
+    ['open', entries.filter(({ job }) => isOpenStatus(job.status))],
+    ...groupBy(entries, ({ job }) => job.status),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { createSearchMatcher } from '../../core/text';
+import { createSearch } from '../../core/text';
 import { ARTICLES, type BundledArticle } from './articleCatalog';
 import {
   ARTICLE_CATEGORIES,
@@ -39,15 +39,18 @@ export function getGroupTitle({ isEmergency, category }: BundledArticle): string
   return isEmergency ? EMERGENCY_GROUP_TITLE : ARTICLE_CATEGORY_LABELS[category].full;
 }
 
+const searchArticleTexts = createSearch<BundledArticle>((article) => [
+  article.title,
+  article.summary,
+  article.keywords,
+  ARTICLE_CATEGORY_LABELS[article.category].full,
+  getGroupTitle(article),
+]);
+
 /** A null `category` includes every category. */
 export function searchArticles(query: string, category: ArticleCategory | null): BundledArticle[] {
-  const matchesQuery = createSearchMatcher(query);
-  return ARTICLES.filter((article) => {
-    if (category !== null && article.category !== category) return false;
-    const { title, summary, keywords } = article;
-    const categoryLabel = ARTICLE_CATEGORY_LABELS[article.category].full;
-    return matchesQuery(title, summary, keywords, categoryLabel, getGroupTitle(article));
-  });
+  const articles = ARTICLES.filter((article) => category === null || article.category === category);
+  return searchArticleTexts(articles, query);
 }
 
 /** Returns the non-empty groups: emergency articles, then one group for each category. */
