@@ -54,7 +54,10 @@ describe('in some history', () => {
 });
 
 it('finds a mutation applied twice when the server does not deduplicate retries', async () => {
-  jest.spyOn(server.database.records, 'listMutationResults').mockResolvedValue([]);
+  const { loadRecordsAndResults } = server.database.records;
+  jest
+    .spyOn(server.database.records, 'loadRecordsAndResults')
+    .mockImplementation((teamId, filters) => loadRecordsAndResults(teamId, filters, []));
 
   const violations = [];
   for (const history of HISTORIES.slice(0, 5)) {

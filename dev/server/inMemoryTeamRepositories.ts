@@ -60,6 +60,13 @@ export function createRecordRepository(tables: InMemoryTables): RecordRepository
       const team = requireTeam(tables, teamId);
       return filters.flatMap((filter) => selectRecords(team, filter));
     },
+    async loadRecordsAndResults(teamId, filters, mutationIds) {
+      const team = requireTeam(tables, teamId);
+      return {
+        changes: filters.flatMap((filter) => selectRecords(team, filter)),
+        results: mutationIds.flatMap((id) => team.mutationResultById.get(id) ?? []),
+      };
+    },
     async saveChanges(teamId, { changes, counters, appliedMutationIds }) {
       const team = requireTeam(tables, teamId);
       team.counters = counters;
@@ -78,10 +85,6 @@ export function createRecordRepository(tables: InMemoryTables): RecordRepository
         cursor: page.at(-1)?.version ?? since,
         hasMore: rows.length > limit,
       };
-    },
-    async listMutationResults(teamId, mutationIds) {
-      const { mutationResultById } = requireTeam(tables, teamId);
-      return mutationIds.flatMap((id) => mutationResultById.get(id) ?? []);
     },
     async saveRejection(teamId, id, error) {
       requireTeam(tables, teamId).mutationResultById.set(id, { id, error });

@@ -1,19 +1,44 @@
 import type { RecordChange } from '../../../src/domain/records/entities';
-import type { MutationResult, RecordRepository } from '../sync/recordRepository';
+import type {
+  LoadedRows,
+  MutationResult,
+  RecordFilter,
+  RecordRepository,
+} from '../sync/recordRepository';
 import { runStatement, type Connection } from './preparedStatements';
-import { buildFilterQuery, CHANGE_PAGE_QUERY, MUTATION_RESULT_QUERY } from './recordReadSql';
+import { buildLoadQuery, CHANGE_PAGE_QUERY } from './recordReadSql';
 import { buildSaveStatement } from './recordWriteSql';
 
 // pg returns a `bigint` as text.
 type ChangePageRow = RecordChange & { version: string; hasMore: boolean };
 
+interface MutationResultRow {
+  entity: null;
+  id: string;
+  record: MutationResult['error'];
+}
+
 export function createRecordRepository(connection: Connection): RecordRepository {
+  async function loadRecordsAndResults(
+    teamId: string,
+    filters: RecordFilter[],
+    mutationIds: string[],
+  ): Promise<LoadedRows> {
+    const rows = await runStatement<RecordChange | MutationResultRow>(connection, (bind) =>
+      buildLoadQuery(bind, teamId, filters, mutationIds),
+    );
+    const resultRows = rows.filter((row) => row.entity === null);
+    return {
+      changes: rows.filter((row) => row.entity !== null),
+      results: resultRows.map(({ id, record }) => ({ id, error: record })),
+    };
+  }
+
   return {
+    loadRecordsAndResults,
     async loadRecords(teamId, filters) {
       if (filters.length === 0) return [];
-      return runStatement<RecordChange>(connection, (bind) =>
-        buildFilterQuery(bind, teamId, filters),
-      );
+      return (await loadRecordsAndResults(teamId, filters, [])).changes;
     },
     async saveChanges(teamId, batch) {
       await runStatement(connection, (bind) => buildSaveStatement(bind, teamId, batch));
@@ -30,14 +55,6 @@ export function createRecordRepository(connection: Connection): RecordRepository
         cursor: Number(lastRow?.version ?? since),
         hasMore: lastRow?.hasMore ?? false,
       };
-    },
-    async listMutationResults(teamId, mutationIds) {
-      const { rows } = await connection.query<MutationResult>({
-        name: 'list_mutation_results',
-        text: MUTATION_RESULT_QUERY,
-        values: [teamId, mutationIds],
-      });
-      return rows;
     },
     async saveRejection(teamId, mutationId, { code, message }) {
       await connection.query(

@@ -39,13 +39,18 @@ function formatLookup(keys: string, query: string): string {
   return `select matches.* from unnest(${keys}) as lookup_key, lateral (${query} offset 0) as matches`;
 }
 
-export function buildFilterQuery(
+/** The row of a mutation's result has a null `entity`, and its error as `record`. */
+export function buildLoadQuery(
   bind: BindParameter,
   teamId: string,
   filters: RecordFilter[],
+  mutationIds: string[],
 ): string {
   const teamCondition = `team_id = ${bind(teamId)}`;
-  const lookups: string[] = [];
+  const resultQuery = `
+    select null as entity, id::text, error as record from mutation_results
+    where ${teamCondition} and id = lookup_key`;
+  const lookups = [formatLookup(`${bind(mutationIds)}::uuid[]`, resultQuery)];
   for (const fragments of RECORD_SQL_FRAGMENTS) {
     const { entity, tableName, idType } = fragments;
     const entityFilters = filters.filter((filter) => filter.entity === entity);
@@ -63,12 +68,6 @@ export function buildFilterQuery(
   }
   return joinWithUnionAll(lookups);
 }
-
-/** Its parameters are those of `listMutationResults`. */
-export const MUTATION_RESULT_QUERY = formatLookup(
-  '$2::uuid[]',
-  'select id, error from mutation_results where team_id = $1 and id = lookup_key',
-);
 
 const CHANGE_SOURCES = [
   ...RECORD_SQL_FRAGMENTS.map((fragments) => ({

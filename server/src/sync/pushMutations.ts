@@ -13,10 +13,12 @@ import {
   saveTeamChanges,
 } from '../teams/lockedTeam';
 import type { Membership } from '../teams/teamRepository';
+import type { MutationResult } from './recordRepository';
 import {
-  parseNewMutations,
+  parseMutations,
   runMutations,
-  type ParsedMutation,
+  selectNewMutations,
+  type ParseResult,
   type Rejection,
 } from './runMutations';
 
@@ -26,19 +28,26 @@ interface PushResult {
   rejection: Rejection | null;
 }
 
-async function loadMutationRecords(
+async function loadPushInputs(
   { records }: Repositories,
   teamId: string,
-  mutations: ParsedMutation[],
-): Promise<RecordSet> {
-  const queries = mutations.flatMap(({ mutation }) => listMutationQueries(mutation));
-  const matches = await records.loadRecords(teamId, [...listMembershipFilters(teamId), ...queries]);
+  parseResults: ParseResult[],
+): Promise<{ records: RecordSet; previousResults: MutationResult[] }> {
+  const mutations = parseResults
+    .filter((result) => 'mutation' in result)
+    .map(({ mutation }) => mutation);
+  const { changes, results } = await records.loadRecordsAndResults(
+    teamId,
+    [...listMembershipFilters(teamId), ...mutations.flatMap(listMutationQueries)],
+    parseResults.map(({ id }) => id),
+  );
 
-  const matchedRecords = applyChanges(createEmptyRecordSet(), matches);
+  const matchedRecords = applyChanges(createEmptyRecordSet(), changes);
   const parentQueries = mutations
-    .flatMap(({ mutation }) => listParentQueries(mutation, matchedRecords))
+    .flatMap((mutation) => listParentQueries(mutation, matchedRecords))
     .filter(({ entity, value }) => !matchedRecords[entity].has(value));
-  return applyChanges(matchedRecords, await records.loadRecords(teamId, parentQueries));
+  const parents = await records.loadRecords(teamId, parentQueries);
+  return { records: applyChanges(matchedRecords, parents), previousResults: results };
 }
 
 /** Applies `mutations` in order, in one transaction, and keeps those before the first rejection. */
@@ -48,19 +57,18 @@ export function pushMutations(
   mutations: PushRequest['mutations'],
 ): Promise<PushResult> {
   const { teamId } = membership;
-  const mutationIds = mutations.map(({ id }) => id);
+  const parseResults = parseMutations(mutations);
 
   return database.runTransaction(async (transaction) => {
     const counters = await transaction.teams.lockTeam(teamId);
-    const previousResults = await transaction.records.listMutationResults(teamId, mutationIds);
-    const parseResult = parseNewMutations(mutations, previousResults);
-    const records = await loadMutationRecords(transaction, teamId, parseResult.mutations);
+    const { records, previousResults } = await loadPushInputs(transaction, teamId, parseResults);
     const lockedTeam = requireLockedMembership(membership, counters, records);
 
+    const selection = selectNewMutations(parseResults, previousResults);
     const currentTime = getCurrentTime();
     const { appliedIds, changes, rejection } = runMutations(
       records,
-      parseResult.mutations,
+      selection.mutations,
       membership.id,
       currentTime.toISOString(),
     );
@@ -76,8 +84,8 @@ export function pushMutations(
     const retriedIds = previousResults.filter(({ error }) => error === null).map(({ id }) => id);
     const acknowledgedIds = new Set([...retriedIds, ...appliedIds]);
     return {
-      appliedMutationIds: mutationIds.filter((id) => acknowledgedIds.has(id)),
-      rejection: rejection ?? parseResult.rejection,
+      appliedMutationIds: mutations.map(({ id }) => id).filter((id) => acknowledgedIds.has(id)),
+      rejection: rejection ?? selection.rejection,
     };
   });
 }

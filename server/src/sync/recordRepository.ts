@@ -27,17 +27,29 @@ export interface MutationResult {
   error: Pick<RuleError, 'code' | 'message'> | null;
 }
 
+export interface LoadedRows {
+  changes: RecordChange[];
+  results: MutationResult[];
+}
+
 type ChangePage = Pick<PullResponse, 'changes' | 'cursor' | 'hasMore'>;
 
 export interface RecordRepository {
   /** A filter on `id` also matches a deleted record, which is returned with a null `record`. */
   loadRecords: (teamId: string, filters: RecordFilter[]) => Promise<RecordChange[]>;
+  /**
+   * Also returns the result of each of `mutationIds` that an earlier push applied or rejected, which
+   * saves every push a query.
+   */
+  loadRecordsAndResults: (
+    teamId: string,
+    filters: RecordFilter[],
+    mutationIds: string[],
+  ) => Promise<LoadedRows>;
   /** The caller must hold the team's lock. */
   saveChanges: (teamId: string, batch: ChangeBatch) => Promise<void>;
   /** Returns at most `limit` changes that follow version `since`, in order, from one snapshot. */
   listChanges: (teamId: string, since: number, limit: number) => Promise<ChangePage>;
-  /** Returns a result for each of `mutationIds` that an earlier push applied or rejected. */
-  listMutationResults: (teamId: string, mutationIds: string[]) => Promise<MutationResult[]>;
   /** The caller must hold the team's lock. */
   saveRejection: (teamId: string, mutationId: string, error: RuleError) => Promise<void>;
 }

@@ -8,10 +8,12 @@ import type { RecordChange } from '../../../src/domain/records/entities';
 import { createRecordSetBuilder, type RecordSet } from '../../../src/domain/recordSet';
 import type { MutationResult } from './recordRepository';
 
-export interface ParsedMutation {
+interface ValidMutation {
   id: string;
   mutation: Mutation;
 }
+
+export type ParseResult = ValidMutation | { id: string; error: RuleError };
 
 export interface Rejection {
   mutationId: string;
@@ -34,31 +36,43 @@ function processUntilRejection<Item extends { id: string }>(
   return null;
 }
 
+export function parseMutations(mutations: PushRequest['mutations']): ParseResult[] {
+  return mutations.map(({ id, type, payload }) => {
+    try {
+      return { id, mutation: parseMutation({ type, payload }) };
+    } catch (error) {
+      if (error instanceof RuleError) return { id, error };
+      throw error;
+    }
+  });
+}
+
 /**
- * Parses `mutations` up to the first one that is invalid or that `previousResults` rejected. It
+ * Returns the mutations before the first one that is invalid or that `previousResults` rejected. It
  * leaves out those that were applied, and repeated ids.
  */
-export function parseNewMutations(
-  mutations: PushRequest['mutations'],
+export function selectNewMutations(
+  parseResults: ParseResult[],
   previousResults: MutationResult[],
-): { mutations: ParsedMutation[]; rejection: Rejection | null } {
+): { mutations: ValidMutation[]; rejection: Rejection | null } {
   const previousErrorById = new Map(previousResults.map(({ id, error }) => [id, error]));
   const seenIds = new Set(previousErrorById.keys());
-  const parsedMutations: ParsedMutation[] = [];
-  const rejection = processUntilRejection(mutations, ({ id, type, payload }) => {
-    const previousError = previousErrorById.get(id);
+  const mutations: ValidMutation[] = [];
+  const rejection = processUntilRejection(parseResults, (parseResult) => {
+    const previousError = previousErrorById.get(parseResult.id);
     if (previousError) throw new RuleError(previousError.code, previousError.message);
-    if (seenIds.has(id)) return;
-    seenIds.add(id);
-    parsedMutations.push({ id, mutation: parseMutation({ type, payload }) });
+    if (seenIds.has(parseResult.id)) return;
+    if ('error' in parseResult) throw parseResult.error;
+    seenIds.add(parseResult.id);
+    mutations.push(parseResult);
   });
-  return { mutations: parsedMutations, rejection };
+  return { mutations, rejection };
 }
 
 /** Runs `mutations` up to the first rejected one. Each sees the changes of those before it. */
 export function runMutations(
   records: RecordSet,
-  mutations: ParsedMutation[],
+  mutations: ValidMutation[],
   actorId: string,
   currentTime: IsoInstant,
 ): { appliedIds: string[]; changes: RecordChange[]; rejection: Rejection | null } {
