@@ -16,8 +16,11 @@ export function createSearch<Item extends object>(
   const searchedTextByItem = new WeakMap<Item, string>();
 
   function getSearchedText(item: Item): string {
-    const text = searchedTextByItem.get(item) ?? normalizeForSearch(listTexts(item).join(' '));
-    searchedTextByItem.set(item, text);
+    let text = searchedTextByItem.get(item);
+    if (text === undefined) {
+      text = normalizeForSearch(listTexts(item).join(' '));
+      searchedTextByItem.set(item, text);
+    }
     return text;
   }
 
@@ -34,10 +37,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Joins the parts that have text into one line: "Mill House · 14 Mill Lane, Ludlow". */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts
-    .filter(Boolean)
-    .join(' · ')
-    .replace(/,?\s*\n\s*/g, ', ');
+  const text = parts.filter(Boolean).join(' · ');
+  return text.includes('\n') ? text.replace(/,?\s*\n\s*/g, ', ') : text;
 }
 
 /** Adds a word joiner after each hyphen, so that a line does not break inside "R-0412". */
