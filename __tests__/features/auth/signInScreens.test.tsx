@@ -177,6 +177,19 @@ describe('a new account with the email of an account that has work on the phone'
     await pressButton(/^Not now/);
     await expectText(UNSENT_DISPLAY_NAME);
   });
+
+  it('stays signed in when the link of another account is opened instead', async () => {
+    await signInWithPassword(await signUpOwner(server, { email: owner.email }));
+    await pressButtons('Your earlier work is on this phone', 'Confirm my email');
+    await expectText('Check your email');
+    const linkUrl = await requestLinkUrl('someone.else@example.com');
+
+    await act(async () => router.navigate(linkUrl));
+
+    await expectText('That link is for another account');
+    await pressButton('OK');
+    await expectText('Confirm my email');
+  });
 });
 
 describe('team setup', () => {

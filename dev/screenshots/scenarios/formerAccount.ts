@@ -43,6 +43,16 @@ async function createTeamBeforeVerifying(page: Page, team: SampleTeam): Promise<
   await page.getByLabel('Home').waitFor();
 }
 
+async function redeemLinkOfOtherAccount(page: Page, team: SampleTeam): Promise<void> {
+  await signUpAfterRestore(page, team, { isEmailVerified: false });
+  const session = { ...team.owner, isPasswordCleared: false };
+  await page.route('**/auth/link/redeem', (route) => route.fulfill({ json: session }));
+  await pressButtons(page, 'Confirm my email');
+  await page.getByLabel('Six-digit code').fill('123456');
+  await pressButtons(page, 'Sign in with code');
+  await page.getByText('That link is for another account').waitFor();
+}
+
 const SIGN_IN = { account: 'signedOut', path: '/sign-in' } as const;
 
 export const scenarios: Scenario[] = [
@@ -56,6 +66,7 @@ export const scenarios: Scenario[] = [
     ...SIGN_IN,
     prepare: (page, team) => signUpAfterRestore(page, team, { isEmailVerified: true }),
   },
+  { name: 'former-account-other-link', ...SIGN_IN, prepare: redeemLinkOfOtherAccount },
   { name: 'former-account-bar', ...SIGN_IN, prepare: createTeamBeforeVerifying },
   {
     name: 'former-account-not-saved',

@@ -1,11 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { FormIntro } from '../../components/form/FormIntro';
+import { useConfirmation } from '../../components/overlays/confirmation';
 import {
   SIGN_IN_LINK_LIFETIME_MINUTES,
   type RedeemLinkResponse,
+  type Session,
 } from '../../domain/api/accountSchemas';
+import { useServices } from '../../services/servicesContext';
 import { useSessionState } from '../../sync/sessionHooks';
 import { LinkRedemption } from './LinkRedemption';
 import { LinkRequestForm } from './LinkRequestForm';
@@ -13,6 +16,10 @@ import { VerificationCodeForm } from './VerificationCodeForm';
 
 export function SignInLinkScreen(): ReactNode {
   const params = useLocalSearchParams<{ email?: string; token?: string; purpose?: 'reset' }>();
+  const { apiClient } = useServices();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const signedInEmail = useSessionState((state) => state.activeSession?.session.email);
   const startSession = useSessionState((state) => state.startSession);
   // Held in state, because the deep link replaces the route's parameters with `token` alone.
   const [email, setEmail] = useState(params.email ?? '');
@@ -21,10 +28,22 @@ export function SignInLinkScreen(): ReactNode {
   const [expiredToken, setExpiredToken] = useState<string>();
   const { token } = params;
 
+  async function rejectOtherAccount(session: Session): Promise<void> {
+    void apiClient.logOut(session);
+    await requestConfirmation({
+      title: 'That link is for another account',
+      message: `You’re signed in as ${signedInEmail}. To use ${session.email}, sign out and ask for a new link.`,
+      confirmLabel: 'OK',
+      cancelLabel: null,
+    });
+    navigation.getParent()?.goBack();
+  }
+
   async function completeSignIn({
     isPasswordCleared,
     ...session
   }: RedeemLinkResponse): Promise<void> {
+    if (signedInEmail && signedInEmail !== session.email) return rejectOtherAccount(session);
     await startSession(session);
     const reason = isPasswordCleared ? 'cleared' : purpose;
     if (reason) router.push({ pathname: '/password-edit', params: { reason } });
