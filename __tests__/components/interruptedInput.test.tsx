@@ -4,15 +4,17 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { seedRecords, signUpTeamWithJob } from '../helpers/jobTeam';
-import { buildGearItem, buildInvoice, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
+import { buildGearItem, buildInvoice, CLIENT_ID, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { setUpTestServer } from '../helpers/testServer';
 import {
   expectHomeScreen,
+  expectServerRecords,
   expectText,
   fillField,
   openConfirmation,
   pressButton,
+  pressButtons,
 } from '../helpers/userActions';
 
 const server = setUpTestServer();
@@ -115,6 +117,56 @@ describe('losing the owner role', () => {
 
     await expectHomeScreen();
   });
+});
+
+describe('an ended session', () => {
+  async function endSession({ resumeApp }) {
+    await server.database.sessions.deleteUserSessions(owner.userId);
+    await resumeApp();
+  }
+
+  async function endSessionWhileTyping() {
+    const app = await renderApp({ server, account: owner, url: `/client-edit?id=${CLIENT_ID}` });
+    await fillField('Client name', 'Typed text');
+    await endSession(app);
+    await expectText(/^Signed out/);
+  }
+
+  it('lets a form with input be saved, and sends it after the next sign-in', async () => {
+    await endSessionWhileTyping();
+
+    await pressButton('Save client');
+    await fillField('Password', owner.password);
+    await pressButton('Sign in');
+
+    await expectServerRecords(member, 'client', [{ name: 'Typed text' }]);
+  });
+
+  it('opens sign-in when that input is discarded', async () => {
+    await endSessionWhileTyping();
+
+    await openConfirmation('button', 'Close');
+    await pressButton('Discard changes');
+
+    await expectText('You’ve been signed out');
+  });
+
+  it('closes a form that has no changes', async () => {
+    await endSession(await renderApp({ server, account: owner, url: '/client-edit' }));
+
+    await expectText('You’ve been signed out');
+  });
+});
+
+it('lists a form that is saved after a removal from the team as not saved', async () => {
+  const app = await renderApp({ server, account: member, url: '/settings' });
+  await fillNameSheet();
+  await owner.sendRequest('DELETE', `/members/${member.memberId}`);
+  await app.resumeApp();
+
+  await pressButtons('Save name', 'See what wasn’t saved');
+
+  await expectText('Typed text');
 });
 
 it('redirects a member who opens an owner’s form by a link', async () => {

@@ -16,6 +16,8 @@ export interface SessionState {
   activeSession: ActiveSession | null;
   /** Why the server last ended this user's access, for the screen that follows to explain. */
   accessLoss: { reason: AccessLoss; email: string } | null;
+  /** An access loss that sync reported, and that waits for a form to be saved or discarded. */
+  postponedAccessLoss: AccessLoss | null;
   /** Whether a signed-in user may open the sign-in routes. It lasts until the next sign-in. */
   isVerifyingEmail: boolean;
   restoreSession: () => Promise<void>;
@@ -25,6 +27,8 @@ export interface SessionState {
   setTeamId: (teamId: string | null) => Promise<void>;
   /** Call on a 401 or a `not_a_member`. A 401 clears only the token. */
   handleAccessLoss: (reason: AccessLoss) => Promise<void>;
+  /** Keeps sync from closing a form with unsaved input. Returns a function that unregisters it. */
+  registerDirtyForm: () => () => void;
   /** Keeps unsent work, which syncs when the same user signs in again. */
   signOut: () => Promise<void>;
   /** Call after the server has deleted the account. */
@@ -39,12 +43,14 @@ type Transition = (previous: ActiveSession | null) => Promise<Partial<SessionSta
 
 export function createSessionStore(services: SyncServices): SessionStore {
   const runInOrder = createTaskQueue();
+  let dirtyFormCount = 0;
 
   /** Stops the current session's sync and writes, then applies the state that `transition` returns. */
   function runTransition(transition: Transition): Promise<void> {
     return runInOrder(async () => {
       const previous = store.getState().activeSession;
       previous?.workspace?.syncEngine.stopSync();
+      store.setState({ postponedAccessLoss: null });
       await previous?.workspace?.teamStore.getState().waitForWrites();
       try {
         store.setState(await transition(previous));
@@ -55,8 +61,19 @@ export function createSessionStore(services: SyncServices): SessionStore {
     });
   }
 
+  function handleSyncAccessLoss(reason: AccessLoss): void {
+    if (dirtyFormCount > 0) store.setState({ postponedAccessLoss: reason });
+    else void store.getState().handleAccessLoss(reason);
+  }
+
+  function unregisterDirtyForm(): void {
+    dirtyFormCount -= 1;
+    const { postponedAccessLoss } = store.getState();
+    if (postponedAccessLoss !== null) handleSyncAccessLoss(postponedAccessLoss);
+  }
+
   function resumeSession(session: Session): Promise<ActiveSession> {
-    return openSession(services, session, store.getState().handleAccessLoss);
+    return openSession(services, session, handleSyncAccessLoss);
   }
 
   async function activateSession(session: Session): Promise<ActiveSession> {
@@ -68,6 +85,7 @@ export function createSessionStore(services: SyncServices): SessionStore {
     storageStatus: 'opening',
     activeSession: null,
     accessLoss: null,
+    postponedAccessLoss: null,
     isVerifyingEmail: false,
 
     restoreSession: () =>
@@ -103,6 +121,11 @@ export function createSessionStore(services: SyncServices): SessionStore {
         const activeSession = await activateSession({ ...previous.session, teamId: null });
         return { activeSession, accessLoss };
       }),
+
+    registerDirtyForm() {
+      dirtyFormCount += 1;
+      return unregisterDirtyForm;
+    },
 
     signOut: () =>
       runTransition(async (previous) => {

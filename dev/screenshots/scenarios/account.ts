@@ -102,6 +102,29 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'auth-session-expired-while-typing',
+    account: 'owner',
+    path: '/client-edit',
+    async prepare(page, team) {
+      await page.getByRole('textbox', { name: 'Client name' }).fill('Orchard Cottage');
+      await createApiClient(createHttpTransport(team.apiUrl)).logOut(team.owner);
+      await triggerSync(page);
+      await page.getByText('Signed out').last().waitFor();
+    },
+  },
+  {
+    name: 'auth-removed-while-typing',
+    account: 'member',
+    path: (team) => `/inspection-edit?gearId=${team.gearIds.ok}`,
+    async prepare(page, team) {
+      await page.getByRole('radio', { name: /^Pass/ }).click();
+      const apiClient = createApiClient(createHttpTransport(team.apiUrl));
+      await apiClient.removeMember(team.owner, team.member.memberId);
+      await triggerSync(page);
+      await page.getByText('No longer in the team').last().waitFor();
+    },
+  },
+  {
     name: 'auth-sign-up-invalid',
     ...SIGN_IN,
     prepare: (page) => pressButtons(page, 'Create an account', 'Create account'),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { use, type ReactNode } from 'react';
@@ -12,11 +13,17 @@ import { formatCount } from '../../core/text';
 import { useAppTheme } from '../../core/theme/appTheme';
 import { MOTION_DURATION_MS, SPACE } from '../../core/theme/metrics';
 import type { Tone } from '../../core/theme/palette';
-import { ActiveSessionContext, useUnsavedWork } from '../../sync/sessionHooks';
+import { ActiveSessionContext, useSessionState, useUnsavedWork } from '../../sync/sessionHooks';
+import type { AccessLoss } from '../../sync/syncContext';
 import { useSyncStatus } from '../../sync/workspaceHooks';
 import { AppText } from '../AppText';
 import { Icon, type Glyph } from '../icons/Icon';
 import { Touchable } from '../Touchable';
+
+const TEXT_BY_ACCESS_LOSS: Record<AccessLoss, string> = {
+  unauthenticated: 'Signed out – save this, then sign in again',
+  not_a_member: 'No longer in the team – save to keep a copy',
+};
 
 interface BarProps {
   text: string;
@@ -43,6 +50,10 @@ function Bar({ text, glyph, tone, hasChevron }: BarProps): ReactNode {
 
 function SyncProblemBar(): ReactNode {
   const problem = useSyncStatus((status) => status.problem);
+  const accessLoss = useSessionState((state) => state.postponedAccessLoss);
+  if (accessLoss !== null) {
+    return <Bar text={TEXT_BY_ACCESS_LOSS[accessLoss]} glyph={LogOut} tone="danger" />;
+  }
   if (problem === 'offline') {
     return <Bar text="Offline – changes will sync" glyph={CloudOff} tone="warning" />;
   }
