@@ -234,11 +234,10 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_team_id_id_pk" PRIMARY KEY("team_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "mutation_results" (
+CREATE TABLE "applied_mutations" (
 	"team_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"error" json,
-	CONSTRAINT "mutation_results_team_id_id_pk" PRIMARY KEY("team_id","id")
+	CONSTRAINT "applied_mutations_team_id_id_pk" PRIMARY KEY("team_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "database_epoch" (
