@@ -4,7 +4,14 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { seedRecords, signUpTeamWithJob } from '../helpers/jobTeam';
-import { buildGearItem, buildInvoice, CLIENT_ID, GEAR_ID, JOB_ID } from '../helpers/recordBuilders';
+import {
+  ASSESSMENT_ID,
+  buildGearItem,
+  buildInvoice,
+  CLIENT_ID,
+  GEAR_ID,
+  JOB_ID,
+} from '../helpers/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { setUpTestServer } from '../helpers/testServer';
 import {
@@ -12,6 +19,7 @@ import {
   expectServerRecords,
   expectText,
   fillField,
+  fillFields,
   openConfirmation,
   pressButton,
   pressButtons,
@@ -147,6 +155,42 @@ describe('an ended session', () => {
 
     await openConfirmation('button', 'Close');
     await pressButton('Discard changes');
+
+    await expectText('You’ve been signed out');
+  });
+
+  it('keeps a form open that receives the input of a sheet', async () => {
+    const invoice = buildInvoice();
+    await seedRecords(owner, 'saveInvoice', invoice);
+    const app = await renderApp({ server, account: owner, url: `/invoice-edit?id=${invoice.id}` });
+    await pressButton('Add line');
+    await fillFields({ Description: 'Typed text', Quantity: '1', 'Unit price': '5' });
+    await endSession(app);
+
+    await pressButton('Save line');
+
+    await expectText(/^Signed out/);
+    await expectText('Typed text');
+  });
+
+  it('keeps a risk assessment open while a field is being typed', async () => {
+    await seedRecords(owner, 'startAssessment', { jobId: JOB_ID });
+    const app = await renderApp({ server, account: owner, url: `/assessments/${ASSESSMENT_ID}` });
+    // The failing autosave keeps the text unsaved however long the test takes.
+    app.services.keyValueStorage.setWritesFailing(true);
+    await fillField('Nearest hospital', 'Typed text');
+
+    await endSession(app);
+
+    await expectText(/^Signed out/);
+    app.services.keyValueStorage.setWritesFailing(false);
+  });
+
+  it('closes the password form, which cannot be saved without a session', async () => {
+    const app = await renderApp({ server, account: owner, url: '/password-edit' });
+    await fillField('New password', 'Typed text');
+
+    await endSession(app);
 
     await expectText('You’ve been signed out');
   });

@@ -1,9 +1,11 @@
+import { createBatchDraftStorage } from '../db/batchDraftStorage';
 import { removeKeysWithPrefix } from '../db/jsonStorage';
 import { createMutationQueueStorage } from '../db/mutationQueueStorage';
 import { createRecordStorage } from '../db/recordStorage';
 import { getTeamKeyPrefix, listStoredTeamIds, type TeamScope } from '../db/storageKeys';
 import type { Session } from '../domain/api/accountSchemas';
 import { createEmptyRecordSet } from '../domain/recordSet';
+import { buildInspectionMutation } from '../domain/rules/inspectionDraft';
 import { openTeamStore, type TeamState } from '../stores/teamStore';
 import { listLostRecords } from './lostRecords';
 import { mapPhotoOwners } from './photoReferences';
@@ -18,6 +20,27 @@ export async function listFormerTeamIds(
 ): Promise<string[]> {
   const storedTeamIds = listStoredTeamIds(await keyValueStorage.listKeys(), session.userId);
   return storedTeamIds.filter((teamId) => teamId !== session.teamId);
+}
+
+/** Moves the results of an unfinished batch inspection to "Not saved". */
+async function retainBatchResults(
+  { services, unsavedWorkStore }: StorageContext,
+  scope: TeamScope,
+  teamState: TeamState,
+): Promise<void> {
+  const draftStorage = createBatchDraftStorage(services.keyValueStorage, scope);
+  const { draft, results } = await draftStorage.loadDraft();
+  if (draft === null) return;
+
+  const queuedAt = services.clock.getCurrentTime().toISOString();
+  const entries = draft.items.flatMap(({ gearId, inspectionId }) => {
+    const result = results.find(({ id }) => id === inspectionId);
+    if (result === undefined || teamState.records.gearInspection.has(inspectionId)) return [];
+    const mutation = buildInspectionMutation(draft, gearId, result);
+    return createMutationEntry(teamState, { id: inspectionId, mutation, queuedAt }, 'not_a_member');
+  });
+  await unsavedWorkStore.getState().addEntries(entries);
+  await draftStorage.removeDraft();
 }
 
 /** Moves the queue, and the photos that were not uploaded, to "Not saved". */
@@ -50,6 +73,7 @@ export async function evictTeam(
 ): Promise<void> {
   const { services } = context;
   const teamState = (await openTeamStore(services, scope)).getState();
+  await retainBatchResults(context, scope, teamState);
   await retainUnsentWork(context, scope, teamState);
   if (serverEpoch === null) return;
 

@@ -27,8 +27,8 @@ export interface SessionState {
   setTeamId: (teamId: string | null) => Promise<void>;
   /** Call on a 401 or a `not_a_member`. A 401 clears only the token. */
   handleAccessLoss: (reason: AccessLoss) => Promise<void>;
-  /** Keeps sync from closing a form with unsaved input. Returns a function that unregisters it. */
-  registerDirtyForm: () => () => void;
+  /** Postpones an access loss that sync reports, until the returned function is called. */
+  registerOpenForm: () => () => void;
   /** Keeps unsent work, which syncs when the same user signs in again. */
   signOut: () => Promise<void>;
   /** Call after the server has deleted the account. */
@@ -43,7 +43,7 @@ type Transition = (previous: ActiveSession | null) => Promise<Partial<SessionSta
 
 export function createSessionStore(services: SyncServices): SessionStore {
   const runInOrder = createTaskQueue();
-  let dirtyFormCount = 0;
+  let openFormCount = 0;
 
   /** Stops the current session's sync and writes, then applies the state that `transition` returns. */
   function runTransition(transition: Transition): Promise<void> {
@@ -62,12 +62,13 @@ export function createSessionStore(services: SyncServices): SessionStore {
   }
 
   function handleSyncAccessLoss(reason: AccessLoss): void {
-    if (dirtyFormCount > 0) store.setState({ postponedAccessLoss: reason });
+    store.getState().activeSession?.workspace?.syncEngine.stopSync();
+    if (openFormCount > 0) store.setState({ postponedAccessLoss: reason });
     else void store.getState().handleAccessLoss(reason);
   }
 
-  function unregisterDirtyForm(): void {
-    dirtyFormCount -= 1;
+  function unregisterOpenForm(): void {
+    openFormCount -= 1;
     const { postponedAccessLoss } = store.getState();
     if (postponedAccessLoss !== null) handleSyncAccessLoss(postponedAccessLoss);
   }
@@ -122,9 +123,9 @@ export function createSessionStore(services: SyncServices): SessionStore {
         return { activeSession, accessLoss };
       }),
 
-    registerDirtyForm() {
-      dirtyFormCount += 1;
-      return unregisterDirtyForm;
+    registerOpenForm() {
+      openFormCount += 1;
+      return unregisterOpenForm;
     },
 
     signOut: () =>

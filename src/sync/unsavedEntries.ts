@@ -41,7 +41,7 @@ function collectNames(teamState: TeamState, content: UnsavedContent): Record<str
 
 export function createMutationEntry(
   teamState: TeamState,
-  { id, mutation, queuedAt }: QueuedMutation,
+  { id, mutation, queuedAt }: Omit<QueuedMutation, 'sequence'>,
   reasonCode: string,
 ): UnsavedEntry {
   const content: UnsavedContent = { kind: 'mutation', mutation };

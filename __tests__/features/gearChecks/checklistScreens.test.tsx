@@ -26,10 +26,16 @@ beforeEach(async () => {
   await seedGear(owner, {});
 });
 
-async function startBatch() {
-  const app = await renderApp({ server, account: owner, url: '/batch-inspection' });
+async function startBatch(account = owner) {
+  const app = await renderApp({ server, account, url: '/batch-inspection' });
   await pressButtons(/^All gear/, 'Start inspection');
   return app;
+}
+
+async function saveMonitorNote() {
+  await pressControl('radio', /^Monitor:/);
+  await fillField('What did you find?', 'Glazing');
+  await pressButton('Save note');
 }
 
 async function failItem() {
@@ -73,11 +79,21 @@ describe('batch inspection', () => {
     await expectServerRecords(owner, 'gearInspection', [{ gearId: GEAR_ID }]);
   });
 
+  it('lists the results of a draft as not saved after a removal from the team', async () => {
+    const member = await signUpMember(server, owner);
+    const app = await startBatch(member);
+    await saveMonitorNote();
+
+    await owner.sendRequest('DELETE', `/members/${member.memberId}`);
+    await app.resumeApp();
+
+    await pressButton('See what wasn’t saved');
+    await expectText('Glazing');
+  });
+
   it('keeps a Monitor note when Pass is tapped by mistake', async () => {
     await startBatch();
-    await pressControl('radio', /^Monitor:/);
-    await fillField('What did you find?', 'Glazing');
-    await pressButton('Save note');
+    await saveMonitorNote();
 
     await openConfirmation('radio', /^Pass:/);
     await pressButtons('Keep Monitor', 'Finish');

@@ -11,6 +11,7 @@ import { Screen } from '../screen/Screen';
 import { useAnnouncement } from '../useAnnouncement';
 import { FieldRegistryContext } from './fieldRegistry';
 import { OwnerFormContext } from './ownerFormContext';
+import { useAccessLossPostponement } from './useAccessLossPostponement';
 import type { AppForm } from './useAppForm';
 import { MarkSavedContext, useDiscardPrompt } from './useDiscardPrompt';
 import { useFieldScrolling } from './useFieldScrolling';
@@ -21,6 +22,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   saveLabel: string;
   /** Receives valid values. Resolving with false keeps the form open with its input. */
   onSave: (values: Output) => Promise<boolean>;
+  /** False when `onSave` sends a request, which needs the session. */
+  isSavedLocally?: boolean;
   /** Leaves the form. It goes back by default. */
   onSaved?: () => void;
   headerActions?: ReactNode;
@@ -46,6 +49,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   saveLabel,
   onSave,
+  isSavedLocally = true,
   onSaved = goBack,
   headerActions,
   footerContent,
@@ -53,6 +57,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const markSaved = useDiscardPrompt(isDirty);
+  useAccessLossPostponement(isDirty && isSavedLocally);
   const isRoleLost = use(OwnerFormContext)?.isOwner === false;
   const [isLeaving, setIsLeaving] = useState(false);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);

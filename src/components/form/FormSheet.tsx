@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { useConfirmation } from '../overlays/confirmation';
 import { Sheet } from '../overlays/Sheet';
 import { FieldRegistryContext } from './fieldRegistry';
+import { useAccessLossPostponement } from './useAccessLossPostponement';
 import type { AppForm } from './useAppForm';
 import { DISCARD_CONFIRMATION, useDiscardPrompt } from './useDiscardPrompt';
 import { useFieldScrolling } from './useFieldScrolling';
@@ -33,6 +34,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   // A notification tap can close the screen under the sheet.
   useDiscardPrompt(isDirty);
+  useAccessLossPostponement(isDirty);
   const requestConfirmation = useConfirmation();
   const scrollViewRef = useRef<ScrollView>(null);
   const { registry, fieldsRef, scrollToFirstError, scrollToFocusedField } =

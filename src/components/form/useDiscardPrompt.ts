@@ -2,7 +2,6 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { createContext, use, useEffect, useRef } from 'react';
 
-import { useSessionState } from '../../sync/sessionHooks';
 import { useConfirmation, type Confirmation } from '../overlays/confirmation';
 import { OwnerFormContext } from './ownerFormContext';
 
@@ -17,13 +16,9 @@ export const DISCARD_CONFIRMATION: Confirmation = {
 /** The result of the enclosing form's `useDiscardPrompt`, or null outside a form. */
 export const MarkSavedContext = createContext<(() => void) | null>(null);
 
-/** A lost role or session unmounts a form without an action for `usePreventRemove` to stop. */
+/** `OwnerOnly` unmounts its children without a navigation action for `usePreventRemove` to stop. */
 function useDirtyFormRegistration(hasChanges: boolean): void {
   const addToDirtyFormCount = use(OwnerFormContext)?.addToDirtyFormCount;
-  const registerDirtyForm = useSessionState((state) => state.registerDirtyForm);
-
-  useEffect(() => (hasChanges ? registerDirtyForm() : undefined), [hasChanges, registerDirtyForm]);
-
   useEffect(() => {
     if (!hasChanges || addToDirtyFormCount === undefined) return undefined;
     addToDirtyFormCount(1);

@@ -74,6 +74,7 @@ export function PasswordEditScreen(): ReactNode {
       form={form}
       saveLabel="Save password"
       onSave={savePassword}
+      isSavedLocally={false}
       footerContent={<FormErrorNotice control={form.control} />}
     >
       {reason === 'cleared' && (

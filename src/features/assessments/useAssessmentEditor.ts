@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useAccessLossPostponement } from '../../components/form/useAccessLossPostponement';
 import { DISCARD_CONFIRMATION } from '../../components/form/useDiscardPrompt';
 import { useSaveInput } from '../../components/form/useSaveInput';
 import { useConfirmation } from '../../components/overlays/confirmation';
@@ -40,7 +41,9 @@ export function useAssessmentEditor(assessment: Assessment): AssessmentEditor {
     };
   }, [appStateMonitor, flushEdits]);
 
-  usePreventRemove(Object.keys(unsavedEdits).length > 0, async ({ data }) => {
+  const hasUnsavedEdits = Object.keys(unsavedEdits).length > 0;
+  useAccessLossPostponement(hasUnsavedEdits);
+  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
     const canLeave = (await flushEdits()) || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canLeave) navigation.dispatch(data.action);
   });

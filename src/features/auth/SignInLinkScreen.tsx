@@ -28,11 +28,14 @@ export function SignInLinkScreen(): ReactNode {
   const [expiredToken, setExpiredToken] = useState<string>();
   const { token } = params;
 
-  async function rejectOtherAccount(session: Session): Promise<void> {
+  async function rejectOtherAccount(session: Session, isPasswordCleared: boolean): Promise<void> {
     void apiClient.logOut(session);
+    const passwordNote = isPasswordCleared
+      ? ' Opening this one cleared that account’s password.'
+      : '';
     await requestConfirmation({
       title: 'That link is for another account',
-      message: `You’re signed in as ${signedInEmail}. To use ${session.email}, sign out and ask for a new link.`,
+      message: `You’re signed in as ${signedInEmail}. To use ${session.email}, sign out and ask for a new link.${passwordNote}`,
       confirmLabel: 'OK',
       cancelLabel: null,
     });
@@ -43,7 +46,9 @@ export function SignInLinkScreen(): ReactNode {
     isPasswordCleared,
     ...session
   }: RedeemLinkResponse): Promise<void> {
-    if (signedInEmail && signedInEmail !== session.email) return rejectOtherAccount(session);
+    if (signedInEmail && signedInEmail !== session.email) {
+      return rejectOtherAccount(session, isPasswordCleared);
+    }
     await startSession(session);
     const reason = isPasswordCleared ? 'cleared' : purpose;
     if (reason) router.push({ pathname: '/password-edit', params: { reason } });

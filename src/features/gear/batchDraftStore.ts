@@ -1,22 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '../../core/taskQueue';
-import { createItemStorage } from '../../db/itemStorage';
-import { removeKeysWithPrefix } from '../../db/jsonStorage';
-import { getTeamKeyPrefix, type TeamScope } from '../../db/storageKeys';
-import type { GearInspection } from '../../domain/records/gear';
+import { createBatchDraftStorage } from '../../db/batchDraftStorage';
+import type { TeamScope } from '../../db/storageKeys';
+import type { DraftResult, InspectionDraft } from '../../domain/rules/inspectionDraft';
 import type { AppServices } from '../../services/appServices';
-import type { InspectionDetails } from './inspectionFormSchemas';
-
-/** An unfinished inspection of several items with one date and inspector. */
-export interface InspectionDraft extends InspectionDetails {
-  kind: 'periodic' | 'pre_use';
-  /** The inspection ids are fixed from the start, so no item can be recorded twice. */
-  items: { gearId: string; inspectionId: string }[];
-}
-
-/** A result that is not queued yet. `id` is the item's `inspectionId`. */
-export type DraftResult = Pick<GearInspection, 'id' | 'result' | 'notes' | 'resolvedFailureIds'>;
 
 /** Each change is persisted before it shows in the state, and rejects when storage fails. */
 export interface BatchDraftState {
@@ -31,19 +19,11 @@ export interface BatchDraftState {
   removeDraft: () => Promise<void>;
 }
 
-// A user has at most one draft for a team.
-const DRAFT_ID = 'current';
-
 export function createBatchDraftStore(
   { keyValueStorage, logError }: Pick<AppServices, 'keyValueStorage' | 'logError'>,
   scope: TeamScope,
 ): StoreApi<BatchDraftState> {
-  const keyPrefix = `${getTeamKeyPrefix(scope)}batch-inspection/`;
-  const draftStorage = createItemStorage<InspectionDraft & { id: string }>(
-    keyValueStorage,
-    `${keyPrefix}draft/`,
-  );
-  const resultStorage = createItemStorage<DraftResult>(keyValueStorage, `${keyPrefix}result/`);
+  const storage = createBatchDraftStorage(keyValueStorage, scope);
   const runInOrder = createTaskQueue();
 
   return createStore<BatchDraftState>((setState, getState) => {
@@ -58,9 +38,7 @@ export function createBatchDraftStore(
       loadDraft: () =>
         runInOrder(async () => {
           try {
-            const [draft = null] = await draftStorage.loadItems();
-            const results = draft ? await resultStorage.loadItems() : [];
-            setState({ loadStatus: 'ready', draft, results });
+            setState({ loadStatus: 'ready', ...(await storage.loadDraft()) });
           } catch (error) {
             logError(error);
             setState({ loadStatus: 'failed' });
@@ -68,24 +46,22 @@ export function createBatchDraftStore(
         }),
       saveDraft: (draft) =>
         runInOrder(async () => {
-          await draftStorage.saveItems([{ ...draft, id: DRAFT_ID }]);
+          await storage.saveDraft(draft);
           setState({ draft });
         }),
       saveResult: (result) =>
         runInOrder(async () => {
-          await resultStorage.saveItems([result]);
+          await storage.saveResult(result);
           setState({ results: [...listOtherResults(result.id), result] });
         }),
       removeResult: (inspectionId) =>
         runInOrder(async () => {
-          await resultStorage.removeItems([inspectionId]);
+          await storage.removeResult(inspectionId);
           setState({ results: listOtherResults(inspectionId) });
         }),
       removeDraft: () =>
         runInOrder(async () => {
-          // Results go last. Any that a crash leaves match no inspection id of a later draft.
-          await draftStorage.removeItems([DRAFT_ID]);
-          await removeKeysWithPrefix(keyValueStorage, keyPrefix);
+          await storage.removeDraft();
           setState({ loadStatus: 'ready', draft: null, results: [] });
         }),
     };

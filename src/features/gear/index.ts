@@ -1,4 +1,3 @@
-export type { DraftResult, InspectionDraft } from './batchDraftStore';
 export { GearDetailScreen } from './GearDetailScreen';
 export { GearEditScreen } from './GearEditScreen';
 export { isDue, type GearEntry } from './gearEntries';

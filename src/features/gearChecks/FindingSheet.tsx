@@ -10,7 +10,8 @@ import { createRequiredSchema } from '../../core/formSchemas';
 import { INSPECTION_RESULT_LABELS } from '../../core/labels';
 import { joinDetails } from '../../core/text';
 import { noteSchema } from '../../domain/fieldSchemas';
-import { MISSING_FINDING_MESSAGE, type DraftResult } from '../gear';
+import type { DraftResult } from '../../domain/rules/inspectionDraft';
+import { MISSING_FINDING_MESSAGE } from '../gear';
 import type { ChecklistEntry } from './checklistEntries';
 
 const findingSchema = v.object({

@@ -2,13 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { useAccessLossPostponement } from '../../components/form/useAccessLossPostponement';
 import { DISCARD_CONFIRMATION, useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { useConfirmation } from '../../components/overlays/confirmation';
 import { Screen } from '../../components/screen/Screen';
+import type { DraftResult } from '../../domain/rules/inspectionDraft';
 import { useServices } from '../../services/servicesContext';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useCurrentMember } from '../../sync/workspaceHooks';
-import { MEMBER_SCOPE_KEY, ScopePicker, type DraftResult, type GearScope } from '../gear';
+import { MEMBER_SCOPE_KEY, ScopePicker, type GearScope } from '../gear';
 import { createDraftItems } from './checklistEntries';
 import { ChecklistScreen } from './ChecklistScreen';
 import { ScopeList } from './ScopeList';
@@ -32,6 +34,7 @@ function PreUseChecklist({ scope, scopes, onChangeScope }: PreUseChecklistProps)
   const [items] = useState(() => createDraftItems(scope.entries, generateId));
   const [results, setResults] = useState<DraftResult[]>([]);
   const markSaved = useDiscardPrompt(results.length > 0);
+  useAccessLossPostponement(results.length > 0);
 
   async function changeScope({ key }: GearScope): Promise<void> {
     if (key === scope.key) return;

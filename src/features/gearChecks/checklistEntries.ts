@@ -3,7 +3,12 @@ import { joinDetails } from '../../core/text';
 import type { Mutation } from '../../domain/mutations/mutation';
 import type { RecordSet } from '../../domain/recordSet';
 import { canResolveFailure } from '../../domain/rules/gearStatus';
-import type { DraftResult, GearEntry, InspectionDraft } from '../gear';
+import {
+  buildInspectionMutation,
+  type DraftResult,
+  type InspectionDraft,
+} from '../../domain/rules/inspectionDraft';
+import type { GearEntry } from '../gear';
 
 export interface ChecklistEntry extends GearEntry {
   inspectionId: string;
@@ -42,17 +47,6 @@ export function listChecklistEntries(
     );
     return [{ ...entry, inspectionId, finding, isRecorded: inspection !== undefined, isReleased }];
   });
-}
-
-export function buildInspectionMutation(
-  { kind, date, inspectorId, inspectorName }: InspectionDraft,
-  gearId: string,
-  finding: DraftResult,
-): Mutation {
-  return {
-    type: 'addGearInspection',
-    payload: { ...finding, gearId, kind, date, inspectorId, inspectorName },
-  };
 }
 
 /** Omits results that are already recorded, so finishing again after a crash adds nothing. */

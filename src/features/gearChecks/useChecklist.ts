@@ -6,16 +6,15 @@ import { goBack } from '../../components/screen/goBack';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
 import { formatCount } from '../../core/text';
-import { useServices } from '../../services/servicesContext';
-import { useTable } from '../../sync/workspaceHooks';
-import {
-  planQuarantineRelease,
-  useGearEntries,
-  type DraftResult,
-  type InspectionDraft,
-} from '../gear';
 import {
   buildInspectionMutation,
+  type DraftResult,
+  type InspectionDraft,
+} from '../../domain/rules/inspectionDraft';
+import { useServices } from '../../services/servicesContext';
+import { useTable } from '../../sync/workspaceHooks';
+import { planQuarantineRelease, useGearEntries } from '../gear';
+import {
   listChecklistEntries,
   listPendingMutations,
   listUncheckedEntries,

@@ -54,6 +54,7 @@ export function JobListScreen(): ReactNode {
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('open');
+  // React Compiler alone would sort again whenever `query` changes.
   const sortedEntries = useMemo(
     () => sortJobEntries(groupByFilter(entries).get(filter) ?? []),
     [entries, filter],

@@ -1,0 +1,26 @@
+import type { Mutation } from '../mutations/mutation';
+import type { GearInspection } from '../records/gear';
+
+/** An unfinished inspection of several items with one date and inspector. */
+export interface InspectionDraft extends Pick<
+  GearInspection,
+  'date' | 'inspectorId' | 'inspectorName'
+> {
+  kind: 'periodic' | 'pre_use';
+  /** The inspection ids are fixed from the start, so no item can be recorded twice. */
+  items: { gearId: string; inspectionId: string }[];
+}
+
+/** A result that is not queued yet. `id` is the item's `inspectionId`. */
+export type DraftResult = Pick<GearInspection, 'id' | 'result' | 'notes' | 'resolvedFailureIds'>;
+
+export function buildInspectionMutation(
+  { kind, date, inspectorId, inspectorName }: InspectionDraft,
+  gearId: string,
+  finding: DraftResult,
+): Mutation {
+  return {
+    type: 'addGearInspection',
+    payload: { ...finding, gearId, kind, date, inspectorId, inspectorName },
+  };
+}
