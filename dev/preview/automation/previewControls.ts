@@ -2,6 +2,8 @@ import type { BrowserContext, Page } from '@playwright/test';
 
 import { SESSION_KEY } from '../../../src/db/storageKeys';
 import type { Session } from '../../../src/domain/api/accountSchemas';
+import type { PullResponse } from '../../../src/domain/api/syncSchemas';
+import type { RecordChange } from '../../../src/domain/records/entities';
 import type { PreviewOptions } from '../previewOptions';
 import {
   KEY_VALUE_DATABASE_NAME,
@@ -52,4 +54,17 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
 /** Starts a sync by reporting that the app entered the foreground. */
 export async function triggerSync(page: Page): Promise<void> {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Starts a sync, and answers each pull as a server would whose backup lacks the matching records. */
+export async function simulateRestore(
+  page: Page,
+  isLost: (change: RecordChange) => boolean,
+): Promise<void> {
+  await page.route(/\/sync\?/, async (route) => {
+    const pullResponse: PullResponse = await (await route.fetch()).json();
+    const changes = pullResponse.changes.filter((change) => !isLost(change));
+    await route.fulfill({ json: { ...pullResponse, changes, databaseEpoch: 'restored' } });
+  });
+  await triggerSync(page);
 }

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { PullResponse } from '../../../src/domain/api/syncSchemas';
 import { createApiClient } from '../../../src/services/api/apiClient';
 import { createHttpTransport } from '../../../src/services/api/httpTransport';
 import type { SampleTeam } from '../../fixtures/seedSampleTeam';
-import { setOffline, triggerSync } from '../../preview/automation/previewControls';
+import { setOffline, simulateRestore, triggerSync } from '../../preview/automation/previewControls';
 import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../scenario';
 
@@ -40,15 +39,9 @@ async function editDeletedClient(page: Page, team: SampleTeam): Promise<void> {
   await pressButtons(page, 'not saved');
 }
 
-/** Answers each pull as a server would whose backup predates one job and one task. */
 async function syncWithRestoredServer(page: Page, team: SampleTeam): Promise<void> {
   const lostIds = [team.jobIds.stumpGrinding, team.taskIds.dueToday];
-  await page.route(/\/sync\?/, async (route) => {
-    const pullResponse: PullResponse = await (await route.fetch()).json();
-    const changes = pullResponse.changes.filter(({ id }) => !lostIds.includes(id));
-    await route.fulfill({ json: { ...pullResponse, changes, databaseEpoch: 'restored' } });
-  });
-  await triggerSync(page);
+  await simulateRestore(page, ({ id }) => lostIds.includes(id));
   await page.getByText('The server was restored').waitFor();
 }
 

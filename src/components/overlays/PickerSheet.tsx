@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { groupBy } from '../../core/collections';
-import { createSearch } from '../../core/text';
 import { Button } from '../Button';
 import { NoSearchResults } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
 import { Icon } from '../icons/Icon';
 import { ListRow } from '../ListRow';
 import { GroupedList } from '../screen/GroupedList';
+import { searchOptions } from './searchOptions';
 import { Sheet } from './Sheet';
 
 export interface PickerOption<Value> {
@@ -31,11 +31,6 @@ export interface PickerSheetProps<Value> {
   /** A button for an entry that is not in the list. It receives the search text. */
   createAction?: { label: string; onPress: (query: string) => void };
 }
-
-const searchOptions = createSearch<PickerOption<unknown>>(({ label, description }) => [
-  label,
-  description,
-]);
 
 export function PickerSheet<Value>({
   title,

@@ -10,12 +10,10 @@ import { ListRow } from '../../components/ListRow';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
-import { sortByName } from '../../core/collections';
-import { createSearch, joinDetails } from '../../core/text';
+import { joinDetails } from '../../core/text';
 import type { Client } from '../../domain/records/client';
 import { useIsOwner, useTable } from '../../sync/workspaceHooks';
-
-const searchClients = createSearch<Client>(({ name, address, phone }) => [name, address, phone]);
+import { searchClients, sortClients } from './clientList';
 
 function ClientRow({ client }: { client: Client }): ReactNode {
   return (
@@ -30,7 +28,7 @@ function ClientRow({ client }: { client: Client }): ReactNode {
 
 /** A hook of its own, so that a keystroke does not sort again. */
 function useSortedClients(): Client[] {
-  return sortByName(useTable('client').values(), (client) => client.name);
+  return sortClients(useTable('client').values());
 }
 
 export function ClientListScreen(): ReactNode {
