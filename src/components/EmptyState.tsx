@@ -1,3 +1,4 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../core/theme/appTheme';
 import { SPACE } from '../core/theme/metrics';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconTile } from './icons/IconTile';
 import { TreeDrawing } from './icons/TreeDrawing';
 
@@ -33,21 +35,40 @@ export function EmptyState({ title, message, drawing, children }: EmptyStateProp
   );
 }
 
-export function NoSearchResults({
-  query,
-  children,
-}: {
-  query: string;
-  children?: ReactNode;
-}): ReactNode {
+// The wrapping `View` of these two keeps them at the top, above the keyboard.
+
+export function NoSearchResults({ query }: { query: string }): ReactNode {
   return (
     <View>
       <EmptyState
         drawing={<IconTile glyph={SearchX} tone="neutral" size={64} />}
         title="Nothing found"
         message={`Nothing here matches “${query.trim()}”. Check the spelling or try fewer words.`}
-      >
-        {children}
+      />
+    </View>
+  );
+}
+
+interface NoFilterResultsProps extends Pick<EmptyStateProps, 'title' | 'message'> {
+  resetLabel: string;
+  onReset: () => void;
+}
+
+export function NoFilterResults({
+  resetLabel,
+  onReset,
+  ...texts
+}: NoFilterResultsProps): ReactNode {
+  return (
+    <View>
+      <EmptyState drawing={<IconTile glyph={ListFilter} tone="neutral" size={64} />} {...texts}>
+        <Button
+          label={resetLabel}
+          variant="outlined"
+          size="standard"
+          onPress={onReset}
+          style={styles.resetButton}
+        />
       </EmptyState>
     </View>
   );
@@ -62,4 +83,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xl,
   },
   message: { width: '100%', maxWidth: 310 },
+  resetButton: { paddingHorizontal: SPACE.xl },
 });

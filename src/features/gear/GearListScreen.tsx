@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
@@ -10,9 +9,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/Chips';
 import { Columns } from '../../components/Columns';
-import { EmptyState, NoSearchResults } from '../../components/EmptyState';
+import { EmptyState, NoFilterResults, NoSearchResults } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
-import { IconTile } from '../../components/icons/IconTile';
 import { Notice } from '../../components/Notice';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
@@ -48,18 +46,6 @@ function EmptyRegister(): ReactNode {
           onPress={() => router.navigate('/gear-import')}
         />
       )}
-    </EmptyState>
-  );
-}
-
-function NoFilterResults({ onReset }: { onReset: () => void }): ReactNode {
-  return (
-    <EmptyState
-      drawing={<IconTile glyph={ListFilter} tone="neutral" size={64} />}
-      title="No gear here"
-      message="Try another search, kit or status."
-    >
-      <Button label="Show all gear" variant="outlined" size="standard" onPress={onReset} />
     </EmptyState>
   );
 }
@@ -112,7 +98,12 @@ export function GearListScreen(): ReactNode {
     if (!hasGear) return <EmptyRegister />;
     const isFiltered = statusFilter !== 'all' || scope.key !== REGISTER_SCOPE_KEY;
     return isFiltered ? (
-      <NoFilterResults onReset={resetFilters} />
+      <NoFilterResults
+        title="No gear here"
+        message="Try another search, kit or status."
+        resetLabel="Show all gear"
+        onReset={resetFilters}
+      />
     ) : (
       <NoSearchResults query={query} />
     );

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/Chips';
-import { EmptyState, NoSearchResults } from '../../components/EmptyState';
+import { EmptyState, NoFilterResults, NoSearchResults } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
-import { IconTile } from '../../components/icons/IconTile';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
 import { useSyncRefreshControl } from '../../components/screen/useSyncRefreshControl';
@@ -77,18 +75,12 @@ export function JobListScreen(): ReactNode {
     }
     if (matchCount === 0) return <NoSearchResults query={query} />;
     return (
-      <EmptyState
-        drawing={<IconTile glyph={ListFilter} tone="neutral" size={64} />}
+      <NoFilterResults
         title={filter === 'open' ? 'No open jobs found' : 'None at this stage'}
         message={`Found ${formatCount(matchCount, 'job')} with another status.`}
-      >
-        <Button
-          label="Show every status"
-          variant="outlined"
-          size="standard"
-          onPress={() => setFilter('all')}
-        />
-      </EmptyState>
+        resetLabel="Show every status"
+        onReset={() => setFilter('all')}
+      />
     );
   }
 

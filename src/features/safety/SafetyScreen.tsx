@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { ChoiceChips, type ChipOption } from '../../components/Chips';
-import { NoSearchResults } from '../../components/EmptyState';
+import { NoFilterResults, NoSearchResults } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { GroupedList } from '../../components/screen/GroupedList';
 import { Screen } from '../../components/screen/Screen';
+import { formatCount } from '../../core/text';
 import { groupArticles, searchArticles } from './articleQueries';
 import { ArticleRow } from './ArticleRow';
 import { ARTICLE_CATEGORIES, ARTICLE_CATEGORY_LABELS, type ArticleCategory } from './safetyArticle';
@@ -36,18 +36,18 @@ export function SafetyScreen(): ReactNode {
   const header = groups.length > 0 && (
     <AppText variant="secondary">This guidance does not replace training.</AppText>
   );
-  const emptyState = (
-    <NoSearchResults query={query}>
-      {category !== null && (
-        <Button
-          label="Search all guidance"
-          variant="outlined"
-          size="standard"
-          onPress={() => setCategory(null)}
-        />
-      )}
-    </NoSearchResults>
-  );
+  const matchCount = searchArticles(query, null).length;
+  const emptyState =
+    matchCount === 0 ? (
+      <NoSearchResults query={query} />
+    ) : (
+      <NoFilterResults
+        title="Not in this category"
+        message={`Found ${formatCount(matchCount, 'article')} in other categories.`}
+        resetLabel="Search all guidance"
+        onReset={() => setCategory(null)}
+      />
+    );
 
   return (
     <Screen title="Safety" variant="tab" isScrollable={false}>
