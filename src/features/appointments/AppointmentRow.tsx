@@ -9,34 +9,44 @@ import type { Appointment } from '../../domain/records/job';
 import { getDateRange } from './appointmentTimes';
 import { CrewAvatars } from './CrewAvatars';
 
-function TimeColumn({ appointment }: { appointment: Appointment }): ReactNode {
+interface TimeColumnProps {
+  appointment: Appointment;
+  /** In a list of one date, which day of the appointment that is. A later day has no start time. */
+  dayNumber?: number;
+}
+
+function TimeColumn({ appointment, dayNumber = 1 }: TimeColumnProps): ReactNode {
   const { formatTime } = useFormatter();
   const { startDate, endDate } = getDateRange(appointment);
   const dayCount = countDaysBetween(startDate, endDate) + 1;
+  const endText = dayCount === 1 ? formatTime(appointment.end) : `${dayCount} days`;
   return (
     <View style={styles.timeColumn}>
       <AppText variant="rowTitle" isTabular>
-        {formatTime(appointment.start)}
+        {dayNumber > 1 ? `Day ${dayNumber}` : formatTime(appointment.start)}
       </AppText>
       <AppText variant="secondary" isTabular>
-        {dayCount === 1 ? formatTime(appointment.end) : `${dayCount} days`}
+        {dayNumber > 1 ? `of ${dayCount}` : endText}
       </AppText>
     </View>
   );
 }
 
-interface AppointmentRowProps {
-  appointment: Appointment;
+interface AppointmentRowProps extends TimeColumnProps {
   title: string;
   subtitle?: string;
   onPress?: () => void;
 }
 
-export function AppointmentRow({ appointment, ...rowProps }: AppointmentRowProps): ReactNode {
+export function AppointmentRow({
+  appointment,
+  dayNumber,
+  ...rowProps
+}: AppointmentRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      leading={<TimeColumn appointment={appointment} />}
+      leading={<TimeColumn appointment={appointment} dayNumber={dayNumber} />}
       trailing={<CrewAvatars memberIds={appointment.crewMemberIds} />}
     />
   );

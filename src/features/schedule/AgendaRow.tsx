@@ -23,12 +23,9 @@ export function AgendaRow({ entry: { appointment, job }, date }: AgendaRowProps)
   return (
     <AppointmentRow
       appointment={appointment}
+      dayNumber={dayNumber}
       title={job.title}
-      subtitle={joinDetails(
-        APPOINTMENT_TYPE_LABELS[appointment.type],
-        dayNumber > 1 && `Day ${dayNumber}`,
-        firstAddressLine,
-      )}
+      subtitle={joinDetails(APPOINTMENT_TYPE_LABELS[appointment.type], firstAddressLine)}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
     />
   );

@@ -7,6 +7,7 @@ import { useFormatter } from '../../components/useFormatter';
 import { formatCount } from '../../core/text';
 import { useAppTheme } from '../../core/theme/appTheme';
 import { RADIUS, SPACE } from '../../core/theme/metrics';
+import { FONT_FAMILY } from '../../core/theme/textStyles';
 import type { IsoDate } from '../../domain/dates';
 import { useCurrentDate } from '../../stores/clockStore';
 
@@ -40,7 +41,8 @@ export function DayCell({ date, appointmentCount, isSelected, onSelect }: DayCel
       ]}
     >
       <AppText
-        variant={isToday || isSelected ? 'rowTitle' : 'body'}
+        variant="rowTitle"
+        style={!isToday && !isSelected && styles.plainNumber}
         color={isSelected ? palette.onPrimary : palette.text}
         maxFontSizeMultiplier={1.5}
       >
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  plainNumber: { fontFamily: FONT_FAMILY.medium },
   dots: { flexDirection: 'row', gap: 2, height: DOT_SIZE },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });
