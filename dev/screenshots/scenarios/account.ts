@@ -114,7 +114,7 @@ export const scenarios: Scenario[] = [
       const apiClient = createApiClient(createHttpTransport(team.apiUrl));
       await apiClient.removeMember(team.owner, team.member.memberId);
       await triggerSync(page);
-      await page.getByText('No longer in the team').last().waitFor();
+      await page.getByText('no longer in the team').last().waitFor();
     },
   },
   {

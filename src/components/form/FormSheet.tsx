@@ -16,6 +16,7 @@ interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
   form: AppForm<Input, Output>;
   saveLabel: string;
+  saveVariant?: 'primary' | 'danger';
   /** Receives valid values. Returning true closes the sheet. */
   onSave: (values: Output) => boolean | Promise<boolean>;
   onClose: () => void;
@@ -27,6 +28,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   title,
   form,
   saveLabel,
+  saveVariant,
   onSave,
   onClose,
   children,
@@ -51,6 +53,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   const footer = (
     <Button
       label={saveLabel}
+      variant={saveVariant}
       isBusy={isSubmitting}
       onPress={form.handleSubmit(saveValues, scrollToFirstError)}
     />

@@ -21,8 +21,8 @@ import { Icon, type Glyph } from '../icons/Icon';
 import { Touchable } from '../Touchable';
 
 const TEXT_BY_ACCESS_LOSS: Record<AccessLoss, string> = {
-  unauthenticated: 'Signed out – finish this, then sign in again',
-  not_a_member: 'No longer in the team – finish to keep a copy',
+  unauthenticated: 'Signed out – finish, then sign in',
+  not_a_member: 'You’re no longer in the team. This will be kept on your phone only.',
 };
 
 interface BarProps {

@@ -7,10 +7,19 @@ import { useFormatter } from '../../components/useFormatter';
 import { sortByRisk } from '../../core/hazards';
 import { formatRiskScore } from '../../core/labels';
 import { joinDetails } from '../../core/text';
+import type { Tone } from '../../core/theme/palette';
 import type { HazardReport } from '../../domain/records/assessment';
-import { calculateRiskScore } from '../../domain/rules/riskScore';
+import { calculateRiskScore, getRiskLevel, type RiskLevel } from '../../domain/rules/riskScore';
 import { useCurrentDate } from '../../stores/clockStore';
 import { useRecord, useRecordsWhere } from '../../sync/workspaceHooks';
+
+// An open report is a warning however low it scores.
+const TONE_BY_RISK_LEVEL: Record<RiskLevel, Tone> = {
+  low: 'warning',
+  medium: 'warning',
+  high: 'high',
+  very_high: 'danger',
+};
 
 interface HazardReportNoticesProps {
   jobId: string;
@@ -29,8 +38,9 @@ export function HazardReportNotice({
   const { formatDayAndTime } = useFormatter();
   const currentDate = useCurrentDate();
   const enqueueMutations = useEnqueueMutations();
+  const score = calculateRiskScore(report);
   const summary = joinDetails(
-    formatRiskScore(calculateRiskScore(report)),
+    formatRiskScore(score),
     reporter?.displayName,
     formatDayAndTime(report.reportedAt, currentDate),
   );
@@ -42,7 +52,7 @@ export function HazardReportNotice({
 
   return (
     <Notice
-      tone="high"
+      tone={TONE_BY_RISK_LEVEL[getRiskLevel(score)]}
       title={`Hazard reported: ${report.description}`}
       message={`${summary}\n${report.controls}`.trim()}
       action={

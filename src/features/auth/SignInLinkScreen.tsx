@@ -35,7 +35,7 @@ export function SignInLinkScreen(): ReactNode {
       : '';
     await requestConfirmation({
       title: 'That link is for another account',
-      message: `You’re signed in as ${signedInEmail}. To use ${session.email}, sign out and ask for a new link.${passwordNote}`,
+      message: `To use that account, sign out and ask for a new link.${passwordNote}`,
       confirmLabel: 'OK',
       cancelLabel: null,
     });

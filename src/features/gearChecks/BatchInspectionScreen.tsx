@@ -92,7 +92,7 @@ export function BatchInspectionScreen(): ReactNode {
         details={draft}
         onSave={(details) => awaitWrite(saveDraft({ ...draft, ...details }))}
       />
-      <AppText variant="secondary">Kept as you go. Tap Pass again to undo.</AppText>
+      <AppText variant="secondary">Results are kept as you go. Tap Pass again to undo.</AppText>
     </ChecklistScreen>
   );
 }

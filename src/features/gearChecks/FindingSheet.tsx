@@ -50,6 +50,7 @@ export function FindingSheet({
       title={`${INSPECTION_RESULT_LABELS[result]}: ${joinDetails(gearItem.name, gearItem.serial)}`}
       form={form}
       saveLabel={result === 'fail' ? 'Fail and quarantine' : 'Save note'}
+      saveVariant={result === 'fail' ? 'danger' : 'primary'}
       onSave={({ notes }) => onSave({ id: inspectionId, result, notes, resolvedFailureIds: [] })}
       onClose={onClose}
     >
