@@ -24,6 +24,18 @@ async function storeRecords(records) {
   return { keyValueStorage: services.keyValueStorage, storage, storeChanges };
 }
 
+/** Loads the snapshot, and stores one update of it for each of `changeLists`. */
+async function storeUpdates(storage, ...changeLists) {
+  let previous = await storage.loadSnapshot();
+  for (const changes of changeLists) {
+    const snapshot = { ...previous, records: applyChanges(previous.records, changes) };
+    await storage.updateSnapshot(snapshot, previous, changes);
+    previous = snapshot;
+  }
+}
+
+const createTaskUpserts = (tasks) => tasks.map((task) => createUpsert('task', task));
+
 it('loads what an update stored, tombstones included', async () => {
   const deletedTask = buildTask();
   const records = buildRecordSet({ task: [deletedTask, buildTask()] });
@@ -38,14 +50,25 @@ it('loads what an update stored, tombstones included', async () => {
 it('keeps the other rows of a bucket through two updates of a loaded snapshot', async () => {
   const tasks = Array.from({ length: 200 }, () => buildTask());
   const { storage } = await storeRecords(buildRecordSet({ task: tasks.slice(0, 40) }));
-  let previous = await storage.loadSnapshot();
 
-  for (const newTasks of [tasks.slice(40, 120), tasks.slice(120)]) {
-    const changes = newTasks.map((task) => createUpsert('task', task));
-    const snapshot = { ...previous, records: applyChanges(previous.records, changes) };
-    await storage.updateSnapshot(snapshot, previous, changes);
-    previous = snapshot;
-  }
+  await storeUpdates(
+    storage,
+    createTaskUpserts(tasks.slice(40, 120)),
+    createTaskUpserts(tasks.slice(120)),
+  );
+
+  expect((await storage.loadSnapshot()).records.task.size).toBe(200);
+});
+
+it('keeps the other rows of a bucket whose table the previous update did not change', async () => {
+  const tasks = Array.from({ length: 200 }, () => buildTask());
+  const { storage } = await storeRecords(buildRecordSet({ task: tasks.slice(0, 100) }));
+
+  await storeUpdates(
+    storage,
+    [createUpsert('gearItem', buildGearItem())],
+    createTaskUpserts(tasks.slice(100)),
+  );
 
   expect((await storage.loadSnapshot()).records.task.size).toBe(200);
 });

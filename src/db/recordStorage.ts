@@ -69,7 +69,7 @@ function createFullUpdate({ records }: Snapshot): Update {
 }
 
 function mergeTables({ previousTables, changedTables }: Update): BucketsByTable {
-  const tables: BucketsByTable = new Map();
+  const tables = new Map(previousTables);
   for (const [tableName, changedBuckets] of changedTables) {
     tables.set(tableName, new Map([...(previousTables.get(tableName) ?? []), ...changedBuckets]));
   }
@@ -139,6 +139,7 @@ export function createRecordStorage(
     const changedTables: BucketsByTable = new Map();
     for (const tableName of TABLE_NAMES) {
       const changedIds = new Set(listChangedIds(records, previous.records, changes, tableName));
+      if (changedIds.size === 0) continue;
       changedTables.set(
         tableName,
         rebuildChangedBuckets(previousTables.get(tableName), records[tableName], changedIds),
