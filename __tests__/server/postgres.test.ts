@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { Client } from 'pg';
@@ -46,17 +47,33 @@ function insertGearWithPhotos(connection, teamId, itemCount) {
 }
 
 describe('migrations', () => {
-  it('run once when several replicas start together', async () => {
-    const { url, runQuery, drop } = await createTemporaryDatabase();
-    try {
-      await Promise.all(
-        Array.from({ length: 3 }, () => applyMigrations(url, MIGRATIONS_DIRECTORY)),
-      );
+  let database;
+  beforeEach(async () => {
+    database = await createTemporaryDatabase();
+  });
+  afterEach(() => database.drop());
 
-      expect(await runQuery('select epoch from database_epoch')).toHaveLength(1);
-    } finally {
-      await drop();
-    }
+  const runMigration = (name) =>
+    database.runQuery(readFileSync(`${MIGRATIONS_DIRECTORY}/${name}.sql`, 'utf8'));
+
+  it('run once when several replicas start together', async () => {
+    await Promise.all(
+      Array.from({ length: 3 }, () => applyMigrations(database.url, MIGRATIONS_DIRECTORY)),
+    );
+
+    expect(await database.runQuery('select epoch from database_epoch')).toHaveLength(1);
+  });
+
+  it('keep an applied mutation id as a result without an error', async () => {
+    const id = randomUUID();
+    await runMigration('0000_create_accounts_teams_and_records');
+    await database.runQuery('insert into applied_mutations values ($1, $2)', [randomUUID(), id]);
+
+    await runMigration('0001_store_mutation_rejections');
+
+    expect(await database.runQuery('select id, error from mutation_results')).toEqual([
+      { id, error: null },
+    ]);
   });
 });
 
