@@ -1,3 +1,4 @@
+import { getTeamKeyPrefix } from '../../src/db/storageKeys';
 import { signUpTeamWithJob } from '../helpers/jobTeam';
 import { buildGearItem, buildInspection, buildTask, GEAR_ID } from '../helpers/recordBuilders';
 import { signUpMember, signUpUser } from '../helpers/testAccounts';
@@ -47,6 +48,17 @@ it('sends the queue and lists lost records after a lost session is replaced', as
 
   expect((await owner.pullRecords()).gearInspection.size).toBe(1);
   expect(listLostRecords(device)).toEqual([LOST_TASK]);
+});
+
+it('lists the queue after a removal although the batch draft is unreadable', async () => {
+  const device = await startDeviceWithQueuedFailure(member);
+  const draftKey = `${getTeamKeyPrefix(member)}batch-inspection/draft/current`;
+  await device.services.keyValueStorage.writeEntries([[draftKey, '{"items":']]);
+  await owner.sendRequest('DELETE', `/members/${member.memberId}`);
+
+  await reconnectUntilAccessLoss(device);
+
+  expect(device.listUnsavedEntries()).toHaveLength(1);
 });
 
 describe('a membership that the backup lacks', () => {

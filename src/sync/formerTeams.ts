@@ -5,7 +5,7 @@ import { createRecordStorage } from '../db/recordStorage';
 import { getTeamKeyPrefix, listStoredTeamIds, type TeamScope } from '../db/storageKeys';
 import type { Session } from '../domain/api/accountSchemas';
 import { createEmptyRecordSet } from '../domain/recordSet';
-import { buildInspectionMutation } from '../domain/rules/inspectionDraft';
+import { listDraftMutations } from '../domain/rules/inspectionDraft';
 import { openTeamStore, type TeamState } from '../stores/teamStore';
 import { listLostRecords } from './lostRecords';
 import { mapPhotoOwners } from './photoReferences';
@@ -29,16 +29,18 @@ async function retainBatchResults(
   teamState: TeamState,
 ): Promise<void> {
   const draftStorage = createBatchDraftStorage(services.keyValueStorage, scope);
-  const { draft, results } = await draftStorage.loadDraft();
+  // A rejection would repeat at every launch, and no screen could discard the draft any more.
+  const { draft, results } = await draftStorage.loadDraft().catch((error: unknown) => {
+    services.logError(error);
+    return { draft: null, results: [] };
+  });
   if (draft === null) return;
 
   const queuedAt = services.clock.getCurrentTime().toISOString();
-  const entries = draft.items.flatMap(({ gearId, inspectionId }) => {
-    const result = results.find(({ id }) => id === inspectionId);
-    if (result === undefined || teamState.records.gearInspection.has(inspectionId)) return [];
-    const mutation = buildInspectionMutation(draft, gearId, result);
-    return createMutationEntry(teamState, { id: inspectionId, mutation, queuedAt }, 'not_a_member');
-  });
+  const entries = listDraftMutations(draft, results)
+    .map((mutation) => ({ id: mutation.payload.id, mutation, queuedAt }))
+    .filter(({ id }) => !teamState.records.gearInspection.has(id))
+    .map((result) => createMutationEntry(teamState, result, 'not_a_member'));
   await unsavedWorkStore.getState().addEntries(entries);
   await draftStorage.removeDraft();
 }

@@ -91,6 +91,18 @@ describe('batch inspection', () => {
     await expectText('Glazing');
   });
 
+  it('lists the result of an item that another phone deleted as not saved', async () => {
+    const app = await startBatch();
+    await saveMonitorNote();
+    await owner.pushMutations({ type: 'deleteGearItem', payload: { id: GEAR_ID } });
+    await app.resumeApp();
+    await expectText('0 of 0 checked');
+
+    await pressButtons('Finish', '1 change not saved');
+
+    await expectText('Glazing');
+  });
+
   it('keeps a Monitor note when Pass is tapped by mistake', async () => {
     await startBatch();
     await saveMonitorNote();

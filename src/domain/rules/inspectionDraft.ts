@@ -18,9 +18,21 @@ export function buildInspectionMutation(
   { kind, date, inspectorId, inspectorName }: InspectionDraft,
   gearId: string,
   finding: DraftResult,
-): Mutation {
+): Mutation<'addGearInspection'> {
   return {
     type: 'addGearInspection',
     payload: { ...finding, gearId, kind, date, inspectorId, inspectorName },
   };
+}
+
+/** Returns a mutation for each item of `draft` that has one of `results`. */
+export function listDraftMutations(
+  draft: InspectionDraft,
+  results: readonly DraftResult[],
+): Mutation<'addGearInspection'>[] {
+  const resultById = new Map(results.map((result) => [result.id, result]));
+  return draft.items.flatMap(({ gearId, inspectionId }) => {
+    const result = resultById.get(inspectionId);
+    return result ? buildInspectionMutation(draft, gearId, result) : [];
+  });
 }

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 
+import { useSaveInput } from '../../components/form/useSaveInput';
 import { useConfirmation } from '../../components/overlays/confirmation';
 import { showErrorToast, showToast } from '../../components/overlays/toast';
 import { goBack } from '../../components/screen/goBack';
 import { useEnqueueMutations } from '../../components/useEnqueueMutations';
 import { useFormatter } from '../../components/useFormatter';
 import { formatCount } from '../../core/text';
+import type { Mutation } from '../../domain/mutations/mutation';
 import {
   buildInspectionMutation,
+  listDraftMutations,
   type DraftResult,
   type InspectionDraft,
 } from '../../domain/rules/inspectionDraft';
@@ -51,6 +54,7 @@ export function useChecklist({
   const formatter = useFormatter();
   const requestConfirmation = useConfirmation();
   const enqueueMutations = useEnqueueMutations();
+  const saveInput = useSaveInput(['record_deleted', 'record_missing']);
   const [isFinishing, setIsFinishing] = useState(false);
   const entries = listChecklistEntries(
     draft,
@@ -118,17 +122,26 @@ export function useChecklist({
     });
   }
 
+  function listDeletedItemMutations(): Mutation[] {
+    const gearIds = new Set(entries.map(({ gearItem }) => gearItem.id));
+    return listDraftMutations(draft, results).filter(({ payload }) => !gearIds.has(payload.gearId));
+  }
+
   async function finishChecklist(): Promise<void> {
-    if (checkedCount === 0) return showErrorToast('Choose a result for at least one item first.');
+    const deletedItemMutations = listDeletedItemMutations();
+    if (checkedCount + deletedItemMutations.length === 0) {
+      return showErrorToast('Choose a result for at least one item first.');
+    }
     if (uncheckedCount > 0 && !(await confirmUncheckedItems())) return;
 
     setIsFinishing(true);
     const isQueued = await enqueueMutations(listPendingMutations(draft, entries));
-    if (!isQueued || !(await closeDraft())) return setIsFinishing(false);
+    const isSaved = isQueued && (await saveInput(deletedItemMutations));
+    if (!isSaved || !(await closeDraft())) return setIsFinishing(false);
 
     haptics.playSuccess();
     goBack();
-    showToast(`Results recorded for ${formatCount(checkedCount, 'item')}`);
+    if (checkedCount > 0) showToast(`Results recorded for ${formatCount(checkedCount, 'item')}`);
   }
 
   return { entries, checkedCount, isFinishing, togglePass, saveFinding, finishChecklist };
