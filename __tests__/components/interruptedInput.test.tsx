@@ -159,6 +159,15 @@ describe('an ended session', () => {
     await expectText('You’ve been signed out');
   });
 
+  it('opens sign-in from its bar, after asking', async () => {
+    await endSessionWhileTyping();
+
+    await openConfirmation('button', /^Signed out/);
+    await pressButton('Discard changes');
+
+    await expectText('You’ve been signed out');
+  });
+
   it('keeps a form open that receives the input of a sheet', async () => {
     const invoice = buildInvoice();
     await seedRecords(owner, 'saveInvoice', invoice);
@@ -173,17 +182,14 @@ describe('an ended session', () => {
     await expectText('Typed text');
   });
 
-  it('keeps a risk assessment open while a field is being typed', async () => {
+  it('keeps a risk assessment open when the autosave of a field is refused', async () => {
     await seedRecords(owner, 'startAssessment', { jobId: JOB_ID });
-    const app = await renderApp({ server, account: owner, url: `/assessments/${ASSESSMENT_ID}` });
-    // The failing autosave keeps the text unsaved however long the test takes.
-    app.services.keyValueStorage.setWritesFailing(true);
+    await renderApp({ server, account: owner, url: `/assessments/${ASSESSMENT_ID}` });
+    await server.database.sessions.deleteUserSessions(owner.userId);
+
     await fillField('Nearest hospital', 'Typed text');
 
-    await endSession(app);
-
     await expectText(/^Signed out/);
-    app.services.keyValueStorage.setWritesFailing(false);
   });
 
   it('closes the password form, which cannot be saved without a session', async () => {
@@ -211,6 +217,21 @@ it('lists a form that is saved after a removal from the team as not saved', asyn
   await pressButtons('Save name', 'See what wasn’t saved');
 
   await expectText('Typed text');
+});
+
+it('closes the team’s screens before it erases a former team', async () => {
+  const app = await renderApp({ server, account: member, url: '/settings' });
+  let resolveRequest;
+  const response = new Promise((resolve) => (resolveRequest = resolve));
+  jest.spyOn(app.services.apiClient, 'getAccount').mockReturnValueOnce(response);
+
+  await owner.sendRequest('DELETE', `/members/${member.memberId}`);
+  await app.resumeApp();
+
+  await expectText('Leaving the team');
+  expect(screen.queryByText('Your name')).toBeNull();
+  resolveRequest({ kind: 'unreachable' });
+  await expectText('Set up your team');
 });
 
 it('redirects a member who opens an owner’s form by a link', async () => {

@@ -30,7 +30,8 @@ function DownloadStatus(): ReactNode {
   const { syncEngine } = useWorkspace();
   const confirmSignOut = useSignOut();
   const isRecovering = useTeamState((state) => state.isRecovering);
-  const problem = useSyncStatus((status) => status.problem);
+  // Lost access closes this screen.
+  const problem = useSyncStatus(({ problem }) => (problem === 'access_lost' ? null : problem));
   const recordCount = useSyncStatus((status) => status.downloadedRecordCount);
 
   const footer = problem && (

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { LoadingState } from '../components/EmptyState';
+import { Screen } from '../components/screen/Screen';
 import { GearEntriesProvider } from '../features/gear';
 import { useReminderTaps } from '../features/reminders';
 import { findMemberOfUser } from '../stores/replayMutations';
@@ -23,7 +25,15 @@ function TeamRoutes(): ReactNode {
 
 export function TeamLayout(): ReactNode {
   const activeSession = useSessionState((state) => state.activeSession);
+  const isLeavingTeam = useSessionState((state) => state.isLeavingTeam);
   if (!activeSession?.workspace) return null;
+  if (isLeavingTeam) {
+    return (
+      <Screen title={null}>
+        <LoadingState title="Leaving the team" />
+      </Screen>
+    );
+  }
   return (
     <ActiveSessionContext value={activeSession}>
       <TeamRoutes />

@@ -1,7 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../core/theme/appTheme';
 import { SPACE } from '../core/theme/metrics';
@@ -35,8 +35,18 @@ export function EmptyState({ title, message, drawing, children }: EmptyStateProp
   );
 }
 
-// The wrapping `View` of these two keeps them at the top, above the keyboard.
+export function LoadingState({ title }: { title: string }): ReactNode {
+  const { palette } = useAppTheme();
+  return (
+    <EmptyState
+      drawing={<ActivityIndicator aria-label="Loading" size="large" color={palette.primary} />}
+      title={title}
+      message="This should only take a moment."
+    />
+  );
+}
 
+/** The wrapping `View` keeps it at the top, above the keyboard. */
 export function NoSearchResults({ query }: { query: string }): ReactNode {
   return (
     <View>
@@ -54,6 +64,7 @@ interface NoFilterResultsProps extends Pick<EmptyStateProps, 'title' | 'message'
   onReset: () => void;
 }
 
+/** Positioned like `NoSearchResults`. */
 export function NoFilterResults({
   resetLabel,
   onReset,

@@ -18,6 +18,8 @@ export interface SessionState {
   accessLoss: { reason: AccessLoss; email: string } | null;
   /** An access loss that sync reported, and that waits for a form to be saved or discarded. */
   postponedAccessLoss: AccessLoss | null;
+  /** Closes the team's screens, so that nothing is saved to a team whose data is being erased. */
+  isLeavingTeam: boolean;
   /** Whether a signed-in user may open the sign-in routes. It lasts until the next sign-in. */
   isVerifyingEmail: boolean;
   restoreSession: () => Promise<void>;
@@ -58,10 +60,12 @@ export function createSessionStore(services: SyncServices): SessionStore {
         services.logError(error);
         store.setState({ storageStatus: 'failed', activeSession: null });
       }
+      store.setState({ isLeavingTeam: false });
     });
   }
 
   function handleSyncAccessLoss(reason: AccessLoss): void {
+    // A later pass could apply a mutation that the postponed removal then lists as not saved.
     store.getState().activeSession?.workspace?.syncEngine.stopSync();
     if (openFormCount > 0) store.setState({ postponedAccessLoss: reason });
     else void store.getState().handleAccessLoss(reason);
@@ -82,11 +86,17 @@ export function createSessionStore(services: SyncServices): SessionStore {
     return resumeSession(session);
   }
 
+  function changeTeam(previous: ActiveSession, teamId: string | null): Promise<ActiveSession> {
+    store.setState({ isLeavingTeam: previous.workspace !== null });
+    return activateSession({ ...previous.session, teamId });
+  }
+
   const store: SessionStore = createStore<SessionState>(() => ({
     storageStatus: 'opening',
     activeSession: null,
     accessLoss: null,
     postponedAccessLoss: null,
+    isLeavingTeam: false,
     isVerifyingEmail: false,
 
     restoreSession: () =>
@@ -107,7 +117,7 @@ export function createSessionStore(services: SyncServices): SessionStore {
 
     setTeamId: (teamId) =>
       runTransition(async (previous) => ({
-        activeSession: previous && (await activateSession({ ...previous.session, teamId })),
+        activeSession: previous && (await changeTeam(previous, teamId)),
         accessLoss: null,
       })),
 
@@ -119,8 +129,7 @@ export function createSessionStore(services: SyncServices): SessionStore {
           await services.tokenStorage.removeToken();
           return { activeSession: null, accessLoss };
         }
-        const activeSession = await activateSession({ ...previous.session, teamId: null });
-        return { activeSession, accessLoss };
+        return { activeSession: await changeTeam(previous, null), accessLoss };
       }),
 
     registerOpenForm() {

@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 15_000;
 
 export interface SyncStatus {
   /** Why the phone is not in step with the server, or null when it is. */
-  problem: 'offline' | 'storage_failed' | null;
+  problem: 'offline' | 'storage_failed' | 'access_lost' | null;
   /** Null until a sync has succeeded on this phone. */
   lastSyncedAt: IsoInstant | null;
   /** The size so far of a download that takes several pages. */
@@ -63,6 +63,7 @@ export function startSyncEngine(
     } else if (error.reason === 'unreachable') {
       statusStore.setState({ problem: 'offline' });
     } else if (error.reason !== 'stopped') {
+      statusStore.setState({ problem: 'access_lost' });
       onAccessLost(error.reason);
     }
   }

@@ -21,6 +21,12 @@ async function removeMemberWithUnsentWork(page: Page, team: SampleTeam): Promise
   await page.getByText('You’re no longer in your team').waitFor();
 }
 
+async function removeMemberAndSync(page: Page, team: SampleTeam): Promise<void> {
+  const apiClient = createApiClient(createHttpTransport(team.apiUrl));
+  await apiClient.removeMember(team.owner, team.member.memberId);
+  await triggerSync(page);
+}
+
 async function removeAllMembers(page: Page, team: SampleTeam): Promise<void> {
   const apiClient = createApiClient(createHttpTransport(team.apiUrl));
   await apiClient.removeMember(team.owner, team.member.memberId);
@@ -111,9 +117,7 @@ export const scenarios: Scenario[] = [
     path: (team) => `/inspection-edit?gearId=${team.gearIds.ok}`,
     async prepare(page, team) {
       await page.getByRole('radio', { name: /^Pass/ }).click();
-      const apiClient = createApiClient(createHttpTransport(team.apiUrl));
-      await apiClient.removeMember(team.owner, team.member.memberId);
-      await triggerSync(page);
+      await removeMemberAndSync(page, team);
       await page.getByText('no longer in the team').last().waitFor();
     },
   },
@@ -165,6 +169,17 @@ export const scenarios: Scenario[] = [
       await page.getByLabel('Invite code').fill('AAAA AAAA');
       await pressButtons(page, 'Join team');
       await page.getByText('That code doesn’t match').waitFor();
+    },
+  },
+  {
+    name: 'team-leaving',
+    account: 'member',
+    path: '/',
+    async prepare(page, team) {
+      // The screen lasts until this request is answered.
+      await page.route('**/account', () => undefined);
+      await removeMemberAndSync(page, team);
+      await page.getByText('Leaving the team').waitFor();
     },
   },
   { name: 'team-setup-removed', ...OFFLINE_MEMBER_SETTINGS, prepare: removeMemberWithUnsentWork },

@@ -1,10 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { useAppTheme } from '../../core/theme/appTheme';
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { EmptyState, LoadingState } from '../EmptyState';
 import { IconTile } from '../icons/IconTile';
 import type { RequestFailure } from '../useApiRequest';
 import { Screen, type ScreenProps } from './Screen';
@@ -23,7 +21,6 @@ export function PendingRequestScreen({
   onRetry,
   ...screenProps
 }: PendingRequestScreenProps): ReactNode {
-  const { palette } = useAppTheme();
   return (
     <Screen {...screenProps} footer={failure && <Button label="Try again" onPress={onRetry} />}>
       {failure ? (
@@ -33,11 +30,7 @@ export function PendingRequestScreen({
           message={failure.message}
         />
       ) : (
-        <EmptyState
-          drawing={<ActivityIndicator aria-label="Loading" size="large" color={palette.primary} />}
-          title={pendingTitle}
-          message="This should only take a moment."
-        />
+        <LoadingState title={pendingTitle} />
       )}
     </Screen>
   );

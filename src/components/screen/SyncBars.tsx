@@ -17,7 +17,9 @@ import { ActiveSessionContext, useSessionState, useUnsavedWork } from '../../syn
 import type { AccessLoss } from '../../sync/syncContext';
 import { useSyncStatus } from '../../sync/workspaceHooks';
 import { AppText } from '../AppText';
+import { DISCARD_CONFIRMATION } from '../form/useDiscardPrompt';
 import { Icon, type Glyph } from '../icons/Icon';
+import { useConfirmation } from '../overlays/confirmation';
 import { Touchable } from '../Touchable';
 
 const TEXT_BY_ACCESS_LOSS: Record<AccessLoss, string> = {
@@ -48,12 +50,26 @@ function Bar({ text, glyph, tone, hasChevron }: BarProps): ReactNode {
   );
 }
 
+/** A button, because the form that postpones `accessLoss` can be under another screen. */
+function AccessLossBar({ accessLoss }: { accessLoss: AccessLoss }): ReactNode {
+  const handleAccessLoss = useSessionState((state) => state.handleAccessLoss);
+  const requestConfirmation = useConfirmation();
+
+  async function discardForms(): Promise<void> {
+    if (await requestConfirmation(DISCARD_CONFIRMATION)) await handleAccessLoss(accessLoss);
+  }
+
+  return (
+    <Touchable onPress={discardForms}>
+      <Bar text={TEXT_BY_ACCESS_LOSS[accessLoss]} glyph={LogOut} tone="danger" hasChevron />
+    </Touchable>
+  );
+}
+
 function SyncProblemBar(): ReactNode {
   const problem = useSyncStatus((status) => status.problem);
   const accessLoss = useSessionState((state) => state.postponedAccessLoss);
-  if (accessLoss !== null) {
-    return <Bar text={TEXT_BY_ACCESS_LOSS[accessLoss]} glyph={LogOut} tone="danger" />;
-  }
+  if (accessLoss !== null) return <AccessLossBar accessLoss={accessLoss} />;
   if (problem === 'offline') {
     return <Bar text="Offline – changes will sync" glyph={CloudOff} tone="warning" />;
   }

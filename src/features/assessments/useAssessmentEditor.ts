@@ -41,9 +41,8 @@ export function useAssessmentEditor(assessment: Assessment): AssessmentEditor {
     };
   }, [appStateMonitor, flushEdits]);
 
-  const hasUnsavedEdits = Object.keys(unsavedEdits).length > 0;
-  useAccessLossPostponement(hasUnsavedEdits);
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+  useAccessLossPostponement(Object.keys(visibleEdits).length > 0);
+  usePreventRemove(Object.keys(unsavedEdits).length > 0, async ({ data }) => {
     const canLeave = (await flushEdits()) || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canLeave) navigation.dispatch(data.action);
   });

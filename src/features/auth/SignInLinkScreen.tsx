@@ -35,7 +35,7 @@ export function SignInLinkScreen(): ReactNode {
       : '';
     await requestConfirmation({
       title: 'That link is for another account',
-      message: `To use that account, sign out and ask for a new link.${passwordNote}`,
+      message: `${session.email}\n\nTo use that account, sign out and ask for a new link.${passwordNote}`,
       confirmLabel: 'OK',
       cancelLabel: null,
     });

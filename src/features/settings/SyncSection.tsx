@@ -19,6 +19,7 @@ import { SettingsRow } from './SettingsRow';
 const MESSAGE_BY_PROBLEM = {
   offline: 'Couldn’t sync. Check your signal and try again.',
   storage_failed: 'Couldn’t sync. Free up some storage space and try again.',
+  access_lost: 'Couldn’t sync. This phone no longer has access to the team.',
 };
 
 export function SyncSection(): ReactNode {
