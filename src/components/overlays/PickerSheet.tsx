@@ -10,7 +10,7 @@ import { SearchField } from '../form/SearchField';
 import { Icon } from '../icons/Icon';
 import { ListRow } from '../ListRow';
 import { GroupedList } from '../screen/GroupedList';
-import { searchOptions } from './searchOptions';
+import { searchPickerOptions } from './searchPickerOptions';
 import { Sheet } from './Sheet';
 
 export interface PickerOption<Value> {
@@ -43,7 +43,7 @@ export function PickerSheet<Value>({
 }: PickerSheetProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
   const groups = Array.from(
-    groupBy(searchOptions(options, query), ({ groupTitle }) => groupTitle),
+    groupBy(searchPickerOptions(options, query), ({ groupTitle }) => groupTitle),
     ([groupTitle, items]) => ({ title: groupTitle, items }),
   );
 

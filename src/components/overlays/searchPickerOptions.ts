@@ -1,5 +1,5 @@
 import { createSearch } from '../../core/text';
 
-export const searchOptions = createSearch<{ label: string; description?: string }>(
+export const searchPickerOptions = createSearch<{ label: string; description?: string }>(
   ({ label, description }) => [label, description],
 );
