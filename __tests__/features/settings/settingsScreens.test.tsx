@@ -95,6 +95,16 @@ describe('team settings', () => {
 
     await expectText(/^Couldn’t sync. Check your signal/);
   });
+
+  it('does not say that Sync now succeeded when the session has ended', async () => {
+    await renderApp({ server, account: owner, url: '/settings' });
+    await server.database.sessions.deleteUserSessions(owner.userId);
+
+    await pressButton('Sync now');
+
+    await expectText('You’ve been signed out');
+    expect(screen.queryByText('Synced')).toBeNull();
+  });
 });
 
 describe('account', () => {

@@ -19,7 +19,6 @@ import { SettingsRow } from './SettingsRow';
 const MESSAGE_BY_PROBLEM = {
   offline: 'Couldn’t sync. Check your signal and try again.',
   storage_failed: 'Couldn’t sync. Free up some storage space and try again.',
-  access_lost: 'Couldn’t sync. This phone no longer has access to the team.',
 };
 
 export function SyncSection(): ReactNode {
@@ -34,6 +33,8 @@ export function SyncSection(): ReactNode {
   async function syncAndShowResult(): Promise<void> {
     await syncRecords();
     const { problem } = statusStore.getState();
+    // The next screen or the sync bar explains lost access.
+    if (problem === 'access_lost') return;
     if (problem === null) showToast('Synced');
     else showErrorToast(MESSAGE_BY_PROBLEM[problem]);
   }
