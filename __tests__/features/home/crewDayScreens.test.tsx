@@ -289,6 +289,16 @@ describe('Schedule', () => {
     expect(countRows('08:00')).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 
+  it('shows the day instead of the start time on a later day of an appointment', async () => {
+    const times = { start: '2027-01-11T08:00:00Z', end: '2027-01-13T16:00:00Z' };
+    await seedRecords(owner, 'saveAppointment', buildAppointment(times));
+
+    await openApp('/schedule');
+
+    await expectText('Day 2');
+    expect(screen.queryByText('08:00')).toBeNull();
+  });
+
   it('books a crew member of a large team through “Show all”', async () => {
     const climbers = await signUpClimbers(server, owner, 21);
     await openApp(`/appointment-edit?jobId=${JOB_ID}`);
