@@ -43,6 +43,12 @@ export const scenarios: Scenario[] = [
   },
   {
     ...listScenario,
+    name: 'gear-list-other-status',
+    path: '/gear?status=quarantined',
+    prepare: (page) => page.getByLabel('Search name or serial').fill('helmet'),
+  },
+  {
+    ...listScenario,
     name: 'gear-list-export',
     prepare: (page) => pressButtons(page, 'Export or import'),
   },
